@@ -1,0 +1,23 @@
+const IGNORED = ['/node_modules/', '<rootDir>/e2e/', '<rootDir>/.cache/'];
+
+// Logic runs on plain Node. Files with JSX run as the Android build, with Android's module resolution.
+module.exports = {
+    projects: [
+        {
+            displayName: 'logic',
+            testMatch: ['**/*.test.ts'],
+            testPathIgnorePatterns: IGNORED,
+            transformIgnorePatterns: ['/node_modules/(?!(nanoid|expo)/)'],
+            // Looking Math up through the sandbox makes the signal tests many times slower.
+            sandboxInjectedGlobals: ['Math'],
+        },
+        {
+            displayName: 'android',
+            preset: 'jest-expo/android',
+            testMatch: ['**/*.test.tsx'],
+            testPathIgnorePatterns: IGNORED,
+            resolver: 'react-native-worklets/jest/resolver.js',
+        },
+    ],
+    testTimeout: 120000,
+};

@@ -1,0 +1,84 @@
+// The service's side of the plan. LookUp.kt does the same, and the shared vectors hold both to it.
+import { UNCORRECTED } from '../../types/plan';
+import type { Choice, Conditions, Era, PlanOutput, PlanRules, Route, SceneCause } from '../../types/plan';
+import type { SceneId } from '../../types/sound';
+
+const MINUTE_MS = 60_000;
+const DAY_MINUTES = 1440;
+const NAME_KEY_PREFIX = 'name:';
+
+const isHeadphoneRoute = ({ kind }: Route): boolean => kind !== 'speaker' && kind !== 'other';
+
+/** A hidden address on either side leaves only the name to go by. */
+const sharesName = (output: PlanOutput, route: Route): boolean =>
+    route.kind === 'bluetooth' &&
+    route.name !== null &&
+    output.deviceName === route.name &&
+    [output.key, route.key].some((key) => key?.startsWith(NAME_KEY_PREFIX));
+
+const linkedOutput = ({ outputs }: Era, route: Route): PlanOutput | undefined =>
+    outputs.find(({ key }) => key !== null && key === route.key) ?? outputs.find((output) => sharesName(output, route));
+
+const localMinute = (ms: number, { utcOffsetMinutes }: Conditions): number =>
+    Math.floor(ms / MINUTE_MS) + utcOffsetMinutes;
+
+const minutesAfter = (minute: number, mark: number): number =>
+    (((minute - mark) % DAY_MINUTES) + DAY_MINUTES) % DAY_MINUTES;
+
+const isNight = ({ night }: Era, conditions: Conditions): boolean =>
+    night !== null &&
+    minutesAfter(localMinute(conditions.nowMs, conditions), night.startMinute) <
+        minutesAfter(night.endMinute, night.startMinute);
+
+const isHeld = ({ hold, night }: Era, conditions: Conditions, triggerCount: number): boolean => {
+    if (hold === null || hold.triggerCount !== triggerCount) return false;
+    // The clock can be set back, so the span may run either way.
+    const first = localMinute(Math.min(hold.sinceMs, conditions.nowMs), conditions);
+    const last = localMinute(Math.max(hold.sinceMs, conditions.nowMs), conditions);
+    const edges = night ? [night.startMinute, night.endMinute] : [];
+    return edges.every((edge) => minutesAfter(last, edge) >= last - first);
+};
+
+const chooseScene = (
+    era: Era,
+    conditions: Conditions,
+    output: PlanOutput | null,
+    triggerCount: number,
+): [SceneId, SceneCause] => {
+    if (isHeld(era, conditions, triggerCount)) return [era.ownScene, 'own'];
+    if (output?.scene) return [output.scene, 'output'];
+    return isNight(era, conditions) ? ['night', 'schedule'] : [era.ownScene, 'own'];
+};
+
+/** Which sound the plan calls for under these conditions. */
+export const lookUp = (rules: PlanRules, conditions: Conditions): Choice => {
+    const { route, nowMs, connection, volumeDb } = conditions;
+    const { eras, strings } = rules;
+    const era = eras.find(({ untilMs }) => untilMs === null || nowMs < untilMs) ?? eras[eras.length - 1];
+    const isHeadphone = isHeadphoneRoute(route);
+
+    const pickedId = era.pick?.connection === connection ? era.pick.headphoneId : null;
+    const picked = era.outputs.find(({ headphoneId }) => headphoneId === pickedId);
+    const linked = linkedOutput(era, route);
+    const output = isHeadphone ? (picked ?? (linked?.isAuto ? linked : null)) : null;
+
+    const triggerKey = output?.scene ? `${output.headphoneId}/${output.scene}` : null;
+    const { key: lastKey, count } = conditions.trigger;
+    const trigger = { key: triggerKey, count: triggerKey === lastKey ? count : count + 1 };
+    const [scene, sceneCause] = chooseScene(era, conditions, output, trigger.count);
+
+    const hasEq = isHeadphone || (route.kind === 'speaker' && rules.hasSpeakerEq);
+    const profile = output?.label ?? (route.kind === 'speaker' ? strings.speaker : strings.unknownOutput);
+    const isUnknown = isHeadphone && !picked && !linked;
+    return {
+        owner: output?.headphoneId ?? (hasEq ? UNCORRECTED : null),
+        toneIndex: era.toneIndex,
+        output,
+        scene,
+        sceneCause,
+        loudnessStep: rules.loudnessVolumesDb.filter((stepDb) => volumeDb <= stepDb).length,
+        trigger,
+        shouldAsk: isUnknown && route.mayAsk && route.key !== null && !rules.silentKeys.includes(route.key),
+        statusText: strings.discreetText ?? `${profile} · ${strings.scenes[scene]}`,
+    };
+};

@@ -1,0 +1,81 @@
+import type { Filter } from './catalogue';
+
+export type EngineId = 'basic' | 'full';
+
+export type SceneId = 'everyday' | 'commute' | 'run' | 'night';
+
+export type EqBand = [cutoffHz: number, gainDb: number];
+
+export interface LimiterSettings {
+    attackMs: number;
+    releaseMs: number;
+    ratio: number;
+    thresholdDb: number;
+    postGainDb: number;
+}
+
+export interface CompressorBand extends LimiterSettings {
+    cutoffHz: number;
+    kneeDb: number;
+    preGainDb: number;
+}
+
+/** The settings of Android's DynamicsProcessing effect. A null stage is switched off. */
+export interface Effect {
+    frameMs: number;
+    inputGainDb: [left: number, right: number];
+    preEq: EqBand[];
+    postEq: EqBand[];
+    mbc: CompressorBand[] | null;
+    limiter: LimiterSettings | null;
+}
+
+export interface Sound {
+    effect: Effect;
+    preampDb: number;
+    /** How much louder (+) or quieter (−) than the untouched signal it is heard, on K-weighted pink noise. */
+    levelDb: number;
+}
+
+/** Everything that the user set for one output, with locked features already taken out. */
+export interface Tone {
+    filters: Filter[];
+    strength: number;
+    /** Ten gains in dB. */
+    bands: number[];
+    /** Only indices 1, 3, 5, 7 and 9 shape the curve. */
+    isFiveBand: boolean;
+    bassTunerDb: number;
+    balance: number;
+    hasLimiter: boolean;
+    /** Night loudness in every scene. The Night scene has it regardless. */
+    hasLoudness: boolean;
+}
+
+/** What changes by itself while a tone plays. */
+export interface Moment {
+    scene: SceneId;
+    /** 0 at or above the reference volume. */
+    loudnessStep: number;
+}
+
+export interface EngineTarget {
+    engine: EngineId;
+    sampleRate: number;
+}
+
+/** One moment of a tone: how much of each offset to add, and the levels that go with the sum. */
+export interface Mix extends Moment, Pick<Effect, 'inputGainDb' | 'mbc' | 'limiter'>, Omit<Sound, 'effect'> {
+    weights: number[];
+}
+
+/** A tone fitted once. Its sound at any moment is `gainsDb` plus the weighted offsets. */
+export interface SoundTable {
+    frameMs: number;
+    preCutoffsHz: number[];
+    postCutoffsHz: number[];
+    /** Pre-EQ bands, then post-EQ bands; each offset has the same order. */
+    gainsDb: number[];
+    offsetsDb: number[][];
+    mixes: Mix[];
+}
