@@ -43,11 +43,14 @@ export interface MeterReading {
     clippedSamples: number;
 }
 
+/** A `slide` is applied but not saved. An `automatic` plan may not make the sound louder. */
+export type PlanCause = 'slide' | 'user' | 'automatic';
+
 export interface AudioService {
     read: () => Promise<AudioSnapshot>;
     subscribe: (onChange: (snapshot: AudioSnapshot) => void) => () => void;
-    /** A draft, sent while a slider moves, is applied but not saved. Rejects when the plan is refused or not saved. */
-    sendPlan: (plan: Plan, isDraft: boolean) => Promise<void>;
+    /** Rejects when the plan is refused or not saved. */
+    sendPlan: (plan: Plan, cause: PlanCause) => Promise<void>;
     setEnabled: (isEnabled: boolean) => Promise<void>;
     setCompatMode: (isOn: boolean) => Promise<void>;
     /** Plays this in place of the plan's sound until it is cleared, the route changes or the app leaves the front. */
