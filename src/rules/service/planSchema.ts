@@ -1,0 +1,112 @@
+// What the service accepts as a plan. PlanCheck.kt is the phone's side of it.
+import { z } from 'zod';
+import type { PlanProblem } from '../../types/audio';
+import { PLAN_VERSION, type Plan } from '../../types/plan';
+
+const MAX_BANDS = 128;
+/** A live effect cannot change its band count, so the compressor always has this many. */
+const COMPRESSOR_BANDS = 2;
+
+const sceneId = z.enum(['everyday', 'commute', 'run', 'night']);
+const count = z.int().min(0);
+const minute = count.max(1439);
+const gainDb = z.number().min(-200).max(200);
+const timeMs = z.number().min(0).max(60_000);
+const cutoffHz = z.number().positive().max(192_000);
+const cutoffsHz = z
+    .array(cutoffHz)
+    .max(MAX_BANDS)
+    .refine((all) => all.every((hz, index) => index === 0 || hz > all[index - 1]));
+
+const limiter = z.object({
+    attackMs: timeMs,
+    releaseMs: timeMs,
+    ratio: z.number().min(1).max(50),
+    thresholdDb: gainDb.max(0),
+    postGainDb: gainDb,
+});
+
+const mix = z.object({
+    scene: sceneId,
+    loudnessStep: count,
+    weights: z.array(z.number()),
+    inputGainDb: z.tuple([gainDb, gainDb]),
+    mbc: z
+        .array(limiter.extend({ cutoffHz, kneeDb: z.number().min(0).max(100), preGainDb: gainDb }))
+        .length(COMPRESSOR_BANDS)
+        .nullable(),
+    limiter: limiter.nullable(),
+    preampDb: z.number(),
+    levelDb: z.number(),
+});
+
+const table = z
+    .object({
+        frameMs: z.number().positive(),
+        preCutoffsHz: cutoffsHz.min(1),
+        postCutoffsHz: cutoffsHz,
+        gainsDb: z.array(gainDb),
+        offsetsDb: z.array(z.array(gainDb)),
+        mixes: z.array(mix).min(1),
+    })
+    .refine(({ preCutoffsHz, postCutoffsHz, gainsDb, offsetsDb }) =>
+        [gainsDb, ...offsetsDb].every(({ length }) => length === preCutoffsHz.length + postCutoffsHz.length),
+    )
+    .refine(({ mixes, offsetsDb }) => mixes.every(({ weights }) => weights.length <= offsetsDb.length));
+
+const output = z.object({
+    headphoneId: z.string(),
+    key: z.string().nullable(),
+    deviceName: z.string().nullable(),
+    label: z.string(),
+    appliedMessage: z.string(),
+    isAuto: z.boolean(),
+    scene: sceneId.nullable(),
+});
+
+const era = z.object({
+    untilMs: z.number().nullable(),
+    toneIndex: count,
+    outputs: z.array(output),
+    night: z.object({ startMinute: minute, endMinute: minute }).nullable(),
+    ownScene: sceneId,
+    hold: z.object({ sinceMs: z.number(), triggerCount: z.int() }).nullable(),
+    pick: z.object({ headphoneId: z.string(), connection: z.int() }).nullable(),
+});
+
+const strings = z.object({
+    scenes: z.record(sceneId, z.string()),
+    unknownOutput: z.string(),
+    speaker: z.string(),
+    notificationTitle: z.string(),
+    discreetText: z.string().nullable(),
+    offAction: z.string(),
+    askTitle: z.string(),
+    askText: z.string(),
+    statusChannel: z.string(),
+    askChannel: z.string(),
+    tileOn: z.string(),
+    tileOff: z.string(),
+    unknownApp: z.string(),
+});
+
+export const planSchema: z.ZodType<Plan> = z.object({
+    version: z.literal(PLAN_VERSION),
+    eras: z.array(era).min(1),
+    silentKeys: z.array(z.string()),
+    hasSpeakerEq: z.boolean(),
+    loudnessVolumesDb: z.array(z.number()),
+    strings,
+    sounds: z.record(z.string(), z.array(table).min(1)),
+});
+
+const newerSchema = z.object({ version: z.number().gt(PLAN_VERSION) });
+
+export type PlanReading = { plan: Plan; problem: null } | { plan: null; problem: Exclude<PlanProblem, 'unsaved'> };
+
+/** Takes parsed JSON. */
+export const readPlan = (document: unknown): PlanReading => {
+    if (newerSchema.safeParse(document).success) return { plan: null, problem: 'newer' };
+    const { data } = planSchema.safeParse(document);
+    return data ? { plan: data, problem: null } : { plan: null, problem: 'damaged' };
+};

@@ -1,0 +1,71 @@
+// Moves a live effect from one sound to the next. Ramp.kt does the same, and the shared vectors hold both to it.
+//
+// A driver creates its effect from `restingAt(sound, heldDb).effect` and keeps that state. Whenever the wish changes,
+// and it is not already waiting, it calls `nextUpdate` with the latest wish, makes the writes in order (`applyWrite`
+// in writes.ts does so on a plain Effect), keeps `update.state`, waits `update.waitMs` and calls again.
+// An update without writes ends the loop. The effect may then be released if the wish was Off, and has to be created
+// anew if `update.needsRebuild`. `heldDb` comes from heldLevel.ts, and is 0 for Off.
+import type { Effect, EqBand, Sound } from '../../types/sound';
+import { turnedDown, valleyBetween } from './valley';
+import { changedParts, type Write } from './writes';
+
+/** Faster rewrites make some phones stutter. */
+export const UPDATE_MS = 50;
+const RAMP_UPDATES = 20;
+/** A larger rise is spread over a second. */
+const JUMP_DB = 3;
+/** Keeps rounding from adding an update to a ramp. */
+const ARRIVED_DB = 1e-6;
+
+export interface RampState {
+    effect: Effect;
+    levelDb: number;
+    /** The rise per update while a ramp runs, else 0. */
+    riseDb: number;
+}
+
+export interface Update {
+    writes: Write[];
+    state: RampState;
+    waitMs: number;
+    /** The wanted sound is for another engine, and this effect has become inaudible. */
+    needsRebuild: boolean;
+}
+
+type Goal = Pick<Sound, 'effect' | 'levelDb'>;
+
+const flatten = (bands: EqBand[]): EqBand[] => bands.map(([cutoffHz]) => [cutoffHz, 0]);
+
+const bypassOf = ({ frameMs, preEq, postEq }: Effect): Goal => ({
+    effect: { frameMs, inputGainDb: [0, 0], preEq: flatten(preEq), postEq: flatten(postEq), mbc: null, limiter: null },
+    levelDb: 0,
+});
+
+const isSameEngine = (a: Effect, b: Effect): boolean =>
+    a.frameMs === b.frameMs && a.preEq.length === b.preEq.length && a.postEq.length === b.postEq.length;
+
+export const restingAt = ({ effect, levelDb }: Goal, heldDb: number): RampState => ({
+    effect: { ...effect, inputGainDb: turnedDown(effect.inputGainDb, -heldDb) },
+    levelDb: levelDb + heldDb,
+    riseDb: 0,
+});
+
+/** The tone changes at once and only the input gain ramps, which keeps a ramp to one write an update. */
+const stepToward = (now: RampState, goal: Goal, heldDb: number): RampState => {
+    const gapDb = goal.levelDb + heldDb - now.levelDb;
+    const riseDb = Math.max(now.riseDb, gapDb / RAMP_UPDATES);
+    const isGradual = (now.riseDb > 0 || gapDb > JUMP_DB) && gapDb > riseDb + ARRIVED_DB;
+    return isGradual ? { ...restingAt(goal, heldDb - gapDb + riseDb), riseDb } : restingAt(goal, heldDb);
+};
+
+/** A null sound is bypass. */
+export const nextUpdate = (now: RampState, wanted: Sound | null, heldDb: number): Update => {
+    // Audio passes untouched while an effect is replaced, so the old one glides there first.
+    const isForeign = wanted !== null && !isSameEngine(now.effect, wanted.effect);
+    const goal = wanted === null || isForeign ? bypassOf(now.effect) : wanted;
+    const state = stepToward(now, goal, isForeign ? 0 : heldDb);
+    const valley = valleyBetween(now.effect, state.effect);
+    const writes = [...changedParts(now.effect, valley), ...changedParts(valley, state.effect)];
+    const isResting = writes.length === 0;
+    return { writes, state, waitMs: isResting ? 0 : UPDATE_MS, needsRebuild: isForeign && isResting };
+};
