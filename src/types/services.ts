@@ -1,3 +1,5 @@
+import type { Entitlement, Feature, PurchaseKind } from './records';
+
 export type PermissionName = 'bluetooth' | 'notifications';
 
 /** `blocked` means that only the system settings can grant it. */
@@ -17,4 +19,25 @@ export interface ClockService {
 
 export interface NetworkService {
     isOnline: () => Promise<boolean>;
+}
+
+export interface Offer {
+    kind: PurchaseKind;
+    /** In the store's own currency and wording. */
+    price: string;
+    trialDays: number;
+}
+
+/** Each call rejects when the store cannot be reached. */
+export interface BillingService {
+    getOffers: () => Promise<Offer[]>;
+    purchase: (kind: PurchaseKind) => Promise<Entitlement>;
+    restore: () => Promise<Entitlement>;
+    getEntitlement: () => Promise<Entitlement>;
+}
+
+export type RewardResult = 'rewarded' | 'closed' | 'unavailable';
+
+export interface AdService {
+    showRewarded: (feature: Feature) => Promise<RewardResult>;
 }

@@ -1,0 +1,41 @@
+import type { ReactElement, ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, Pressable, StyleSheet } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import { SCRIM } from '../theme/colors';
+
+interface OverlayProps {
+    label: string;
+    isVisible: boolean;
+    onClose: () => void;
+    place: 'bottom' | 'centre';
+    children: ReactNode;
+}
+
+/** The scrim under every sheet and dialog. A window of its own keeps focus and screen readers inside it. */
+export const Overlay = ({ label, isVisible, onClose, place, children }: OverlayProps): ReactElement | null => {
+    const isStill = useReducedMotion();
+    if (!isVisible) return null;
+    return (
+        <Modal
+            aria-label={label}
+            transparent
+            statusBarTranslucent
+            navigationBarTranslucent
+            animationType={isStill ? 'none' : 'fade'}
+            onRequestClose={onClose}
+        >
+            <KeyboardAvoidingView behavior="padding" style={[styles.scrim, styles[place]]}>
+                {children}
+                <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.outside} />
+            </KeyboardAvoidingView>
+        </Modal>
+    );
+};
+
+const styles = StyleSheet.create({
+    scrim: { flex: 1, alignItems: 'center', backgroundColor: SCRIM },
+    bottom: { justifyContent: 'flex-end' },
+    centre: { justifyContent: 'center' },
+    outside: { ...StyleSheet.absoluteFill, zIndex: -1 },
+});
