@@ -1,0 +1,25 @@
+import type { EqBand, Sound } from '../types/sound';
+import { roundDb } from './decibels';
+
+const flatten = (bands: EqBand[]): EqBand[] => bands.map(([cutoffHz]) => [cutoffHz, 0]);
+
+/**
+ * The untouched tone at this sound's loudness, so that a listener judges tone and not volume. Cutoffs, balance and the
+ * limiter stay, so switching needs no duck. It cannot clip: a flat gain moves peaks and loudness alike, and no sound is
+ * louder than the untouched signal.
+ */
+export const comparisonSound = ({ effect, preampDb, levelDb }: Sound): Sound => {
+    const matchedDb = roundDb(levelDb - (effect.limiter?.postGainDb ?? 0));
+    const [leftDb, rightDb] = effect.inputGainDb.map((db) => roundDb(db - preampDb + matchedDb));
+    return {
+        effect: {
+            ...effect,
+            inputGainDb: [leftDb, rightDb],
+            preEq: flatten(effect.preEq),
+            postEq: flatten(effect.postEq),
+            mbc: null,
+        },
+        preampDb: matchedDb,
+        levelDb,
+    };
+};

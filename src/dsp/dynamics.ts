@@ -1,0 +1,51 @@
+import type { CompressorBand, LimiterSettings, SceneId } from '../types/sound';
+import { floorDb, roundDb } from './decibels';
+import { BASS_TUNER_HZ } from './layers';
+
+/** The effect's detectors read RMS, which for a sine lies this far under its peak. */
+const SINE_CREST_DB = 3.01;
+
+const LIMITER_RATIO = 50;
+const LIMITER_ATTACK_MS = 1;
+const USUAL_LIMIT = { ceilingDb: -0.1, releaseMs: 120 };
+const TIGHT_LIMIT = { ceilingDb: -1, releaseMs: 50 };
+
+const BASS_RATIO = 2;
+const BASS_ATTACK_MS = 10;
+const BASS_RELEASE_MS = 150;
+
+const limitOf = (scene: SceneId): typeof USUAL_LIMIT => (scene === 'run' ? TIGHT_LIMIT : USUAL_LIMIT);
+
+export const ceilingDbOf = (scene: SceneId): number => limitOf(scene).ceilingDb;
+
+/** Minus the highest boost, or 0. */
+export const preampDbOf = (topDb: number): number => floorDb(Math.min(0, -topDb));
+
+/**
+ * The platform's limiter reads RMS and cannot see peaks. So its threshold only catches sustained tones, and its
+ * post-gain holds back whatever a loud master's peaks would exceed the ceiling by.
+ */
+export const limiterOf = (scene: SceneId, loudPeakDb: number): LimiterSettings => {
+    const { ceilingDb, releaseMs } = limitOf(scene);
+    return {
+        attackMs: LIMITER_ATTACK_MS,
+        releaseMs,
+        ratio: LIMITER_RATIO,
+        thresholdDb: roundDb(ceilingDb - SINE_CREST_DB),
+        postGainDb: floorDb(Math.min(0, ceilingDb - loudPeakDb)),
+    };
+};
+
+/**
+ * The threshold lies the Bass Tuner's amount under the level at which full-scale bass reaches the compressor. At 2:1
+ * that bass loses half the lift, while quiet bass keeps all of it. The upper band is left alone.
+ */
+export const bassCompressorOf = (amountDb: number, bassGainDb: number, nyquistHz: number): CompressorBand[] | null => {
+    if (amountDb === 0) return null;
+    const common = { attackMs: BASS_ATTACK_MS, releaseMs: BASS_RELEASE_MS, kneeDb: 0, preGainDb: 0, postGainDb: 0 };
+    const thresholdDb = roundDb(Math.min(0, bassGainDb - SINE_CREST_DB - amountDb));
+    return [
+        { ...common, cutoffHz: BASS_TUNER_HZ, ratio: BASS_RATIO, thresholdDb },
+        { ...common, cutoffHz: nyquistHz, ratio: 1, thresholdDb: 0 },
+    ];
+};

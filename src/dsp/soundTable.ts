@@ -1,0 +1,116 @@
+import type { EngineTarget, Mix, Moment, SceneId, SoundTable, Tone } from '../types/sound';
+import { balanceDb } from './balance';
+import { addCurves } from './curve';
+import { gainToDb, roundDb } from './decibels';
+import { bassCompressorOf, limiterOf, preampDbOf } from './dynamics';
+import { ENGINES } from './engines';
+import { fitSteps } from './fit';
+import { hasLoudnessIn, loudnessStepOf, sceneCurveDb, toneLayersDb } from './layers';
+import { deliveredGains, leakageAt, toLinearGains } from './leakage';
+import { levelMeterOf } from './levels';
+import { LOUDNESS_STEP_COUNT, loudnessCurveDb, loudnessLiftDb } from './loudness';
+import { placeSteps } from './placeSteps';
+import { samplesOf } from './samples';
+import { staircaseOfTable, toBandGains, toCutoffs } from './staircase';
+
+/** A layer that moments switch or scale, stored once as what it adds to each band. */
+interface Offset {
+    curveDb: (frequenciesHz: Float64Array) => Float64Array;
+    weightAt: (moment: Moment) => number;
+}
+
+/** Deep bass, where the Bass Tuner's shelf is at its full height. */
+const DEEP_BASS_HZ = 40;
+
+const sceneOffset = (scene: SceneId): Offset => ({
+    curveDb: (frequenciesHz) => sceneCurveDb(scene, frequenciesHz),
+    weightAt: (moment) => (moment.scene === scene ? 1 : 0),
+});
+
+/** The lift keeps its shape as it grows, to within 0.02 dB, so one offset scaled by the bass serves every step. */
+const loudnessOffset = (tone: Tone): Offset => {
+    const fullLift = loudnessLiftDb(LOUDNESS_STEP_COUNT);
+    return {
+        curveDb: (frequenciesHz) => loudnessCurveDb(fullLift, frequenciesHz),
+        weightAt: (moment) => roundDb(loudnessLiftDb(loudnessStepOf(tone, moment)).bassDb / fullLift.bassDb),
+    };
+};
+
+const offsetsFor = (tone: Tone, moments: Moment[]): Offset[] =>
+    [sceneOffset('commute'), sceneOffset('run'), sceneOffset('night'), loudnessOffset(tone)].filter(({ weightAt }) =>
+        moments.some((moment) => weightAt(moment) !== 0),
+    );
+
+const mixSteps = (baseDb: number[], offsetsDb: number[][], weights: number[]): number[] => {
+    const stepsDb = [...baseDb];
+    offsetsDb.forEach((offsetDb, layer) => {
+        const weight = weights[layer];
+        if (weight === 0) return;
+        for (let step = 0; step < stepsDb.length; step++) stepsDb[step] += weight * offsetDb[step];
+    });
+    return stepsDb;
+};
+
+/** Every moment that a tone can meet in these scenes, in the order that `soundAt` expects. */
+export const momentsOf = (tone: Tone, scenes: SceneId[]): Moment[] =>
+    scenes.flatMap((scene) =>
+        Array.from({ length: hasLoudnessIn(tone, scene) ? LOUDNESS_STEP_COUNT + 1 : 1 }, (_, loudnessStep) => ({
+            scene,
+            loudnessStep,
+        })),
+    );
+
+/**
+ * Fits a tone to the engine, with a mix for each moment. A moment's sound does not depend on which others are asked for.
+ * Cutoffs depend only on the filters and the target, so passing a `previous` table of the same filters just saves the
+ * time of placing them. One made for another target is ignored.
+ */
+export const buildSoundTable = (
+    tone: Tone,
+    target: EngineTarget,
+    moments: Moment[],
+    previous?: SoundTable,
+): SoundTable => {
+    const engine = ENGINES[target.engine];
+    const staircase = (previous && staircaseOfTable(previous, target)) ?? placeSteps(tone.filters, target);
+    const samples = samplesOf(staircase);
+
+    const wantedDb = addCurves(Object.values(toneLayersDb(tone, samples.hz)));
+    const baseDb = Array.from(fitSteps(samples, wantedDb), roundDb);
+    const offsets = offsetsFor(tone, moments);
+    const offsetsDb = offsets.map(({ curveDb }) =>
+        Array.from(fitSteps(samples, addCurves([wantedDb, curveDb(samples.hz)])), (db, step) =>
+            roundDb(db - baseDb[step]),
+        ),
+    );
+
+    const measure = levelMeterOf(samples);
+    const deepBass = leakageAt(staircase, [DEEP_BASS_HZ]);
+    const [leftDb, rightDb] = balanceDb(tone.balance);
+    const mixOf = (moment: Moment): Mix => {
+        const weights = offsets.map(({ weightAt }) => weightAt(moment));
+        const stepsDb = mixSteps(baseDb, offsetsDb, weights);
+        const { topDb, loudPeakDb, loudnessDb } = measure(stepsDb);
+        const preampDb = preampDbOf(topDb);
+        const limiter = tone.hasLimiter ? limiterOf(moment.scene, loudPeakDb + preampDb) : null;
+        const bassGainDb = gainToDb(deliveredGains(deepBass, toLinearGains(stepsDb))[0]) + preampDb;
+        return {
+            scene: moment.scene,
+            loudnessStep: moment.loudnessStep,
+            weights,
+            inputGainDb: [roundDb(preampDb + leftDb), roundDb(preampDb + rightDb)],
+            mbc: bassCompressorOf(tone.bassTunerDb, bassGainDb, Math.round(target.sampleRate / 2)),
+            limiter,
+            preampDb,
+            levelDb: roundDb(loudnessDb + preampDb + (limiter?.postGainDb ?? 0)),
+        };
+    };
+
+    return {
+        frameMs: engine.frameMs,
+        ...toCutoffs(staircase, engine),
+        gainsDb: toBandGains(baseDb, engine),
+        offsetsDb: offsetsDb.map((offsetDb) => toBandGains(offsetDb, engine)),
+        mixes: moments.map(mixOf),
+    };
+};
