@@ -1,0 +1,26 @@
+import { existsSync, rmSync } from 'node:fs';
+import { readAsset } from './assetFile';
+import { buildCatalogue } from './buildCatalogue';
+import { PLACES, type Places } from './places';
+
+/** Keeps a usable asset, or builds one from the first folder that exists. False if there is neither. */
+export const keepOrBuildCatalogue = ({ assetFile, folders }: Places): boolean => {
+    if (readAsset(assetFile)) return true;
+    for (const folder of folders) {
+        if (existsSync(folder)) {
+            buildCatalogue(folder, assetFile);
+            return true;
+        }
+        if (folder === process.env.AUTOEQ_DIR) console.error(`AUTOEQ_DIR is ${folder}, which does not exist.`);
+    }
+    return false;
+};
+
+/** Gets the best catalogue that needs no network ready for the bundler. */
+export const ensureCatalogue = async (places: Places = PLACES): Promise<{ isStarter: boolean }> => {
+    if (keepOrBuildCatalogue(places)) return { isStarter: false };
+    // The bundler would take an unusable file in place of the starter set.
+    rmSync(places.assetFile, { force: true });
+    console.error('Using the starter set of popular headphones. Run "npm run catalogue" to get all 6,000 or so.');
+    return { isStarter: true };
+};

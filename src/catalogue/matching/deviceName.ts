@@ -1,0 +1,35 @@
+import { splitTypedWords } from '../words';
+import { unifyGenerations } from './vocabulary';
+
+// Longer than any model's name with an owner and a serial around it.
+const MAX_NAME_LENGTH = 80;
+
+// Parts that are never the model, in the order in which they are taken off.
+const NOISE = [
+    // A hardware address.
+    /(?:[0-9a-f]{2}:)+[0-9a-f]{2}\b/gi,
+    // A serial in brackets, unless it is a year.
+    /[([](?!20[1-3]\d[)\]])[0-9a-f]{4,}[)\]]/gi,
+    // The link: "LE_", "LE-", "USB-Audio - ".
+    /^(?:(?:le|ble|bt|usb[- ]audio)[-_: ]+)+/i,
+    // An owner in front: "Mary Ann's ", "James' ".
+    /^.*(?:['’`´]s|s['’])\s+(?=[^\s(-])/i,
+    // An owner behind: "(Mary's)", " de Marie", " von Jan".
+    /\S+['’`´]s\b/i,
+    /\s(?:de|del|di|da|do|von|van|od|af|för)\s.*$/i,
+    // A profile that some systems append.
+    /\s(?:hands-?free|avrcp|a2dp)\b.*$/i,
+];
+
+// An ending that may be a serial, a copy's number or a note, but may as well be the model: "WF-C500", "Ear (2)".
+const DOUBTFUL_ENDING = /(?:\s*[([].*|\s+-\s.*|\s*#\d+|[-_ ](?=[a-f]*\d)[0-9a-f]{4,}|[-_ ][lr])\s*$/i;
+
+/** The words of a device name that may name a model: all of them, then without a doubtful ending if it has one. */
+export const readDeviceName = (deviceName: string): string[][] => {
+    const cleaned = NOISE.reduce(
+        (name, noise) => name.replace(noise, ' ').trim(),
+        deviceName.slice(0, MAX_NAME_LENGTH),
+    );
+    const readings = new Set([cleaned, cleaned.replace(DOUBTFUL_ENDING, '')]);
+    return [...readings].map((reading) => unifyGenerations(splitTypedWords(reading)));
+};

@@ -1,0 +1,113 @@
+import { MARK, type NameIndex } from './nameIndex';
+import { findPhrases, type Phrase } from './phrases';
+import { splitTypedWords } from './words';
+
+// Longer than any name, so the rest of a pasted paragraph could not help.
+const MAX_QUERY_LENGTH = 120;
+
+// Two phrases always cost more than one, so words typed in the name's own order win.
+const COST = { phrase: 3, typo: 4, startsInside: 1, startsInVariant: 3, endsEarly: 1, endsInsideWord: 3 };
+
+// With fewer letters than these, a typo makes almost anything match.
+const LETTERS_PER_TYPO = 4;
+const LETTERS_FOR_UNFINISHED_TYPO = 6;
+
+// People add these to a name that does not have them.
+const FILLERS = new Set(
+    'and by the gen generation headphone headphones headset earphones earbuds iem iems wireless bluetooth'.split(' '),
+);
+
+/** For each model, what it costs to account for the words so far. Zero means that it cannot be done. */
+type Costs = Uint16Array;
+
+const startCost = (mark: string): number => {
+    if (mark === MARK.nameStart) return 0;
+    return mark === MARK.word ? COST.startsInside : COST.startsInVariant;
+};
+
+const endCost = (mark: string): number => {
+    if (mark === MARK.insideWord) return COST.endsInsideWord;
+    return mark === MARK.nameEnd || mark === MARK.variantStart ? 0 : COST.endsEarly;
+};
+
+const applyPhrase = (
+    index: NameIndex,
+    phrase: Phrase,
+    mayBeUnfinished: boolean,
+    before: Costs,
+    after: Costs,
+): boolean => {
+    const { marks, starts, models } = index;
+    const { first, end, length } = phrase.hits;
+    const phraseCost = COST.phrase + phrase.typos * COST.typo;
+    let isApplied = false;
+    for (let entry = first; entry < end; entry++) {
+        const model = models[entry];
+        if (before[model] === 0) continue;
+        const endMark = marks[starts[entry] + length];
+        if (!mayBeUnfinished && endMark === MARK.insideWord) continue;
+        const cost = before[model] + phraseCost + startCost(marks[starts[entry]]) + endCost(endMark);
+        if (after[model] === 0 || cost < after[model]) after[model] = cost;
+        isApplied = true;
+    }
+    return isApplied;
+};
+
+/** The cheapest way to cut all the words into phrases of each model's name, or null if no name has them all. */
+const costModels = (index: NameIndex, modelCount: number, words: string[], maxTypos: number): Costs | null => {
+    const costsUpTo: (Costs | undefined)[] = [new Uint16Array(modelCount).fill(1)];
+    words.forEach((word, position) => {
+        const before = costsUpTo[position];
+        if (!before) return;
+        const typosHere = Math.min(maxTypos, word.length < 2 * LETTERS_PER_TYPO ? 1 : 2);
+        for (const phrase of findPhrases(index, words, position, typosHere)) {
+            const { nextWord, typos } = phrase;
+            const letters = words.slice(position, nextWord).join('').length;
+            if (letters < typos * LETTERS_PER_TYPO) continue;
+            const isLast = nextWord === words.length;
+            const mayBeUnfinished =
+                typos > 0 ? isLast && letters >= LETTERS_FOR_UNFINISHED_TYPO : isLast || letters > 1;
+            const after = costsUpTo[nextWord] ?? new Uint16Array(modelCount);
+            if (applyPhrase(index, phrase, mayBeUnfinished, before, after)) costsUpTo[nextWord] = after;
+        }
+    });
+    return costsUpTo[words.length] ?? null;
+};
+
+/** Each reading is tried only if the stricter ones find nothing, so a correct query is never diluted by guesses. */
+const costForgivingly = (index: NameIndex, modelCount: number, words: string[]): Costs | null => {
+    const exact = costModels(index, modelCount, words, 0);
+    const keyWords = words.filter((word) => !FILLERS.has(word));
+    if (exact || keyWords.length === 0) return exact;
+    const hasLongWord = keyWords.some((word) => word.length >= 2 * LETTERS_PER_TYPO);
+    return (
+        (keyWords.length < words.length ? costModels(index, modelCount, keyWords, 0) : null) ??
+        costModels(index, modelCount, keyWords, 1) ??
+        (hasLongWord ? costModels(index, modelCount, keyWords, 2) : null)
+    );
+};
+
+// Costs are small whole numbers, so one pass into buckets does the work of a sort.
+const cheapest = (costs: Costs, isWanted: (model: number) => boolean, limit: number): number[] => {
+    const buckets: number[][] = [];
+    for (let model = 0, count = costs.length; model < count; model++) {
+        const cost = costs[model];
+        if (cost === 0) continue;
+        const bucket = (buckets[cost] ??= []);
+        if (bucket.length < limit && isWanted(model)) bucket.push(model);
+    }
+    return buckets.flat().slice(0, limit);
+};
+
+/** The numbers of the models whose names have all the words of `text`, best first. */
+export const searchModels = (
+    index: NameIndex,
+    modelCount: number,
+    text: string,
+    isWanted: (model: number) => boolean,
+    limit: number,
+): number[] => {
+    const words = splitTypedWords(text.slice(0, MAX_QUERY_LENGTH));
+    const costs = words.length > 0 ? costForgivingly(index, modelCount, words) : null;
+    return costs ? cheapest(costs, isWanted, limit) : [];
+};
