@@ -1,0 +1,58 @@
+import { nextUpdate, restingAt } from '../../rules/service/ramp';
+import type { RampState } from '../../rules/service/ramp';
+import type { Sound } from '../../types/sound';
+import type { EffectSink, WallClock } from './ports';
+
+export interface Wish {
+    /** Null is bypass. */
+    sound: Sound | null;
+    heldDb: number;
+}
+
+/** Moves the live effect toward the latest wish, at the pace of the ramps. */
+export class EffectDriver {
+    private wish: Wish | null = null;
+    private live: RampState | null = null;
+    private isWaiting = false;
+
+    constructor(
+        private readonly clock: WallClock,
+        private readonly sink: EffectSink,
+    ) {}
+
+    /** Null glides to bypass and then releases the effect. */
+    want(wish: Wish | null): void {
+        this.wish = wish;
+        if (!this.isWaiting) this.step();
+    }
+
+    private step(): void {
+        const { sound, heldDb } = this.wish ?? { sound: null, heldDb: 0 };
+        const update = this.live && nextUpdate(this.live, sound, heldDb);
+        if (!update || update.needsRebuild) {
+            if (sound) this.create(restingAt(sound, heldDb));
+            return;
+        }
+        this.live = update.state;
+        if (update.writes.length > 0) {
+            this.sink({ kind: 'write', writes: update.writes });
+            this.wait(update.waitMs);
+        } else if (!this.wish) {
+            this.live = null;
+            this.sink({ kind: 'release' });
+        }
+    }
+
+    private create(state: RampState): void {
+        this.live = state;
+        this.sink({ kind: 'create', effect: state.effect });
+    }
+
+    private wait(delayMs: number): void {
+        this.isWaiting = true;
+        this.clock.after(delayMs, () => {
+            this.isWaiting = false;
+            this.step();
+        });
+    }
+}

@@ -1,0 +1,97 @@
+import { z } from 'zod';
+import { createStore } from 'zustand/vanilla';
+import type { StoreApi } from 'zustand/vanilla';
+
+import type { AudioSession } from '../../types/audio';
+import type { Conditions } from '../../types/plan';
+import type { PermissionName, PermissionState } from '../../types/services';
+import { deviceSchema, routeOf } from './devices';
+import type { Device } from './devices';
+import type { TextStorage, WallClock } from './ports';
+import { StoredJson } from './StoredJson';
+
+export const MIN_VOLUME_DB = -60;
+
+/** Keeps a loud master comfortable on headphones when the computer's own volume is high. */
+const DEFAULT_VOLUME_DB = -15;
+
+const permission = z.enum(['unasked', 'granted', 'refused']).catch('unasked');
+const flag = z.boolean().catch(false);
+
+// Each field falls back by itself, so an empty object gives a new phone.
+const settingsSchema = z.object({
+    device: deviceSchema.catch({ kind: 'wired' }),
+    connection: z.int().min(0).catch(0),
+    volumeDb: z.number().min(MIN_VOLUME_DB).max(0).catch(DEFAULT_VOLUME_DB),
+    clockOffsetMs: z.int().catch(0),
+    bluetooth: permission,
+    notifications: permission,
+    refusesGlobalEffect: flag,
+    isPlayerUnannounced: flag,
+    isOffline: flag,
+});
+
+export interface HandsetState extends z.infer<typeof settingsSchema> {
+    /** The player, while it plays. */
+    playing: AudioSession | null;
+    /** The phone's own controls cover the app. */
+    isPanelOpen: boolean;
+}
+
+/** The simulated phone around the app: its output, volume, clock, permissions and quirks. */
+export class Handset {
+    readonly store: StoreApi<HandsetState>;
+
+    constructor(
+        private readonly clock: WallClock,
+        storage: TextStorage,
+    ) {
+        const stored = new StoredJson(storage, 'simulated-phone/handset');
+        const settings = settingsSchema.safeParse(stored.read()).data ?? settingsSchema.parse({});
+        this.store = createStore<HandsetState>(() => ({ ...settings, playing: null, isPanelOpen: false }));
+        this.store.subscribe((state) => stored.write(settingsSchema.parse(state)));
+    }
+
+    get state(): HandsetState {
+        return this.store.getState();
+    }
+
+    set(change: Partial<HandsetState>): void {
+        this.store.setState(change);
+    }
+
+    /** Connecting the present device again stands for unplugging it and plugging it back in. */
+    connect(device: Device): void {
+        this.set({ device, connection: this.state.connection + 1 });
+    }
+
+    nowMs(): number {
+        return this.clock.nowMs() + this.state.clockOffsetMs;
+    }
+
+    /** The clock runs on from there. */
+    setClock(nowMs: number): void {
+        this.set({ clockOffsetMs: Math.round(nowMs - this.clock.nowMs()) });
+    }
+
+    permission(name: PermissionName): PermissionState {
+        return this.state[name] === 'granted' ? 'granted' : 'denied';
+    }
+
+    requestPermission(name: PermissionName): PermissionState {
+        if (this.state[name] === 'unasked') this.set({ [name]: 'granted' });
+        return this.permission(name);
+    }
+
+    /** Refusing also takes back a grant. Afterwards the app has to ask again. */
+    refusePermission(name: PermissionName, isRefused: boolean): void {
+        if (isRefused !== (this.state[name] === 'refused')) this.set({ [name]: isRefused ? 'refused' : 'unasked' });
+    }
+
+    conditions(): Omit<Conditions, 'trigger'> {
+        const { device, bluetooth, connection, volumeDb } = this.state;
+        const nowMs = this.nowMs();
+        const route = routeOf(device, bluetooth === 'granted');
+        return { nowMs, utcOffsetMinutes: this.clock.utcOffsetMinutes(nowMs), route, connection, volumeDb };
+    }
+}
