@@ -8,7 +8,7 @@ const MAX_BOOST_DB = 6;
 const FITTED_STEPS = CURVE_HZ.flatMap((hz, step) => (hz <= 6000 ? [step] : []));
 
 // A headphone with little bass calls for the greatest boost under either target, so a near tie shows nothing.
-const CLEAR_LEAD_DB = 0.1;
+const CLEAR_LEAD_DB = 0.18;
 
 const misfitDb = (target: Target, measuredDb: number[], filters: Filter[]): number => {
     const targetDb = levelTarget(target.db, measuredDb);

@@ -6,6 +6,8 @@ export interface Phrase {
     nextWord: number;
     hits: Hits;
     typos: number;
+    /** Whether a word stands for another, as "2" for "II". */
+    isRespelled: boolean;
 }
 
 const OTHER_SPELLINGS = new Map([
@@ -26,17 +28,22 @@ const OTHER_SPELLINGS = new Map([
  */
 export const findPhrases = (index: NameIndex, words: string[], firstWord: number, maxTypos: number): Phrase[] => {
     const phrases: Phrase[] = [];
+    let respelledWords = 0;
 
     const walk = (hits: Hits | null, wordAt: number, letterAt: number, typos: number, typosLeft: number): void => {
         if (!hits || wordAt === words.length) return;
         const word = words[wordAt];
         if (letterAt === word.length) {
-            phrases.push({ nextWord: wordAt + 1, hits, typos });
+            phrases.push({ nextWord: wordAt + 1, hits, typos, isRespelled: respelledWords > 0 });
             walk(hits, wordAt + 1, 0, typos, typosLeft);
             return;
         }
         const otherSpelling = letterAt === 0 && OTHER_SPELLINGS.get(word);
-        if (otherSpelling) walk(narrow(index, hits, otherSpelling), wordAt, word.length, typos, typosLeft);
+        if (otherSpelling) {
+            respelledWords++;
+            walk(narrow(index, hits, otherSpelling), wordAt, word.length, typos, typosLeft);
+            respelledWords--;
+        }
         if (typosLeft === 0) {
             walk(narrow(index, hits, word.slice(letterAt)), wordAt, word.length, typos, 0);
             return;

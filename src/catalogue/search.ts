@@ -1,21 +1,28 @@
 import { MARK, type NameIndex } from './nameIndex';
 import { findPhrases, type Phrase } from './phrases';
+import { DESCRIPTORS, unifyWords } from './vocabulary';
 import { splitTypedWords } from './words';
 
 // Longer than any name, so the rest of a pasted paragraph could not help.
 const MAX_QUERY_LENGTH = 120;
 
 // Two phrases always cost more than one, so words typed in the name's own order win.
-const COST = { phrase: 3, typo: 4, startsInside: 1, startsInVariant: 3, endsEarly: 1, endsInsideWord: 3 };
+const COST = {
+    phrase: 3,
+    typo: 64,
+    respelled: 1,
+    startsInside: 1,
+    startsInVariant: 3,
+    endsEarly: 1,
+    endsInsideWord: 3,
+};
+
+// Leaves out the models that need more typos than the best one does.
+const MAX_COST_OVER_BEST = COST.typo / 2;
 
 // With fewer letters than these, a typo makes almost anything match.
 const LETTERS_PER_TYPO = 4;
-const LETTERS_FOR_UNFINISHED_TYPO = 6;
-
-// People add these to a name that does not have them.
-const FILLERS = new Set(
-    'and by the gen generation headphone headphones headset earphones earbuds iem iems wireless bluetooth'.split(' '),
-);
+const LETTERS_FOR_UNFINISHED_TYPO = 5;
 
 /** For each model, what it costs to account for the words so far. Zero means that it cannot be done. */
 type Costs = Uint16Array;
@@ -39,7 +46,7 @@ const applyPhrase = (
 ): boolean => {
     const { marks, starts, models } = index;
     const { first, end, length } = phrase.hits;
-    const phraseCost = COST.phrase + phrase.typos * COST.typo;
+    const phraseCost = COST.phrase + phrase.typos * COST.typo + (phrase.isRespelled ? COST.respelled : 0);
     let isApplied = false;
     for (let entry = first; entry < end; entry++) {
         const model = models[entry];
@@ -77,7 +84,7 @@ const costModels = (index: NameIndex, modelCount: number, words: string[], maxTy
 /** Each reading is tried only if the stricter ones find nothing, so a correct query is never diluted by guesses. */
 const costForgivingly = (index: NameIndex, modelCount: number, words: string[]): Costs | null => {
     const exact = costModels(index, modelCount, words, 0);
-    const keyWords = words.filter((word) => !FILLERS.has(word));
+    const keyWords = unifyWords(words).filter((word) => !DESCRIPTORS.has(word));
     if (exact || keyWords.length === 0) return exact;
     const hasLongWord = keyWords.some((word) => word.length >= 2 * LETTERS_PER_TYPO);
     return (
@@ -96,7 +103,11 @@ const cheapest = (costs: Costs, isWanted: (model: number) => boolean, limit: num
         const bucket = (buckets[cost] ??= []);
         if (bucket.length < limit && isWanted(model)) bucket.push(model);
     }
-    return buckets.flat().slice(0, limit);
+    const best = buckets.findIndex(Boolean);
+    return buckets
+        .slice(best, best + MAX_COST_OVER_BEST)
+        .flat()
+        .slice(0, limit);
 };
 
 /** The numbers of the models whose names have all the words of `text`, best first. */

@@ -4,6 +4,10 @@ import { isNumber } from '../words';
 export interface Alignment {
     inDevice: boolean[];
     inModel: boolean[];
+    /** Whether the partners come in the same order on both sides. */
+    isInOrder: boolean;
+    /** How many of the device's words are initials or cut short. */
+    shortenedCount: number;
 }
 
 /** How many words of each side agree from these positions on, or null if they do not. */
@@ -51,6 +55,8 @@ const cutShort: Rule = (device, deviceAt, model, modelAt) => {
 export const alignWords = (device: string[], model: string[]): Alignment => {
     const inDevice = device.map(() => false);
     const inModel = model.map(() => false);
+    const partners: number[] = [];
+    let shortenedCount = 0;
     for (const rule of [sameLetters, initials, cutShort]) {
         for (let deviceAt = 0; deviceAt < device.length; deviceAt++) {
             for (let modelAt = 0; modelAt < model.length && !inDevice[deviceAt]; modelAt++) {
@@ -59,8 +65,13 @@ export const alignWords = (device: string[], model: string[]): Alignment => {
                 if (!counts) continue;
                 inDevice.fill(true, deviceAt, deviceAt + counts[0]);
                 inModel.fill(true, modelAt, modelAt + counts[1]);
+                partners[deviceAt] = modelAt;
+                if (rule !== sameLetters) shortenedCount++;
             }
         }
     }
-    return { inDevice, inModel };
+    const isInOrder = partners
+        .filter(Number.isInteger)
+        .every((partner, position, all) => position === 0 || partner > all[position - 1]);
+    return { inDevice, inModel, isInOrder, shortenedCount };
 };

@@ -1,5 +1,5 @@
 import { splitTypedWords } from '../words';
-import { unifyGenerations } from './vocabulary';
+import { unifyWords } from '../vocabulary';
 
 // Longer than any model's name with an owner and a serial around it.
 const MAX_NAME_LENGTH = 80;
@@ -17,19 +17,21 @@ const NOISE = [
     // An owner behind: "(Mary's)", " de Marie", " von Jan".
     /\S+['’`´]s\b/i,
     /\s(?:de|del|di|da|do|von|van|od|af|för)\s.*$/i,
+    // A firmware version.
+    /\sv?\d+(?:\.\d+){2,}/i,
     // A profile that some systems append.
     /\s(?:hands-?free|avrcp|a2dp)\b.*$/i,
 ];
 
 // An ending that may be a serial, a copy's number or a note, but may as well be the model: "WF-C500", "Ear (2)".
-const DOUBTFUL_ENDING = /(?:\s*[([].*|\s+-\s.*|\s*#\d+|[-_ ](?=[a-f]*\d)[0-9a-f]{4,}|[-_ ][lr])\s*$/i;
+const DOUBTFUL_ENDING = /(?:[([].*|\s-\s.*|#\d+|[-_ ](?:(?=[a-f]*\d)[0-9a-f]{4,}|0\w{3,}|[lr]))$/i;
 
-/** The words of a device name that may name a model: all of them, then without a doubtful ending if it has one. */
+// Some makers put the model's code in brackets after its trade name.
+const BRACKETED_CODE = /\(([a-z]+-[a-z]*\d[^)]*)\)/i;
+
+/** The ways to read a device name as the words of a model's: the whole of it first, then the likely parts. */
 export const readDeviceName = (deviceName: string): string[][] => {
-    const cleaned = NOISE.reduce(
-        (name, noise) => name.replace(noise, ' ').trim(),
-        deviceName.slice(0, MAX_NAME_LENGTH),
-    );
-    const readings = new Set([cleaned, cleaned.replace(DOUBTFUL_ENDING, '')]);
-    return [...readings].map((reading) => unifyGenerations(splitTypedWords(reading)));
+    const whole = NOISE.reduce((name, noise) => name.replace(noise, ' ').trim(), deviceName.slice(0, MAX_NAME_LENGTH));
+    const readings = new Set([whole, whole.replace(DOUBTFUL_ENDING, ''), BRACKETED_CODE.exec(whole)?.[1] ?? whole]);
+    return [...readings].map((reading) => unifyWords(splitTypedWords(reading)));
 };

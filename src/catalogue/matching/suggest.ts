@@ -1,9 +1,12 @@
 import { everyWord, MARK, narrow, type NameIndex } from '../nameIndex';
 import { findPhrases } from '../phrases';
+import { isTelling } from '../vocabulary';
 import { readDeviceName } from './deviceName';
 import { nameDistance } from './distance';
 
 const MAX_DISTANCE = 0.4;
+// What is left of a name after part of it is set aside must fit a model almost exactly.
+const MAX_DISTANCE_OF_PART = 0.12;
 const MAX_SUGGESTIONS = 5;
 const SHORTLIST_LENGTH = 32;
 
@@ -40,11 +43,12 @@ const startsSomeName = (index: NameIndex, word: string): boolean => {
     );
 };
 
-const closestModels = (index: NameIndex, names: string[], words: string[]): number[] => {
+const closestModels = (index: NameIndex, names: string[], words: string[], maxDistance: number): number[] => {
+    if (!words.some(isTelling)) return [];
     const isBrand = (word: string): boolean => startsSomeName(index, word);
     return shortlist(index, names.length, words)
         .map((model) => ({ model, distance: nameDistance(words, names[model], isBrand) }))
-        .filter(({ distance }) => distance <= MAX_DISTANCE)
+        .filter(({ distance }) => distance <= maxDistance)
         .sort((a, b) => a.distance - b.distance || a.model - b.model)
         .slice(0, MAX_SUGGESTIONS)
         .map(({ model }) => model);
@@ -52,8 +56,8 @@ const closestModels = (index: NameIndex, names: string[], words: string[]): numb
 
 /** The numbers of the models that a Bluetooth or USB device may be, closest first. */
 export const suggestModels = (index: NameIndex, names: string[], deviceName: string): number[] => {
-    for (const words of readDeviceName(deviceName)) {
-        const models = closestModels(index, names, words);
+    for (const [position, words] of readDeviceName(deviceName).entries()) {
+        const models = closestModels(index, names, words, position === 0 ? MAX_DISTANCE : MAX_DISTANCE_OF_PART);
         if (models.length > 0) return models;
     }
     return [];
