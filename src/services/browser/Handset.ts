@@ -31,7 +31,9 @@ const settingsSchema = z.object({
     isOffline: flag,
 });
 
-export interface HandsetState extends z.infer<typeof settingsSchema> {
+type HandsetSettings = z.infer<typeof settingsSchema>;
+
+export interface HandsetState extends HandsetSettings {
     /** The player, while it plays. */
     playing: AudioSession | null;
     /** The phone's own controls cover the app. */
@@ -79,13 +81,13 @@ export class Handset {
     }
 
     requestPermission(name: PermissionName): PermissionState {
-        if (this.state[name] === 'unasked') this.set({ [name]: 'granted' });
+        if (this.state[name] === 'unasked') this.setPermission(name, 'granted');
         return this.permission(name);
     }
 
     /** Refusing also takes back a grant. Afterwards the app has to ask again. */
     refusePermission(name: PermissionName, isRefused: boolean): void {
-        if (isRefused !== (this.state[name] === 'refused')) this.set({ [name]: isRefused ? 'refused' : 'unasked' });
+        if (isRefused !== (this.state[name] === 'refused')) this.setPermission(name, isRefused ? 'refused' : 'unasked');
     }
 
     conditions(): Omit<Conditions, 'trigger'> {
@@ -93,5 +95,13 @@ export class Handset {
         const nowMs = this.nowMs();
         const route = routeOf(device, bluetooth === 'granted');
         return { nowMs, utcOffsetMinutes: this.clock.utcOffsetMinutes(nowMs), route, connection, volumeDb };
+    }
+
+    /** An address that appears or is hidden makes the same headphone a new route, as it does on Android. */
+    private setPermission(name: PermissionName, answer: HandsetSettings[PermissionName]): void {
+        const { device, connection } = this.state;
+        const next = { ...this.state, [name]: answer };
+        const hasMoved = routeOf(device, next.bluetooth === 'granted').key !== this.conditions().route.key;
+        this.set({ ...next, connection: hasMoved ? connection + 1 : connection });
     }
 }

@@ -122,6 +122,10 @@ describe('routes', () => {
         expect(handset.requestPermission('bluetooth')).toBe('denied');
         handset.connect(BUDS);
         expect(await service.read()).toMatchObject({ route: { key: 'name:Buds', mayAsk: false }, pendingRoute: null });
+
+        handset.refusePermission('bluetooth', false);
+        expect(handset.requestPermission('bluetooth')).toBe('granted');
+        expect((await service.read()).pendingRoute?.key).toMatch(/^bluetooth:/);
     });
 
     test('no toast shows while Off', async () => {
@@ -149,7 +153,7 @@ describe('sessions', () => {
         expect(settledEffect()).toBeNull();
 
         await service.setCompatMode(true);
-        expect(await service.read()).toMatchObject({ isCompatMode: true, isPlayingUntuned: false });
+        expect(await service.read()).toMatchObject({ isCompatMode: true, isPlayingUntuned: false, sessions: [] });
         expect(settledEffect()).toEqual(soundIn(CORRECTED).effect);
     });
 

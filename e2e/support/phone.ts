@@ -1,0 +1,91 @@
+// Works the simulated phone as a user would. Each action leaves the panel as it found it, open or closed.
+import { expect, type Locator, type Page } from '@playwright/test';
+
+import { BROWSER_STRINGS } from '../../src/i18n/browser';
+import type { PermissionName, RewardResult } from '../../src/types/services';
+
+const WORDS = BROWSER_STRINGS.phone;
+const PAGE_KEY_DB = 10;
+
+export const phonePanel = (page: Page): Locator => page.getByRole('dialog', { name: WORDS.title });
+
+const control = (page: Page, role: Parameters<Locator['getByRole']>[0], name: string): Locator =>
+    phonePanel(page).getByRole(role, { name, exact: true });
+
+// These three are there only while the panel is open.
+export const tile = (page: Page) => control(page, 'switch', WORDS.tile);
+export const notification = (page: Page) => control(page, 'group', WORDS.statusNotice);
+export const askNotification = (page: Page) => control(page, 'group', WORDS.questionNotice);
+
+export const toast = (page: Page, text: string | RegExp) => page.getByRole('status').filter({ hasText: text });
+
+export const openPhone = async (page: Page) => {
+    await page.getByRole('button', { name: WORDS.title, exact: true }).click();
+    await expect(phonePanel(page)).toBeVisible();
+};
+
+export const closePhone = async (page: Page) => {
+    await control(page, 'button', 'Close').click();
+    await expect(phonePanel(page)).toBeHidden();
+};
+
+/** Runs the steps with the panel open. */
+export const inPhone = async (page: Page, steps: () => Promise<void>) => {
+    const wasOpen = await phonePanel(page).isVisible();
+    if (!wasOpen) await openPhone(page);
+    await steps();
+    if (!wasOpen) await closePhone(page);
+};
+
+const press = (page: Page, name: string) => inPhone(page, () => control(page, 'button', name).click());
+
+const fillAndPress = (page: Page, field: string, text: string, button: string) =>
+    inPhone(page, async () => {
+        await control(page, 'textbox', field).fill(text);
+        await press(page, button);
+    });
+
+const setSwitch = (page: Page, name: string, isOn: boolean) =>
+    inPhone(page, () => control(page, 'switch', name).setChecked(isOn));
+
+export const connectBluetooth = (page: Page, name: string) =>
+    fillAndPress(page, WORDS.deviceName, name, WORDS.connect.bluetooth);
+export const connectUsb = (page: Page, name: string) => fillAndPress(page, WORDS.deviceName, name, WORDS.connect.usb);
+export const connectWired = (page: Page) => press(page, WORDS.connect.wired);
+export const useSpeaker = (page: Page) => press(page, WORDS.connect.speaker);
+
+/** Moves the clock forward to the next "HH:mm". */
+export const setClock = (page: Page, time: string) => fillAndPress(page, WORDS.time, time, WORDS.setClock);
+export const advanceHour = (page: Page) => press(page, WORDS.addHour);
+
+/** Whole dB from −60 to 0. It moves one way only, as volume keys would. */
+export const setVolume = (page: Page, volumeDb: number) =>
+    inPhone(page, async () => {
+        const slider = control(page, 'slider', WORDS.volume);
+        let nowDb = Number(await slider.getAttribute('aria-valuenow'));
+        while (nowDb !== volumeDb) {
+            const isFar = Math.abs(volumeDb - nowDb) >= PAGE_KEY_DB;
+            await slider.press(`${isFar ? 'Page' : 'Arrow'}${volumeDb > nowDb ? 'Up' : 'Down'}`);
+            nowDb += Math.sign(volumeDb - nowDb) * (isFar ? PAGE_KEY_DB : 1);
+            await expect(slider).toHaveAttribute('aria-valuenow', String(nowDb));
+        }
+    });
+
+export const setOffline = (page: Page, isOffline = true) => setSwitch(page, WORDS.quirk.isOffline, isOffline);
+export const refusePermission = (page: Page, name: PermissionName, isRefused = true) =>
+    setSwitch(page, WORDS.refuse[name], isRefused);
+export const refuseGlobalEffect = (page: Page, isRefused = true) =>
+    setSwitch(page, WORDS.quirk.refusesGlobalEffect, isRefused);
+export const hidePlayerSession = (page: Page, isHidden = true) =>
+    setSwitch(page, WORDS.quirk.isPlayerUnannounced, isHidden);
+
+export const setNextVideo = (page: Page, result: RewardResult) =>
+    inPhone(page, () => control(page, 'radio', WORDS.videoResult[result]).click());
+
+export const lapsePurchase = (page: Page) =>
+    inPhone(page, async () => {
+        await press(page, WORDS.lapse);
+        await expect(phonePanel(page).getByText(WORDS.lapsed)).toBeVisible();
+    });
+
+export const tapNotificationOff = (page: Page) => inPhone(page, () => notification(page).getByRole('button').click());

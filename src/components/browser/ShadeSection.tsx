@@ -1,0 +1,51 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { simulatedAudio } from '../../services/browser/browserPhone';
+import { Card } from '../Card';
+import { ListRow } from '../ListRow';
+import { PillButton } from '../PillButton';
+import { SwitchRow } from '../SwitchRow';
+import { useBrowserText } from './useBrowserText';
+
+interface ShadeSectionProps {
+    onOpenApp: () => void;
+}
+
+/** What Android's notification shade would hold. */
+export const ShadeSection = ({ onOpenApp }: ShadeSectionProps): ReactElement => {
+    const t = useBrowserText();
+    const { status, question, isTileOn, tileLabel } = useStore(simulatedAudio.surfaces);
+    return (
+        <Card kind="rows">
+            <SwitchRow
+                title={t('phone.tile')}
+                subtitle={tileLabel ?? undefined}
+                isOn={isTileOn}
+                onChange={(isOn) => void simulatedAudio.setEnabled(isOn)}
+            />
+            {status && (
+                <View role="group" aria-label={t('phone.statusNotice')}>
+                    <ListRow
+                        title={status.title}
+                        subtitle={status.text}
+                        trailing={
+                            <PillButton
+                                kind="tonal"
+                                label={status.offAction}
+                                onPress={() => void simulatedAudio.setEnabled(false)}
+                            />
+                        }
+                    />
+                </View>
+            )}
+            {question && (
+                <View role="group" aria-label={t('phone.questionNotice')}>
+                    <ListRow title={question.title} subtitle={question.text} onPress={onOpenApp} />
+                </View>
+            )}
+            {!status && !question && <ListRow title={t('phone.noNotices')} />}
+        </Card>
+    );
+};

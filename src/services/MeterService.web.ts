@@ -1,0 +1,10 @@
+import type { MeterService } from '../types/services';
+import { localPlayer } from './browser/browserPhone';
+
+export const meterService: MeterService = {
+    isLive: true,
+    subscribe: (onReading) => {
+        onReading(localPlayer.meter.getState());
+        return localPlayer.meter.subscribe((reading) => onReading(reading));
+    },
+};
