@@ -66,6 +66,11 @@ export interface PlanStrings {
     unknownApp: string;
 }
 
+export interface PlanWording {
+    strings: PlanStrings;
+    applied: (label: string) => string;
+}
+
 export interface PlanRules {
     eras: Era[];
     /** Outputs not to ask about: dismissed ones, and those of locked headphones. */

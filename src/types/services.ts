@@ -1,3 +1,4 @@
+import type { MeterReading } from './audio';
 import type { Entitlement, Feature, PurchaseKind } from './records';
 
 export type PermissionName = 'bluetooth' | 'notifications';
@@ -40,4 +41,10 @@ export type RewardResult = 'rewarded' | 'closed' | 'unavailable';
 
 export interface AdService {
     showRewarded: (feature: Feature) => Promise<RewardResult>;
+}
+
+export interface MeterService {
+    isLive: boolean;
+    /** Null while nothing plays. */
+    subscribe: (onReading: (reading: MeterReading | null) => void) => () => void;
 }

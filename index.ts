@@ -1,0 +1,7 @@
+import './src/i18n/i18n';
+
+import { registerRootComponent } from 'expo';
+
+import App from './App';
+
+registerRootComponent(App);

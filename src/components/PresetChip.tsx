@@ -1,0 +1,53 @@
+import { memo } from 'react';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { usePaywall } from '../hooks/usePaywall';
+import { useEqStore } from '../store/useEqStore';
+import { usePalette } from '../theme/paperTheme';
+import type { Preset } from '../types/records';
+import { Chip } from './Chip';
+import { GlyphButton } from './GlyphButton';
+
+interface PresetChipProps {
+    preset: Preset;
+    isSelected: boolean;
+    isLocked: boolean;
+    onDelete: (preset: Preset) => void;
+}
+
+const ChipWithDelete = ({ preset, isSelected, isLocked, onDelete }: PresetChipProps): ReactElement => {
+    const { t } = useTranslation();
+    const palette = usePalette();
+    const openPaywall = usePaywall();
+    const builtInNames: Record<string, string> = t('presets', { returnObjects: true });
+    const handlePress = (): void => {
+        if (!useEqStore.getState().choosePreset(preset)) openPaywall('presets');
+    };
+    return (
+        <View style={styles.pair}>
+            <Chip
+                label={preset.builtin ? builtInNames[preset.id] : preset.name}
+                isSelected={isSelected}
+                isLocked={isLocked}
+                onPress={handlePress}
+            />
+            {!preset.builtin && (
+                <GlyphButton
+                    icon="trash-outline"
+                    size={18}
+                    color={palette.mutedText}
+                    label={t('eq.deletePreset', { name: preset.name })}
+                    onPress={() => onDelete(preset)}
+                />
+            )}
+        </View>
+    );
+};
+
+export const PresetChip = memo(ChipWithDelete);
+
+const styles = StyleSheet.create({
+    pair: { flexDirection: 'row', alignItems: 'center', maxWidth: '100%' },
+});

@@ -1,0 +1,48 @@
+import { useRef } from 'react';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+import type { SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+
+import { DANGER_FILL, ON_COLOR } from '../theme/colors';
+import { RADIUS } from '../theme/metrics';
+import { usePalette } from '../theme/paperTheme';
+import { Glyph } from './Glyph';
+
+interface SwipeToDeleteProps {
+    onDelete: () => void;
+    children: ReactNode;
+}
+
+const renderBin = (): ReactElement => (
+    <View style={styles.bin}>
+        <Glyph name="trash-outline" size={24} color={ON_COLOR} />
+    </View>
+);
+
+/** A shortcut only: those who cannot swipe have a Delete button where the row leads. */
+export const SwipeToDelete = ({ onDelete, children }: SwipeToDeleteProps): ReactElement => {
+    const palette = usePalette();
+    const swipeable = useRef<SwipeableMethods>(null);
+    const handleOpen = (): void => {
+        swipeable.current?.close();
+        onDelete();
+    };
+    return (
+        <ReanimatedSwipeable
+            ref={swipeable}
+            overshootRight={false}
+            renderRightActions={renderBin}
+            onSwipeableWillOpen={handleOpen}
+            containerStyle={styles.row}
+            childrenContainerStyle={{ backgroundColor: palette.card }}
+        >
+            {children}
+        </ReanimatedSwipeable>
+    );
+};
+
+const styles = StyleSheet.create({
+    row: { borderRadius: RADIUS.card },
+    bin: { width: 96, alignItems: 'center', justifyContent: 'center', backgroundColor: DANGER_FILL },
+});

@@ -1,0 +1,44 @@
+import { useDeferredValue, useMemo } from 'react';
+
+import { soundAt } from '../dsp/soundAt';
+import { allowedScenes } from '../rules/scenes';
+import { engineInUse } from '../rules/settings';
+import { toneOf } from '../rules/tone';
+import { recentTable } from '../store/fittedTables';
+import { useAccessStore } from '../store/useAccessStore';
+import { useAudioStore } from '../store/useAudioStore';
+import { useEqStore } from '../store/useEqStore';
+import { useSettingsStore } from '../store/useSettingsStore';
+import type { HeadphoneModel } from '../types/catalogue';
+import type { Headphone } from '../types/records';
+import type { Moment, Sound, Tone } from '../types/sound';
+import { useMoment } from './useMoment';
+
+export interface FittedSound {
+    model: HeadphoneModel | null;
+    tone: Tone;
+    moment: Moment;
+    sound: Sound;
+    sampleRate: number;
+}
+
+/** What this phone's engine is set to for a headphone. It trails a change by a render, so that taps answer at once. */
+export const useFittedSound = (headphone: Headphone | null): FittedSound => {
+    const eq = useEqStore();
+    const access = useAccessStore((store) => store.access);
+    const chosenEngine = useSettingsStore((store) => store.engine);
+    const engine = useAudioStore((audio) => engineInUse(chosenEngine, audio));
+    const sampleRate = useAudioStore((audio) => audio.sampleRate);
+    const moment = useMoment();
+
+    const fit = useMemo(
+        () => (): FittedSound => {
+            const tone = toneOf(headphone, eq, access);
+            const table = recentTable({ tone, scenes: allowedScenes(access) }, { engine, sampleRate });
+            return { model: headphone?.model ?? null, tone, moment, sound: soundAt(table, moment), sampleRate };
+        },
+        [access, engine, eq, headphone, moment, sampleRate],
+    );
+    const deferredFit = useDeferredValue(fit);
+    return useMemo(() => deferredFit(), [deferredFit]);
+};

@@ -1,0 +1,28 @@
+import { useMemo } from 'react';
+
+import { unlockedHeadphones } from '../rules/library';
+import { isHeadphoneRoute } from '../rules/routes';
+import { useAccessStore } from '../store/useAccessStore';
+import { useAudioStore } from '../store/useAudioStore';
+import { useHeadphoneStore } from '../store/useHeadphoneStore';
+import { usePlayingStore } from '../store/usePlayingStore';
+import type { Headphone } from '../types/records';
+
+export const useHeadphone = (id: string | null): Headphone | null =>
+    useHeadphoneStore(({ headphones }) => headphones.find((headphone) => headphone.id === id) ?? null);
+
+export const useUnlockedHeadphones = (): Headphone[] => {
+    const headphones = useHeadphoneStore((store) => store.headphones);
+    const access = useAccessStore((store) => store.access);
+    return useMemo(() => unlockedHeadphones(headphones, access), [headphones, access]);
+};
+
+export const useHeardHeadphone = (): Headphone | null => useHeadphone(usePlayingStore((store) => store.headphoneId));
+
+/** The one that is heard; on the speaker, the last one used, so that its graph is still there. */
+export const useShownHeadphone = (): Headphone | null => {
+    const heardId = usePlayingStore((store) => store.headphoneId);
+    const lastId = useHeadphoneStore((store) => store.active_headphone_id);
+    const isOnHeadphones = useAudioStore(({ route }) => isHeadphoneRoute(route));
+    return useHeadphone(isOnHeadphones ? heardId : lastId);
+};

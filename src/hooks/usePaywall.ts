@@ -1,0 +1,9 @@
+import { useNavigation } from '@react-navigation/native';
+import { useCallback } from 'react';
+
+import type { Feature } from '../types/records';
+
+export const usePaywall = (): ((feature: Feature) => void) => {
+    const navigation = useNavigation();
+    return useCallback((feature) => navigation.navigate('Paywall', { feature }), [navigation]);
+};

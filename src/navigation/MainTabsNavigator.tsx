@@ -1,0 +1,22 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+
+import { EqScreen } from '../screens/EqScreen';
+import { HeadphonesScreen } from '../screens/HeadphonesScreen';
+import { HomeScreen } from '../screens/HomeScreen';
+import { ScenesScreen } from '../screens/ScenesScreen';
+import { SettingsScreen } from '../screens/SettingsScreen';
+import type { TabRoutes } from '../types/navigation';
+import { PillTabBar } from './PillTabBar';
+
+const Tabs = createBottomTabNavigator<TabRoutes>();
+
+export const MainTabsNavigator = (): ReactElement => (
+    <Tabs.Navigator tabBar={(props) => <PillTabBar {...props} />} screenOptions={{ headerShown: false }}>
+        <Tabs.Screen name="Home" component={HomeScreen} />
+        <Tabs.Screen name="Headphones" component={HeadphonesScreen} />
+        <Tabs.Screen name="Eq" component={EqScreen} />
+        <Tabs.Screen name="Scenes" component={ScenesScreen} />
+        <Tabs.Screen name="Settings" component={SettingsScreen} />
+    </Tabs.Navigator>
+);

@@ -1,0 +1,15 @@
+import type { Access, SceneState } from '../types/records';
+import type { SceneId } from '../types/sound';
+
+export const SCENE_IDS = ['everyday', 'commute', 'run', 'night'] as const satisfies SceneId[];
+
+export const INITIAL_SCENES: SceneState = {
+    scene_id: 'everyday',
+    hold: null,
+    schedule: { night_start: '22:00', night_end: '06:00', enabled: false },
+};
+
+export const isSceneLocked = (scene: SceneId, access: Access): boolean =>
+    !access.scenes && (scene === 'run' || scene === 'night');
+
+export const allowedScenes = (access: Access): SceneId[] => SCENE_IDS.filter((scene) => !isSceneLocked(scene, access));

@@ -1,0 +1,112 @@
+import { z } from 'zod';
+
+import { BAND_CENTRES_HZ } from '../../dsp/bands';
+import type { EqState, Grants, Library, SceneState, Settings } from '../../types/records';
+import type { SteppedRange } from '../../utils/numbers';
+import { FEATURES } from '../access';
+import { BALANCE_RANGE, BAND_RANGE, BASS_TUNER_RANGE, REFERENCE_VOLUME_RANGE } from '../eq';
+import { STRENGTH_RANGE } from '../library';
+import { SCENE_IDS } from '../scenes';
+import { parseTime } from '../schedule';
+import type { Shape } from './readStored';
+
+const within = ({ min, max }: SteppedRange): z.ZodNumber => z.number().min(min).max(max);
+
+const text = z.string().min(1);
+const moment = z.iso.datetime();
+const scene = z.enum(SCENE_IDS);
+const time = z.string().refine((value) => parseTime(value) === value);
+const bands = z.array(within(BAND_RANGE)).length(BAND_CENTRES_HZ.length);
+const curve = z.array(z.tuple([z.number().positive(), z.number()])).min(2);
+
+// Far wider than any published correction, and narrow enough that a phone takes the result.
+const filter = z.object({
+    kind: z.enum(['PK', 'LSC', 'HSC']),
+    fc_hz: z.number().positive().max(22050),
+    gain_db: z.number().min(-60).max(60),
+    q: z.number().positive(),
+});
+
+const model = z.object({
+    id: text,
+    name: text,
+    type: z.enum(['over-ear', 'in-ear', 'earbud']),
+    source: text,
+    estimated: z.boolean(),
+    preamp_db: z.number(),
+    filters: z.array(filter),
+    measured: curve,
+    target: curve,
+    target_name: text,
+});
+
+const headphone = z.object({
+    id: text,
+    label: text,
+    model_id: text.nullable(),
+    model: model.nullable(),
+    link_kind: z.enum(['bluetooth', 'wired', 'usb', 'none']),
+    link_key: text.nullable(),
+    device_name: z.string().nullable(),
+    strength: within(STRENGTH_RANGE),
+    auto: z.boolean(),
+    run_trigger: z.boolean(),
+    scene_on_connect: scene.nullable(),
+    created_at: moment,
+    last_used_at: moment,
+});
+
+export const LIBRARY_SHAPE: Shape<Library> = {
+    headphones: { each: headphone },
+    dismissed: { each: z.object({ link_key: text, device_name: z.string().nullable(), dismissed_at: moment }) },
+    active_headphone_id: text.nullable(),
+    picked_connection: z.int().nullable(),
+};
+
+export const EQ_SHAPE: Shape<EqState> = {
+    preset_id: text.nullable(),
+    bands,
+    is_five_band: z.boolean(),
+    presets: {
+        each: z.object({
+            id: text,
+            name: text,
+            builtin: z.literal(false),
+            pro: z.boolean(),
+            bands,
+            is_five_band: z.boolean(),
+            created_at: moment,
+        }),
+    },
+    limiter: z.boolean(),
+    balance: within(BALANCE_RANGE),
+    bass_tuner_db: within(BASS_TUNER_RANGE),
+    night_loudness: z.boolean(),
+    reference_volume_db: within(REFERENCE_VOLUME_RANGE),
+};
+
+export const SCENES_SHAPE: Shape<SceneState> = {
+    scene_id: scene,
+    hold: z.object({ since: moment, trigger_count: z.int() }).nullable(),
+    schedule: z
+        .object({ night_start: time, night_end: time, enabled: z.boolean() })
+        .refine(({ night_start, night_end }) => night_start !== night_end),
+};
+
+export const GRANTS_SHAPE: Shape<Grants> = {
+    entitlement: z.object({
+        pro: z.boolean(),
+        kind: z.enum(['lifetime', 'yearly', 'monthly']).nullable(),
+        expires_at: moment.nullable(),
+        trial: z.boolean(),
+    }),
+    unlocks: { each: z.object({ feature: z.enum(FEATURES), until: moment }) },
+};
+
+export const SETTINGS_SHAPE: Shape<Settings> = {
+    is_onboarded: z.boolean(),
+    engine: z.enum(['auto', 'basic', 'full']),
+    speaker_eq: z.boolean(),
+    notification_style: z.enum(['detailed', 'discreet']),
+    ad_consent: z.boolean(),
+};

@@ -1,0 +1,65 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { BandsCard } from '../components/BandsCard';
+import { EqSlider } from '../components/EqSlider';
+import { GroupLabel } from '../components/GroupLabel';
+import { HeadroomCard } from '../components/HeadroomCard';
+import { LockedRow } from '../components/LockedRow';
+import { LoudnessCard } from '../components/LoudnessCard';
+import { MasterSwitch } from '../components/MasterSwitch';
+import { OutputNoticeStrip } from '../components/OutputNoticeStrip';
+import { PageFrame } from '../components/PageFrame';
+import { PresetSection } from '../components/PresetSection';
+import { RowGroup } from '../components/RowGroup';
+import { BALANCE_RANGE, BASS_TUNER_RANGE } from '../rules/eq';
+import { useAccessStore } from '../store/useAccessStore';
+import { usePlayingStore } from '../store/usePlayingStore';
+import { formatGain, formatShare } from '../utils/format';
+
+export const EqScreen = (): ReactElement => {
+    const { t } = useTranslation();
+    const access = useAccessStore((store) => store.access);
+    const isBypassed = usePlayingStore((store) => store.isBypassed);
+    const formatBalance = (balance: number): string =>
+        balance === 0 ? t('eq.centre') : t(balance < 0 ? 'eq.left' : 'eq.right', { share: formatShare(balance) });
+    return (
+        <PageFrame title={t('eq.title')} trailing={<MasterSwitch />}>
+            {isBypassed && <OutputNoticeStrip />}
+            <BandsCard />
+            <PresetSection />
+            <HeadroomCard />
+            <GroupLabel>{t('eq.more')}</GroupLabel>
+            <RowGroup>
+                <EqSlider field="balance" label={t('eq.balance')} range={BALANCE_RANGE} format={formatBalance} />
+                {!access.bands10 && (
+                    <LockedRow
+                        feature="bands10"
+                        icon="options-outline"
+                        title={t('eq.tenBands')}
+                        subtitle={t('eq.tenBandsHint')}
+                    />
+                )}
+            </RowGroup>
+            <RowGroup>
+                {access.bass ? (
+                    <EqSlider
+                        field="bass_tuner_db"
+                        label={t('eq.bassTuner')}
+                        range={BASS_TUNER_RANGE}
+                        format={formatGain}
+                        hint={t('eq.bassTunerHint')}
+                    />
+                ) : (
+                    <LockedRow
+                        feature="bass"
+                        icon="radio-outline"
+                        title={t('eq.bassTuner')}
+                        subtitle={t('eq.bassTunerHint')}
+                    />
+                )}
+            </RowGroup>
+            <LoudnessCard />
+        </PageFrame>
+    );
+};

@@ -1,0 +1,104 @@
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import { FlashList } from '@shopify/flash-list';
+import { useMemo, useState } from 'react';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { EmptyState } from '../components/EmptyState';
+import { ModelRow } from '../components/ModelRow';
+import { PageFrame } from '../components/PageFrame';
+import { PillButton } from '../components/PillButton';
+import { SearchBar } from '../components/SearchBar';
+import { StatusStrip } from '../components/StatusStrip';
+import { TypeFilter } from '../components/TypeFilter';
+import { Waiting } from '../components/Waiting';
+import { useCatalogue } from '../hooks/useCatalogue';
+import { useDebounced } from '../hooks/useDebounced';
+import { usePageEnd } from '../hooks/usePageEnd';
+import { usePaywall } from '../hooks/usePaywall';
+import { useStableCallback } from '../hooks/useStableCallback';
+import { useHeadphoneStore } from '../store/useHeadphoneStore';
+import { GUTTER } from '../theme/metrics';
+import type { HeadphoneModel, HeadphoneType } from '../types/catalogue';
+import type { RootRoutes } from '../types/navigation';
+
+const DEBOUNCE_MS = 200;
+const RESULT_LIMIT = 500;
+
+export const HeadphoneSearchScreen = ({
+    navigation,
+}: NativeStackScreenProps<RootRoutes, 'HeadphoneSearch'>): ReactElement => {
+    const { t } = useTranslation();
+    const openPaywall = usePaywall();
+    const paddingBottom = usePageEnd();
+    const add = useHeadphoneStore((store) => store.add);
+    const { value: catalogue, retry } = useCatalogue();
+    const [text, setText] = useState('');
+    const [type, setType] = useState<HeadphoneType | null>(null);
+    const query = useDebounced(text, DEBOUNCE_MS).trim();
+    const results = useMemo(() => catalogue?.search(query, type, RESULT_LIMIT), [catalogue, query, type]);
+
+    const addAndShow = (label: string, model: HeadphoneModel | null): void => {
+        // A second tap can land while this screen is leaving.
+        if (!navigation.isFocused()) return;
+        const id = add(label, model);
+        if (id === null) openPaywall('headphones');
+        else navigation.replace('HeadphoneDetail', { id });
+    };
+    const handlePick = useStableCallback((id: string): void => {
+        const model = catalogue?.model(id);
+        if (model) addAndShow(model.name, model);
+    });
+
+    return (
+        <PageFrame hasOwnList title={t('search.title')} onBack={navigation.goBack}>
+            <View style={styles.controls}>
+                <SearchBar text={text} onChange={setText} />
+                <TypeFilter type={type} onChange={setType} />
+                {catalogue?.isStarter && (
+                    <StatusStrip
+                        icon="information-circle"
+                        message={t('search.starter', { models: catalogue.modelCount })}
+                    />
+                )}
+                {catalogue === undefined && <Waiting label={t('search.loading')} />}
+                {catalogue === null && (
+                    <StatusStrip
+                        isProblem
+                        icon="warning"
+                        message={t('search.failed')}
+                        action={{ label: t('common.retry'), onPress: retry }}
+                    />
+                )}
+            </View>
+            {results?.length === 0 ? (
+                <ScrollView
+                    keyboardShouldPersistTaps="handled"
+                    contentContainerStyle={[styles.controls, { paddingBottom }]}
+                >
+                    <EmptyState icon="search-outline" title={t('search.noResults')} text={t('search.noResultsHint')}>
+                        <PillButton
+                            label={t('search.useFlat')}
+                            onPress={() => addAndShow(query || t('search.unnamed'), null)}
+                        />
+                    </EmptyState>
+                </ScrollView>
+            ) : (
+                <FlashList
+                    // A new search starts at its best match.
+                    key={`${type}/${query}`}
+                    data={results}
+                    keyExtractor={({ id }) => id}
+                    renderItem={({ item }) => <ModelRow model={item} onPick={handlePick} />}
+                    keyboardShouldPersistTaps="handled"
+                    contentContainerStyle={{ paddingBottom }}
+                />
+            )}
+        </PageFrame>
+    );
+};
+
+const styles = StyleSheet.create({
+    controls: { gap: 8, paddingHorizontal: GUTTER, paddingBottom: 4 },
+});

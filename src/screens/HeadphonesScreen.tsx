@@ -1,0 +1,55 @@
+import { useNavigation } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AdBanner } from '../components/AdBanner';
+import { HeadphoneDeleteDialog } from '../components/HeadphoneDeleteDialog';
+import { HeadphoneRow } from '../components/HeadphoneRow';
+import { NoHeadphonesState } from '../components/NoHeadphonesState';
+import { PageFrame } from '../components/PageFrame';
+import { PillButton } from '../components/PillButton';
+import { SwipeToDelete } from '../components/SwipeToDelete';
+import { useUnlockedHeadphones } from '../hooks/useHeadphones';
+import { useHeadphoneSearch } from '../hooks/useHeadphoneSearch';
+import { useHeadphoneStore } from '../store/useHeadphoneStore';
+import { usePlayingStore } from '../store/usePlayingStore';
+import type { Headphone } from '../types/records';
+
+export const HeadphonesScreen = (): ReactElement => {
+    const { t } = useTranslation();
+    const navigation = useNavigation();
+    const openSearch = useHeadphoneSearch();
+    const headphones = useHeadphoneStore((store) => store.headphones);
+    const heardId = usePlayingStore((store) => store.headphoneId);
+    const unlocked = useUnlockedHeadphones();
+    const [doomed, setDoomed] = useState<Headphone | null>(null);
+    const handleOpen = useCallback((id: string) => navigation.navigate('HeadphoneDetail', { id }), [navigation]);
+    return (
+        <PageFrame
+            title={t('headphones.title')}
+            trailing={
+                <PillButton
+                    icon="add"
+                    label={t('headphones.add')}
+                    spokenLabel={t('headphones.addSpoken')}
+                    onPress={openSearch}
+                />
+            }
+        >
+            {headphones.length === 0 && <NoHeadphonesState />}
+            {headphones.map((headphone) => (
+                <SwipeToDelete key={headphone.id} onDelete={() => setDoomed(headphone)}>
+                    <HeadphoneRow
+                        headphone={headphone}
+                        isInUse={headphone.id === heardId}
+                        isLocked={!unlocked.includes(headphone)}
+                        onPress={handleOpen}
+                    />
+                </SwipeToDelete>
+            ))}
+            <AdBanner />
+            {doomed && <HeadphoneDeleteDialog headphone={doomed} onClose={() => setDoomed(null)} />}
+        </PageFrame>
+    );
+};

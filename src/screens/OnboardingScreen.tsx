@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../components/AppText';
+import { GlyphTile } from '../components/GlyphTile';
+import { PageFrame } from '../components/PageFrame';
+import { PermissionRow } from '../components/PermissionRow';
+import { PillButton } from '../components/PillButton';
+import { RowGroup } from '../components/RowGroup';
+import { PERMISSION_NAMES, usePermissionStore } from '../store/usePermissionStore';
+import { useSettingsStore } from '../store/useSettingsStore';
+
+export const OnboardingScreen = (): ReactElement => {
+    const { t } = useTranslation();
+    const finishOnboarding = useSettingsStore((store) => store.finishOnboarding);
+    const hasAny = usePermissionStore((store) => PERMISSION_NAMES.some((name) => store[name] === 'granted'));
+    return (
+        <PageFrame>
+            <View style={styles.welcome}>
+                <GlyphTile name="headset" size={72} />
+                <AppText type="screenTitle" role="heading" aria-level={1} maxFontSizeMultiplier={1.3}>
+                    {t('onboarding.title')}
+                </AppText>
+                <AppText isMuted>{t('onboarding.text')}</AppText>
+            </View>
+            <RowGroup label={t('onboarding.permissions')}>
+                {PERMISSION_NAMES.map((name) => (
+                    <PermissionRow key={name} name={name} actionLabel={t('onboarding.allow')} />
+                ))}
+            </RowGroup>
+            <PillButton
+                label={t(hasAny ? 'onboarding.start' : 'onboarding.skip')}
+                onPress={finishOnboarding}
+                style={styles.finish}
+            />
+        </PageFrame>
+    );
+};
+
+const styles = StyleSheet.create({
+    welcome: { flexGrow: 1, justifyContent: 'center', gap: 16, paddingHorizontal: 4, paddingVertical: 20 },
+    finish: { marginTop: 12, minHeight: 56, borderRadius: 28 },
+});

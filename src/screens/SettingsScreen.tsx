@@ -1,0 +1,80 @@
+import { useNavigation } from '@react-navigation/native';
+import Constants from 'expo-constants';
+import { useState } from 'react';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
+
+import { ChoiceRow } from '../components/ChoiceRow';
+import { ConfirmDialog } from '../components/ConfirmDialog';
+import { ListRow } from '../components/ListRow';
+import { PageFrame } from '../components/PageFrame';
+import { PermissionRow } from '../components/PermissionRow';
+import { PlanGroup } from '../components/PlanGroup';
+import { RowGroup } from '../components/RowGroup';
+import { SoundSettingsGroup } from '../components/SoundSettingsGroup';
+import { deleteAllData } from '../store/lifecycle';
+import { PERMISSION_NAMES, usePermissionStore } from '../store/usePermissionStore';
+import { useSettingsStore } from '../store/useSettingsStore';
+
+const NOTIFICATION_STYLES = ['detailed', 'discreet'] as const;
+
+export const SettingsScreen = (): ReactElement => {
+    const { t } = useTranslation();
+    const navigation = useNavigation();
+    const { notification_style, change } = useSettingsStore();
+    const openAppSettings = usePermissionStore((store) => store.openAppSettings);
+    const [isDeleting, setIsDeleting] = useState(false);
+    return (
+        <PageFrame title={t('settings.title')}>
+            <SoundSettingsGroup />
+            <RowGroup label={t('settings.phone')}>
+                {PERMISSION_NAMES.map((name) => (
+                    <PermissionRow key={name} name={name} actionLabel={t('permissions.grant')} />
+                ))}
+                <ChoiceRow
+                    icon="chatbox-outline"
+                    title={t('settings.notificationStyle')}
+                    value={notification_style}
+                    choices={NOTIFICATION_STYLES.map((value) => ({
+                        value,
+                        title: t(`settings.styles.${value}`),
+                        subtitle: t(`settings.styleHints.${value}`),
+                    }))}
+                    onChange={(value) => change({ notification_style: value })}
+                />
+                {Platform.OS === 'android' && (
+                    <ListRow
+                        icon="battery-half-outline"
+                        title={t('settings.battery')}
+                        subtitle={t('settings.batteryHint')}
+                        onPress={openAppSettings}
+                    />
+                )}
+            </RowGroup>
+            <PlanGroup />
+            <RowGroup label={t('settings.about')}>
+                <ListRow
+                    icon="information-circle-outline"
+                    title={t('settings.credits')}
+                    subtitle={t('settings.version', { version: Constants.expoConfig?.version ?? '' })}
+                    onPress={() => navigation.navigate('Credits')}
+                />
+                <ListRow
+                    isDanger
+                    icon="trash-outline"
+                    title={t('settings.deleteAll')}
+                    onPress={() => setIsDeleting(true)}
+                />
+            </RowGroup>
+            {isDeleting && (
+                <ConfirmDialog
+                    title={t('settings.deleteAllTitle')}
+                    message={t('settings.deleteAllText')}
+                    onConfirm={deleteAllData}
+                    onClose={() => setIsDeleting(false)}
+                />
+            )}
+        </PageFrame>
+    );
+};

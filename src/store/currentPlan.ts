@@ -1,0 +1,28 @@
+import { planWording } from '../i18n/planWording';
+import { outlinePlan } from '../rules/planOutline';
+import type { PlanOutline } from '../rules/planOutline';
+import { lookUp } from '../rules/service/lookUp';
+import { engineInUse } from '../rules/settings';
+import { withDraft } from '../rules/tone';
+import type { Choice } from '../types/plan';
+import type { Draft } from '../types/records';
+import type { EngineTarget } from '../types/sound';
+import { currentConditions, useAudioStore } from './useAudioStore';
+import { readUserData } from './userData';
+
+export interface CurrentPlan extends PlanOutline {
+    choice: Choice;
+    target: EngineTarget;
+}
+
+export const currentPlan = (draft: Draft | null = null): CurrentPlan => {
+    const data = withDraft(readUserData(), draft);
+    const audio = useAudioStore.getState();
+    const conditions = currentConditions();
+    const outline = outlinePlan(data, conditions.nowMs, planWording(data.settings.notification_style));
+    return {
+        ...outline,
+        choice: lookUp(outline.rules, conditions),
+        target: { engine: engineInUse(data.settings.engine, audio), sampleRate: audio.sampleRate },
+    };
+};

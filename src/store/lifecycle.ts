@@ -1,0 +1,64 @@
+import { audioService } from '../services/AudioService';
+import { clockService } from '../services/ClockService';
+import { currentPlan } from './currentPlan';
+import { planSender } from './PlanSender';
+import { useAccessStore } from './useAccessStore';
+import { adoptSnapshot, useAudioStore } from './useAudioStore';
+import { setDraft, useDraftStore } from './useDraftStore';
+import { useGrantStore } from './useGrantStore';
+import { useHeadphoneStore } from './useHeadphoneStore';
+import { usePermissionStore } from './usePermissionStore';
+import { usePlayingStore } from './usePlayingStore';
+import { CHOICE_STORES, clearUserData, loadUserData } from './userData';
+
+const follow = (cause: 'user' | 'automatic'): void => {
+    const { output, owner, scene, sceneCause, loudnessStep, trigger } = currentPlan().choice;
+    const headphoneId = output?.headphoneId ?? null;
+    usePlayingStore.setState({
+        headphoneId,
+        isBypassed: owner === null,
+        scene,
+        sceneCause,
+        loudnessStep,
+        triggerCount: trigger.count,
+    });
+    planSender.update(cause);
+    if (headphoneId !== null) useHeadphoneStore.getState().noteHeard(headphoneId);
+};
+
+/** The tile, the notification and the system settings may all have changed things meanwhile. */
+export const enterForeground = async (): Promise<void> => {
+    await Promise.all([useAudioStore.getState().refresh(), usePermissionStore.getState().refresh()]);
+    useAccessStore.getState().keepTime();
+    void useGrantStore.getState().refreshEntitlement();
+};
+
+export const leaveForeground = (): void => {
+    setDraft(null);
+    planSender.finish();
+};
+
+/** Loads the stored data and then ties the stores to the services. False when the data cannot be used. */
+export const startUp = async (): Promise<boolean> => {
+    if (!(await loadUserData())) return false;
+    audioService.subscribe(adoptSnapshot);
+    await enterForeground();
+
+    const { keepTime } = useAccessStore.getState();
+    clockService.subscribe(keepTime);
+    useGrantStore.subscribe(keepTime);
+    for (const store of CHOICE_STORES) store.subscribe(() => follow('user'));
+    for (const store of [useAccessStore, useAudioStore]) store.subscribe(() => follow('automatic'));
+    useDraftStore.subscribe(({ draft }, before) => {
+        if (draft !== before.draft) planSender.slide(draft);
+    });
+    follow('automatic');
+    return true;
+};
+
+export const deleteAllData = async (): Promise<void> => {
+    await useAudioStore.getState().erase();
+    planSender.forget();
+    await clearUserData();
+    await useGrantStore.getState().refreshEntitlement();
+};

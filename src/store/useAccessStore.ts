@@ -1,0 +1,41 @@
+import { create } from 'zustand';
+import { shallow } from 'zustand/shallow';
+
+import { accessAt, expiriesMs, isPro } from '../rules/access';
+import { clockService } from '../services/ClockService';
+import type { Access } from '../types/records';
+import { MINUTE_MS } from '../utils/time';
+import { useGrantStore } from './useGrantStore';
+
+/** What the grants allow at this minute. */
+interface AccessStore {
+    nowMs: number;
+    access: Access;
+    isPro: boolean;
+    /** Reads the clock, and does so again at the next minute or expiry. */
+    keepTime: () => void;
+}
+
+let timer: ReturnType<typeof setTimeout> | undefined;
+
+export const useAccessStore = create<AccessStore>()((set, get) => ({
+    nowMs: 0,
+    access: accessAt(useGrantStore.getState(), 0),
+    isPro: false,
+    keepTime: () => {
+        const nowMs = clockService.nowMs();
+        const grants = useGrantStore.getState();
+        const access = accessAt(grants, nowMs);
+        set({
+            nowMs,
+            access: shallow(access, get().access) ? get().access : access,
+            isPro: isPro(grants.entitlement, nowMs),
+        });
+
+        const nextMs = Math.min(nowMs - (nowMs % MINUTE_MS) + MINUTE_MS, ...expiriesMs(grants, nowMs));
+        clearTimeout(timer);
+        timer = setTimeout(get().keepTime, nextMs - nowMs);
+    },
+}));
+
+export const currentAccess = (): Access => useAccessStore.getState().access;

@@ -1,0 +1,24 @@
+import { create } from 'zustand';
+
+import type { SceneCause } from '../types/plan';
+import type { Moment } from '../types/sound';
+
+/** The plan's choice for the present output and time, which the service makes the same way. */
+export interface PlayingStore extends Moment {
+    headphoneId: string | null;
+    isBypassed: boolean;
+    sceneCause: SceneCause;
+    triggerCount: number;
+    /** The service does not have the latest settings. */
+    isPlanUnsent: boolean;
+}
+
+export const usePlayingStore = create<PlayingStore>()(() => ({
+    headphoneId: null,
+    isBypassed: true,
+    scene: 'everyday',
+    sceneCause: 'own',
+    loudnessStep: 0,
+    triggerCount: 0,
+    isPlanUnsent: false,
+}));

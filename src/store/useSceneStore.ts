@@ -1,0 +1,42 @@
+import { create } from 'zustand';
+import { persist } from 'zustand/middleware';
+import { shallow } from 'zustand/shallow';
+
+import { INITIAL_SCENES, isSceneLocked } from '../rules/scenes';
+import { SCENES_SHAPE } from '../rules/stored/shapes';
+import { clockService } from '../services/ClockService';
+import type { SceneState, Schedule } from '../types/records';
+import type { SceneId } from '../types/sound';
+import { isoOf } from '../utils/time';
+import { storedAs } from './storage';
+import { currentAccess } from './useAccessStore';
+import { usePlayingStore } from './usePlayingStore';
+
+interface SceneStore extends SceneState {
+    /** Gives false, and changes nothing, where Pro is needed. */
+    chooseScene: (scene: SceneId) => boolean;
+    changeSchedule: (change: Partial<Schedule>) => void;
+}
+
+export const useSceneStore = create<SceneStore>()(
+    persist(
+        (set, get) => ({
+            ...INITIAL_SCENES,
+            chooseScene: (scene) => {
+                if (isSceneLocked(scene, currentAccess())) return false;
+                const hold = {
+                    since: isoOf(clockService.nowMs()),
+                    trigger_count: usePlayingStore.getState().triggerCount,
+                };
+                set({ scene_id: scene, hold });
+                return true;
+            },
+            changeSchedule: (change) => {
+                const schedule = { ...get().schedule, ...change };
+                // A new schedule is a trigger starting, so it ends an earlier choice's hold.
+                if (!shallow(schedule, get().schedule)) set({ schedule, hold: null });
+            },
+        }),
+        storedAs<SceneState, SceneStore>('scenes', SCENES_SHAPE),
+    ),
+);

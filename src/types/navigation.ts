@@ -1,0 +1,27 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+
+import type { Feature } from './records';
+
+export type TabRoutes = {
+    Home: undefined;
+    Headphones: undefined;
+    Eq: undefined;
+    Scenes: undefined;
+    Settings: undefined;
+};
+
+export type RootRoutes = {
+    Onboarding: undefined;
+    Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+    HeadphoneSearch: undefined;
+    HeadphoneDetail: { id: string };
+    Paywall: { feature: Feature } | undefined;
+    Credits: undefined;
+};
+
+declare global {
+    namespace ReactNavigation {
+        // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+        interface RootParamList extends RootRoutes {}
+    }
+}
