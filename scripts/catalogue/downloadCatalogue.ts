@@ -7,7 +7,7 @@ import { DATA_PATTERNS } from './findFiles';
 import type { Places } from './places';
 
 /** Builds the asset from one commit of AutoEq, fetching only the data files. The whole repository is gigabytes. */
-export const downloadCatalogue = ({ repository, commit, assetFile }: Places): void => {
+export const downloadCatalogue = ({ repository, commit, assetFile }: Omit<Places, 'folders'>): void => {
     const folder = mkdtempSync(path.join(tmpdir(), 'autoeq-'));
     const git = (...args: string[]): void => {
         const { status, error } = spawnSync('git', ['-C', folder, ...args], { stdio: ['ignore', 2, 2] });

@@ -3,8 +3,10 @@ import { readAsset } from './assetFile';
 import { buildCatalogue } from './buildCatalogue';
 import { PLACES, type Places } from './places';
 
+type LocalPlaces = Pick<Places, 'assetFile' | 'folders'>;
+
 /** Keeps a usable asset, or builds one from the first folder that exists. False if there is neither. */
-export const keepOrBuildCatalogue = ({ assetFile, folders }: Places): boolean => {
+export const keepOrBuildCatalogue = ({ assetFile, folders }: LocalPlaces): boolean => {
     if (readAsset(assetFile)) return true;
     for (const folder of folders) {
         if (existsSync(folder)) {
@@ -17,7 +19,7 @@ export const keepOrBuildCatalogue = ({ assetFile, folders }: Places): boolean =>
 };
 
 /** Gets the best catalogue that needs no network ready for the bundler. */
-export const ensureCatalogue = async (places: Places = PLACES): Promise<{ isStarter: boolean }> => {
+export const ensureCatalogue = async (places: LocalPlaces = PLACES): Promise<{ isStarter: boolean }> => {
     if (keepOrBuildCatalogue(places)) return { isStarter: false };
     // The bundler would take an unusable file in place of the starter set.
     rmSync(places.assetFile, { force: true });

@@ -27,14 +27,17 @@ const OTHER_SPELLINGS = new Map([
  * A typo is a letter that is wrong, missing, extra, or swapped with the next.
  */
 export const findPhrases = (index: NameIndex, words: string[], firstWord: number, maxTypos: number): Phrase[] => {
-    const phrases: Phrase[] = [];
+    // Different typos often lead to the same text, which is then kept and followed only once.
+    const phrases = new Map<string, Phrase>();
     let respelledWords = 0;
 
     const walk = (hits: Hits | null, wordAt: number, letterAt: number, typos: number, typosLeft: number): void => {
         if (!hits || wordAt === words.length) return;
         const word = words[wordAt];
         if (letterAt === word.length) {
-            phrases.push({ nextWord: wordAt + 1, hits, typos, isRespelled: respelledWords > 0 });
+            const key = `${wordAt} ${hits.first} ${hits.length}`;
+            if ((phrases.get(key)?.typos ?? Infinity) <= typos) return;
+            phrases.set(key, { nextWord: wordAt + 1, hits, typos, isRespelled: respelledWords > 0 });
             walk(hits, wordAt + 1, 0, typos, typosLeft);
             return;
         }
@@ -63,5 +66,5 @@ export const findPhrases = (index: NameIndex, words: string[], firstWord: number
     };
 
     walk(everyWord(index), firstWord, 0, 0, maxTypos);
-    return phrases;
+    return [...phrases.values()];
 };

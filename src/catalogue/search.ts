@@ -24,6 +24,9 @@ const MAX_COST_OVER_BEST = COST.typo / 2;
 const LETTERS_PER_TYPO = 4;
 const LETTERS_FOR_UNFINISHED_TYPO = 5;
 
+// Looking for typos is the slow part, and text longer than this is pasted, not typed.
+const MAX_WORDS_WITH_TYPOS = 14;
+
 /** For each model, what it costs to account for the words so far. Zero means that it cannot be done. */
 type Costs = Uint16Array;
 
@@ -61,13 +64,17 @@ const applyPhrase = (
 };
 
 /** The cheapest way to cut all the words into phrases of each model's name, or null if no name has them all. */
-const costModels = (index: NameIndex, modelCount: number, words: string[], maxTypos: number): Costs | null => {
+const costModels = (
+    index: NameIndex,
+    modelCount: number,
+    words: string[],
+    maxTypos: (word: string) => number,
+): Costs | null => {
     const costsUpTo: (Costs | undefined)[] = [new Uint16Array(modelCount).fill(1)];
     words.forEach((word, position) => {
         const before = costsUpTo[position];
         if (!before) return;
-        const typosHere = Math.min(maxTypos, word.length < 2 * LETTERS_PER_TYPO ? 1 : 2);
-        for (const phrase of findPhrases(index, words, position, typosHere)) {
+        for (const phrase of findPhrases(index, words, position, maxTypos(word))) {
             const { nextWord, typos } = phrase;
             const letters = words.slice(position, nextWord).join('').length;
             if (letters < typos * LETTERS_PER_TYPO) continue;
@@ -81,17 +88,25 @@ const costModels = (index: NameIndex, modelCount: number, words: string[], maxTy
     return costsUpTo[words.length] ?? null;
 };
 
+// The walk for two typos is slow, so it is made only from a word that can be read in no other way.
+const needsTwoTypos = (index: NameIndex, word: string): boolean =>
+    word.length >= 2 * LETTERS_PER_TYPO &&
+    findPhrases(index, [word], 0, 1).length === 0 &&
+    findPhrases(index, [word], 0, 2).length > 0;
+
 /** Each reading is tried only if the stricter ones find nothing, so a correct query is never diluted by guesses. */
 const costForgivingly = (index: NameIndex, modelCount: number, words: string[]): Costs | null => {
-    const exact = costModels(index, modelCount, words, 0);
     const keyWords = unifyWords(words).filter((word) => !DESCRIPTORS.has(word));
-    if (exact || keyWords.length === 0) return exact;
-    const hasLongWord = keyWords.some((word) => word.length >= 2 * LETTERS_PER_TYPO);
-    return (
-        (keyWords.length < words.length ? costModels(index, modelCount, keyWords, 0) : null) ??
-        costModels(index, modelCount, keyWords, 1) ??
-        (hasLongWord ? costModels(index, modelCount, keyWords, 2) : null)
-    );
+    const wordings = keyWords.length === 0 || keyWords.join() === words.join() ? [words] : [words, keyWords];
+    const isTyped = words.length <= MAX_WORDS_WITH_TYPOS;
+    for (const maxTypos of isTyped ? [0, 1] : [0]) {
+        for (const wording of wordings) {
+            const costs = costModels(index, modelCount, wording, () => maxTypos);
+            if (costs) return costs;
+        }
+    }
+    const garbled = isTyped ? keyWords.find((word) => needsTwoTypos(index, word)) : undefined;
+    return garbled ? costModels(index, modelCount, keyWords, (word) => (word === garbled ? 2 : 1)) : null;
 };
 
 // Costs are small whole numbers, so one pass into buckets does the work of a sort.

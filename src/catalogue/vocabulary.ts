@@ -25,11 +25,12 @@ const IN_FULL = new Map([
     ['mkiii', ['3']],
     ['tw', ['true', 'wireless']],
     ['tws', ['true', 'wireless']],
+    ['plt', ['plantronics']],
     ['hp', ['headphones']],
     ['eb', ['earbuds']],
     ['ebs', ['earbuds']],
 ]);
-const GENERATION_WORDS = wordSet('gen generation mk mark');
+const GENERATION_WORDS = wordSet('gen generation mk mark series');
 const ORDINALS = wordSet('1st 2nd 3rd 4th');
 
 /** One spelling for each idea: "II", "Mk 2", "Gen 2", "2nd generation" and "2.0" all become "2". */

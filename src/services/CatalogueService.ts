@@ -1,13 +1,15 @@
+import type { CatalogueAsset } from '../catalogue/asset';
 import { openCatalogue } from '../catalogue/openCatalogue';
 import type { Catalogue } from '../types/catalogue';
 
-class CatalogueService {
+export class CatalogueService {
     private loading: Promise<Catalogue> | null = null;
+
+    constructor(private readonly importAsset: () => Promise<{ default: CatalogueAsset }>) {}
 
     /** Reads the asset on first use, so that start-up does not pay for it. After a failure, the next call tries again. */
     load(): Promise<Catalogue> {
-        // metro.config.js puts the full catalogue in this module's place when there is one.
-        this.loading ??= import('../catalogue/starterAsset')
+        this.loading ??= this.importAsset()
             .then((asset) => openCatalogue(asset.default))
             .catch((error: unknown) => {
                 this.loading = null;
@@ -17,4 +19,5 @@ class CatalogueService {
     }
 }
 
-export const catalogueService = new CatalogueService();
+// metro.config.js puts the full catalogue in this module's place when there is one.
+export const catalogueService = new CatalogueService(() => import('../catalogue/starterAsset'));

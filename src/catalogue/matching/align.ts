@@ -4,8 +4,8 @@ import { isNumber } from '../words';
 export interface Alignment {
     inDevice: boolean[];
     inModel: boolean[];
-    /** Whether the partners come in the same order on both sides. */
-    isInOrder: boolean;
+    /** The positions of the model's paired words, in the order in which the device has them. */
+    order: number[];
     /** How many of the device's words are initials or cut short. */
     shortenedCount: number;
 }
@@ -70,8 +70,5 @@ export const alignWords = (device: string[], model: string[]): Alignment => {
             }
         }
     }
-    const isInOrder = partners
-        .filter(Number.isInteger)
-        .every((partner, position, all) => position === 0 || partner > all[position - 1]);
-    return { inDevice, inModel, isInOrder, shortenedCount };
+    return { inDevice, inModel, order: partners.filter(Number.isInteger), shortenedCount };
 };

@@ -17,6 +17,8 @@ const NOISE = [
     // An owner behind: "(Mary's)", " de Marie", " von Jan".
     /\S+['’`´]s\b/i,
     /\s(?:de|del|di|da|do|von|van|od|af|för)\s.*$/i,
+    // A possessive ending on the model, as in Turkish: "Pro'su".
+    /['’][a-zıü]{1,2}$/,
     // A firmware version.
     /\sv?\d+(?:\.\d+){2,}/i,
     // A profile that some systems append.
@@ -24,7 +26,7 @@ const NOISE = [
 ];
 
 // An ending that may be a serial, a copy's number or a note, but may as well be the model: "WF-C500", "Ear (2)".
-const DOUBTFUL_ENDING = /(?:[([].*|\s-\s.*|#\d+|[-_ ](?:(?=[a-f]*\d)[0-9a-f]{4,}|0\w{3,}|[lr]))$/i;
+const DOUBTFUL_ENDING = /(?:[([].*|\s[-–—/|]\s.*|#\d+|[-_ ](?:(?=[a-f]*\d)[0-9a-f]{4,}|0\w{3,}|[lr]))$/i;
 
 // Some makers put the model's code in brackets after its trade name.
 const BRACKETED_CODE = /\(([a-z]+-[a-z]*\d[^)]*)\)/i;

@@ -10,7 +10,7 @@ const EXTRA = { descriptor: 0.04, before: 0.15, after: 0.3 };
 /** What a word of the model's name costs when the device's name lacks it. Devices drop the start, seldom the end. */
 const MISSING = { brand: 0.02, variant: 0.01, descriptor: 0.03, series: 0.07, word: 0.15, tier: 0.2, number: 0.25 };
 
-// "Buds2 Pro" is nearer to "Galaxy Buds2 Pro" than to "Buds Pro 2".
+// "Buds2 Pro" is nearer to "Galaxy Buds2 Pro" than to "Buds Pro 2". The brand may stand anywhere.
 const OUT_OF_ORDER = 0.1;
 const SHORTENED_WORD = 0.02;
 
@@ -23,6 +23,8 @@ const LETTERS_TO_COUNT = 3;
 const LETTERS_TO_CONVINCE = 7;
 
 const isModelNumber = (word: string): boolean => isNumber(word) && word.length > 1;
+
+const isRising = (values: number[]): boolean => values.every((value, at) => at === 0 || value > values[at - 1]);
 
 const extraCost = (device: string[], inDevice: boolean[], isBrand: (word: string) => boolean): number => {
     const firstShared = inDevice.indexOf(true);
@@ -84,7 +86,7 @@ export const nameDistance = (device: string[], modelName: string, isBrand: (word
         extraDescriptors.length * EXTRA.descriptor,
         hasBrand ? 0 : MISSING.brand,
         inVariant.includes(false) ? MISSING.variant : 0,
-        aligned.isInOrder ? 0 : OUT_OF_ORDER,
+        isRising(aligned.order.filter((position) => position >= parts.brand.length)) ? 0 : OUT_OF_ORDER,
         aligned.shortenedCount * SHORTENED_WORD,
     ];
     return Math.min(
