@@ -51,7 +51,11 @@ export const LocalPlayerCard = (): ReactElement => {
                 <StatusStrip
                     isProblem
                     icon="alert-circle-outline"
-                    message={t(`player.${problem.kind}`, { ...problem, limitMb: MAX_FILE_MB })}
+                    message={
+                        problem.kind === 'noAudio'
+                            ? t('player.noAudio')
+                            : t(`player.${problem.kind}`, { fileName: problem.fileName, limitMb: MAX_FILE_MB })
+                    }
                 />
             )}
         </Card>
