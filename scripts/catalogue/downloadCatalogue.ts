@@ -20,6 +20,8 @@ export const downloadCatalogue = ({ repository, commit, assetFile }: Omit<Places
     try {
         console.error(`Downloading AutoEq's data from ${repository} at ${commit}`);
         git('init', '--quiet');
+        // Some of AutoEq's paths are longer than Windows allows by default.
+        git('config', 'core.longpaths', 'true');
         git('remote', 'add', 'origin', repository);
         git('sparse-checkout', 'set', '--no-cone', ...DATA_PATTERNS);
         git('fetch', '--depth=1', '--filter=blob:none', 'origin', commit);

@@ -17,7 +17,7 @@ export interface Result extends Rating {
     curvePath: string | null;
 }
 
-export interface DataFiles {
+interface DataFiles {
     /** Best-ranked first. */
     results: Result[];
     /** Filter files in a folder that names no type of headphone. */

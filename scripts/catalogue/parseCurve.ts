@@ -12,8 +12,6 @@ const toNumber = (cell: string | undefined): number => (cell ? Number(cell) : Na
 export const parseCurve = (bytes: Buffer): CurvePoint[] => {
     const rows = parse(bytes, {
         bom: true,
-        comment: '#',
-        comment_no_infix: true,
         delimiter: [',', ';', '\t'],
         record_delimiter: ['\r\n', '\n', '\r'],
         relax_column_count: true,

@@ -56,6 +56,7 @@ test.each([
 test.each([
     ['no header', CURVE.replace('raw', 'spl'), 'no header'],
     ['a missing level', CURVE.replace('0.25', ''), '"1000.00,"'],
+    ['a spreadsheet error', CURVE.replace('1000.00', '#N/A'), '#n/a'],
     ['decimal commas', CURVE.replace(/,/g, ';').replace(/\./g, ','), 'decimal points'],
     ['its end cut off', CURVE.replace('20000.00,-12\n', ''), 'does not cover'],
 ])('a curve with %s is refused', (_, text, message) => {

@@ -1,14 +1,14 @@
 import type { HeadphoneType } from '../../src/types/catalogue';
 
 /** Where a result was measured. `rig` is empty for a source that has only one. */
-export interface Bench {
+interface Bench {
     source: string;
     rig: string;
     type: HeadphoneType;
 }
 
 /** The target that AutoEq's filters for a bench aim at: a file in `targets/` and the bass shelf added to it. */
-export interface Aim {
+interface Aim {
     targetFile: string;
     bassDb: number;
 }

@@ -7,7 +7,7 @@ const ACCENTS_AND_TRADE_MARKS = /[\u0300-\u036f™]/g;
 const WORD = /[a-z]+|[0-9]+|[\u0370-\u1fff\u3040-\ud7ff]+|\+/g;
 
 /** Lower-case words without accents or punctuation: "WH-1000XM4" gives wh, 1000, xm, 4. */
-export const splitWords = (text: string): string[] => {
+const splitWords = (text: string): string[] => {
     const folded = text
         .normalize('NFD')
         .replace(ACCENTS_AND_TRADE_MARKS, '')
@@ -21,7 +21,7 @@ export const splitWords = (text: string): string[] => {
 export const splitTypedWords = (text: string): string[] =>
     splitWords(text.replace(/\bb ?& ?o\b/i, 'bang olufsen').replace(/\bb ?& ?w\b/i, 'bowers wilkins'));
 
-export interface NameParts {
+interface NameParts {
     /** The first word as written, which is the brand or the start of it. */
     brand: string[];
     model: string[];

@@ -1,7 +1,7 @@
 import { isNumber } from '../words';
 
 /** Which words of each side found a partner on the other. */
-export interface Alignment {
+interface Alignment {
     inDevice: boolean[];
     inModel: boolean[];
     /** The positions of the model's paired words, in the order in which the device has them. */
