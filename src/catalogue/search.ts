@@ -6,7 +6,7 @@ import { splitTypedWords } from './words';
 // Longer than any name, so the rest of a pasted paragraph could not help.
 const MAX_QUERY_LENGTH = 120;
 
-// Two phrases always cost more than one, so words typed in the name's own order win.
+// Every phrase has a price, so words typed in the name's own order, which make one phrase, come first.
 const COST = {
     phrase: 3,
     typo: 64,
