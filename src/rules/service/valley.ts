@@ -28,14 +28,15 @@ const hasSameCutoffs = (from: EqBand[], to: EqBand[]): boolean =>
 
 const lowerEdge = (bands: EqBand[], index: number): number => (index === 0 ? 0 : bands[index - 1][0]);
 
-/** The most that a half-written stage can exceed the finished one: a band may cover its old and its new range. */
-const overshootDb = (from: EqBand[], to: EqBand[]): number =>
-    to.reduce((worstDb, [cutoffHz, gainDb], index) => {
+/** The most that a half-written stage can exceed the finished one: old or new, a band may start at either edge. */
+const overshootDb = (from: EqBand[], to: EqBand[]): number => {
+    const excessDb = ([cutoffHz, gainDb]: EqBand, index: number): number => {
         const lowHz = Math.min(lowerEdge(from, index), lowerEdge(to, index));
-        const highHz = Math.max(from[index][0], cutoffHz);
-        const covered = to.filter(([edgeHz], other) => edgeHz > lowHz && lowerEdge(to, other) < highHz);
-        return Math.max(worstDb, Math.max(from[index][1], gainDb) - Math.min(...covered.map((band) => band[1])));
-    }, 0);
+        const covered = to.filter(([edgeHz], other) => edgeHz > lowHz && lowerEdge(to, other) < cutoffHz);
+        return gainDb - Math.min(...covered.map((band) => band[1]));
+    };
+    return Math.max(0, ...from.map(excessDb), ...to.map(excessDb));
+};
 
 const lowerBands = (from: EqBand[], to: EqBand[]): EqBand[] =>
     from.map(([cutoffHz, gainDb], index) => [cutoffHz, Math.min(gainDb, to[index][1])]);

@@ -1,0 +1,24 @@
+import { buildSoundTable, momentsOf } from '../../dsp/soundTable';
+import { CORRECTIONS, ENGINE_IDS, toneOf } from '../../dsp/testing/tones';
+import { readPlan } from './planSchema';
+import { planWith, readShared } from './testing/vectors';
+
+test('opens a plan stored in format 1', () => {
+    expect(readPlan(planWith())).toEqual({ plan: planWith(), problem: null });
+});
+
+test.each(readShared('vectors/planChecks.json').cases)('$name: $problem', ({ set, problem }: any) => {
+    expect(readPlan(planWith(set)).problem).toBe(problem);
+});
+
+test.each([[null], ['plan'], [[]], [{}]])('%j is damaged', (document) => {
+    expect(readPlan(document)).toEqual({ plan: null, problem: 'damaged' });
+});
+
+test.each(ENGINE_IDS)('takes what the fit makes of extreme settings on the %s engine', (engine) => {
+    const bands = [12, -12, 12, -12, 12, -12, 12, -12, 12, -12];
+    const tone = toneOf({ filters: CORRECTIONS.earPods, bands, bassTunerDb: 12, balance: -1, hasLoudness: true });
+    const moments = momentsOf(tone, ['everyday', 'commute', 'run', 'night']);
+    const tables = [44100, 48000, 96000].map((sampleRate) => buildSoundTable(tone, { engine, sampleRate }, moments));
+    expect(readPlan(JSON.parse(JSON.stringify(planWith({ 'sounds.xm4': tables })))).problem).toBeNull();
+});
