@@ -1,4 +1,4 @@
-import AxeBuilder from '@axe-core/playwright';
+import { AxeBuilder } from '@axe-core/playwright';
 import { expect, test } from '@playwright/test';
 
 import { addHeadphone, button, field, HD_600, matchSheet, openApp, slider, toggle } from './support/app';
