@@ -1,3 +1,5 @@
+import { truncateSync, writeFileSync } from 'node:fs';
+
 import { expect, test, type Locator, type Page } from '@playwright/test';
 
 import { filterResponseDb } from '../src/dsp/biquad';
@@ -155,4 +157,13 @@ test('a file that cannot be decoded gets a message, and the music plays on', asy
     await button(page, 'Play the sample').click();
     await expect(page.getByText('Built-in sample')).toBeVisible();
     await expect(page.getByRole('alert')).toBeHidden();
+});
+
+test('a file past the size limit is refused', async ({ page }, testInfo) => {
+    const path = testInfo.outputPath('concert.wav');
+    writeFileSync(path, pinkNoiseWav());
+    truncateSync(path, 101e6);
+    await chooseFile(page, path);
+    await expect(page.getByRole('alert')).toContainText('“concert.wav” is over 100 MB');
+    await expect(button(page, 'Play')).toBeVisible();
 });

@@ -100,11 +100,11 @@ const wavOf = (samples: Float32Array): Buffer => {
 
 export const pinkNoiseWav = (levelDb = -20): Buffer => wavOf(pinkNoise(1, levelDb, PERIOD));
 
-/** Picks a file in the player on Home. */
-export const chooseFile = async (page: Page, name: string, buffer: Buffer) => {
+/** Picks a file in the player on Home: these bytes under that name, or else the file at that path. */
+export const chooseFile = async (page: Page, name: string, buffer?: Buffer) => {
     const chooser = page.waitForEvent('filechooser');
     await page.getByRole('button', { name: BROWSER_STRINGS.player.chooseFile }).click();
-    await (await chooser).setFiles({ name, mimeType: 'audio/wav', buffer });
+    await (await chooser).setFiles(buffer ? { name, mimeType: 'audio/wav', buffer } : name);
 };
 
 const bandLevelsDb = (samples: Float32Array, frequenciesHz: number[]): number[] => {

@@ -20,6 +20,7 @@ export const ShadeSection = ({ onOpenApp }: ShadeSectionProps): ReactElement => 
     return (
         <Card kind="rows">
             <SwitchRow
+                icon="grid-outline"
                 title={t('phone.tile')}
                 subtitle={tileLabel ?? undefined}
                 isOn={isTileOn}
@@ -28,6 +29,7 @@ export const ShadeSection = ({ onOpenApp }: ShadeSectionProps): ReactElement => 
             {status && (
                 <View role="group" aria-label={t('phone.statusNotice')}>
                     <ListRow
+                        icon="notifications-outline"
                         title={status.title}
                         subtitle={status.text}
                         trailing={
@@ -42,10 +44,15 @@ export const ShadeSection = ({ onOpenApp }: ShadeSectionProps): ReactElement => 
             )}
             {question && (
                 <View role="group" aria-label={t('phone.questionNotice')}>
-                    <ListRow title={question.title} subtitle={question.text} onPress={onOpenApp} />
+                    <ListRow
+                        icon="help-circle-outline"
+                        title={question.title}
+                        subtitle={question.text}
+                        onPress={onOpenApp}
+                    />
                 </View>
             )}
-            {!status && !question && <ListRow title={t('phone.noNotices')} />}
+            {!status && !question && <ListRow icon="notifications-off-outline" title={t('phone.noNotices')} />}
         </Card>
     );
 };
