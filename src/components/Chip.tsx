@@ -50,7 +50,7 @@ const styles = StyleSheet.create({
         gap: 6,
         maxWidth: '100%',
         flexShrink: 1,
-        paddingHorizontal: 18,
+        paddingHorizontal: 16,
         paddingVertical: 8,
         borderRadius: RADIUS.card,
         borderWidth: 1,

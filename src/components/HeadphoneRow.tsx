@@ -19,12 +19,16 @@ interface HeadphoneRowProps {
 const Row = ({ headphone, isInUse, isLocked, onPress }: HeadphoneRowProps): ReactElement => {
     const { t } = useTranslation();
     const { id, label, model, link_kind, auto } = headphone;
+    const modelName = model?.name ?? t('headphones.flat');
     return (
         <ListRow
             icon={isLocked ? 'lock-closed-outline' : TYPE_ICONS[model?.type ?? 'over-ear']}
             iconSize={48}
             title={label}
-            subtitle={joinFacts([model?.name ?? t('headphones.flat'), t(`links.${link_kind}`)])}
+            subtitle={joinFacts([
+                modelName === label && model ? t(`types.${model.type}`) : modelName,
+                t(`links.${link_kind}`),
+            ])}
             trailing={
                 <View style={styles.badges}>
                     {isInUse && <Badge isFilled label={t('headphones.inUse')} />}

@@ -20,7 +20,7 @@ const Bar = ({ delayMs }: { delayMs: number }): ReactElement => {
 
 /** Says only that something plays; it is no meter. */
 export const LiveBars = (): ReactElement => (
-    <View style={styles.bars}>
+    <View testID="live-bars" style={styles.bars}>
         {DELAYS_MS.map((delayMs) => (
             <Bar key={delayMs} delayMs={delayMs} />
         ))}

@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
@@ -24,6 +24,7 @@ const renderBin = (): ReactElement => (
 export const SwipeToDelete = ({ onDelete, children }: SwipeToDeleteProps): ReactElement => {
     const palette = usePalette();
     const swipeable = useRef<SwipeableMethods>(null);
+    const [isSwiping, setIsSwiping] = useState(false);
     const handleOpen = (): void => {
         swipeable.current?.close();
         onDelete();
@@ -34,10 +35,14 @@ export const SwipeToDelete = ({ onDelete, children }: SwipeToDeleteProps): React
             overshootRight={false}
             renderRightActions={renderBin}
             onSwipeableWillOpen={handleOpen}
+            onSwipeableOpenStartDrag={() => setIsSwiping(true)}
+            onSwipeableWillClose={() => setIsSwiping(false)}
             containerStyle={styles.row}
             childrenContainerStyle={{ backgroundColor: palette.card }}
         >
             {children}
+            {/* A mouse released over the row would also count as a tap on it. */}
+            {isSwiping && <View style={StyleSheet.absoluteFill} />}
         </ReanimatedSwipeable>
     );
 };

@@ -55,10 +55,10 @@ export const APP_STRINGS = {
     features: {
         headphones: 'Unlimited headphones',
         bands10: '10 bands',
-        presets: 'All presets',
+        presets: 'Pro presets',
         bass: 'Bass Tuner',
         night: 'Night loudness',
-        scenes: 'All scenes',
+        scenes: 'Pro scenes',
     },
     paywall: {
         title: 'Go Pro',

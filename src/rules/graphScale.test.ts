@@ -1,0 +1,38 @@
+import { GRAPH_HZ } from '../dsp/graphCurves';
+import { dbLinesOf, dbRangeOf, pathOf, pointAtX, regionMeans, xOfHz } from './graphScale';
+
+const PLOT = { left: 30, top: 10, width: 300, height: 200, lowDb: -10, highDb: 10 };
+const curveOf = (dbAt: (hz: number) => number) => Array.from(GRAPH_HZ, dbAt);
+
+test('each decade from 20 Hz to 20 kHz takes a third of the width', () => {
+    [30, 130, 230, 330].forEach((x, decade) => expect(xOfHz(PLOT, 20 * 10 ** decade)).toBeCloseTo(x));
+    expect([pointAtX(PLOT, -50), pointAtX(PLOT, 999)]).toEqual([0, GRAPH_HZ.length - 1]);
+});
+
+test('a dive at the extremes does not stretch the range, but one in the middle does', () => {
+    expect(dbRangeOf([curveOf((hz) => (hz < 30 || hz > 15000 ? -45 : 0))])).toEqual({ lowDb: -10, highDb: 10 });
+    expect(dbRangeOf([curveOf((hz) => (hz < 1000 ? 17 : -21))])).toEqual({ lowDb: -25, highDb: 20 });
+});
+
+test('the grid thins out over a wide range, and keeps its zero', () => {
+    expect(dbLinesOf(PLOT)).toEqual([-10, -5, 0, 5, 10]);
+    expect(dbLinesOf({ ...PLOT, lowDb: -25, highDb: 20 })).toEqual([-20, -10, 0, 10, 20]);
+});
+
+test('a path runs from edge to edge at its level', () => {
+    expect(
+        pathOf(
+            PLOT,
+            curveOf(() => 5),
+        ),
+    ).toMatch(/^M30 60L.*L330 60$/);
+});
+
+test('the spoken summary measures against the target', () => {
+    expect(
+        regionMeans(
+            curveOf((hz) => (hz < 250 ? -3 : 1)),
+            curveOf(() => 1),
+        ),
+    ).toEqual({ bass: -4, mids: 0, treble: 0 });
+});

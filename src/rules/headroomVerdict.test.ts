@@ -1,0 +1,22 @@
+import { describeHeadroom } from '../dsp/headroom';
+import { EVERYDAY, soundOf, toneOf } from '../dsp/testing/tones';
+import type { Tone } from '../types/sound';
+import { headroomVerdict } from './headroomVerdict';
+
+const verdictOf = (changes: Partial<Tone>) => {
+    const tone = toneOf({ hasLimiter: true, ...changes });
+    return headroomVerdict(describeHeadroom(tone, EVERYDAY, soundOf(tone, 'full'), 48000));
+};
+
+test.each([true, false])('a flat sound is at full volume (limiter %s)', (hasLimiter) => {
+    expect(verdictOf({ hasLimiter }).kind).toBe('untouched');
+});
+
+test('every band at +12 is turned down by 12 dB', () => {
+    expect(verdictOf({ bands: Array(10).fill(12) })).toEqual({ kind: 'turnedDown', totalDb: expect.closeTo(12, 0) });
+});
+
+test('a cut is at risk only with the limiter off', () => {
+    const bands = [0, 0, 0, 0, 0, 0, 0, -12, 0, 0];
+    expect([verdictOf({ bands }).kind, verdictOf({ bands, hasLimiter: false }).kind]).toEqual(['turnedDown', 'atRisk']);
+});

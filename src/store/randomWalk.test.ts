@@ -1,0 +1,152 @@
+import { effectRefusals } from '../dsp/engines';
+import { seededRandom } from '../dsp/testing/signals';
+import { CORRECTIONS, soundOf } from '../dsp/testing/tones';
+import { planWording } from '../i18n/planWording';
+import { accessAt, FEATURES } from '../rules/access';
+import { sliderBands } from '../rules/eq';
+import { outlinePlan } from '../rules/planOutline';
+import { BUILT_IN_PRESETS } from '../rules/presets';
+import { SCENE_IDS } from '../rules/scenes';
+import { lookUp } from '../rules/service/lookUp';
+import { modelOf } from '../rules/testing/records';
+import { toneOf } from '../rules/tone';
+import type { Device } from '../services/browser/devices';
+import type { Effect } from '../types/sound';
+import { HOUR_MS, MINUTE_MS } from '../utils/time';
+import { appRig } from './testing/appRig';
+
+const STEPS = 1000;
+const DEVICES: Device[] = [
+    { kind: 'wired' },
+    { kind: 'speaker' },
+    ...['Dongle', 'Dock'].map((name): Device => ({ kind: 'usb', name })),
+    ...['Buds', 'Cans', 'Car <b>'].map((name): Device => ({ kind: 'bluetooth', name })),
+];
+const MODELS = Object.keys(CORRECTIONS) as (keyof typeof CORRECTIONS)[];
+
+const gainsOf = ({ preEq, postEq }: Effect) => [...preEq, ...postEq].map(([, db]) => db);
+
+test.each([1, 2, 3])(`${STEPS} random actions keep every promise (seed %d)`, async (seed) => {
+    const random = seededRandom(seed);
+    const any = <Item>(items: readonly Item[]): Item => items[Math.floor(random() * items.length)];
+    const coin = () => random() < 0.5;
+    const rig = appRig();
+    const { handset } = rig;
+    let app = await rig.install();
+    let isOpen = true;
+    const seen = new Set<string>();
+
+    const withHeadphone = (act: (id: string) => void) => () => {
+        const headphone = any(app.library().headphones);
+        if (headphone) act(headphone.id);
+    };
+    const addHeadphone = () => {
+        const isAtLimit = app.library().headphones.length >= 2 && !app.access().access.headphones;
+        expect(app.library().add('Mine', modelOf(any(MODELS))) === null).toBe(isAtLimit);
+    };
+    const onThePhone = [
+        ...Array(4).fill(() => handset.connect(any(DEVICES))),
+        () => handset.set({ volumeDb: -Math.floor(random() * 60) }),
+        () =>
+            handset.setClock(handset.nowMs() + any([5 * MINUTE_MS, HOUR_MS, 7 * HOUR_MS, 80 * HOUR_MS, -HOUR_MS / 2])),
+        () => handset.set({ isOffline: random() < 0.2 }),
+        () => rig.phone.setPlaying(coin()),
+    ];
+    const inTheApp = [
+        addHeadphone,
+        addHeadphone,
+        withHeadphone((id) => app.library().pick(id)),
+        withHeadphone((id) => app.library().remove(id)),
+        withHeadphone((id) => app.library().unlink(id)),
+        withHeadphone((id) => app.library().setAutoSwitch(id, random() < 0.7)),
+        withHeadphone((id) => app.library().setRunTrigger(coin() ? id : null)),
+        withHeadphone((id) => app.library().setSceneOnConnect(id, any([null, ...SCENE_IDS]))),
+        withHeadphone(async (id) => {
+            app.library().slideStrength(id, random());
+            jest.advanceTimersByTime(60);
+            app.library().setStrength(id, any([0.3, 0.6, 1]));
+        }),
+        () => app.library().dismissRoute(app.audio().route),
+        () => app.eq().setBand(any(sliderBands(app.access().access)), random() * 30 - 15),
+        () => app.eq().choosePreset(any([...BUILT_IN_PRESETS, ...app.eq().presets])),
+        () => {
+            const isAtLimit = app.eq().presets.length >= 3 && !app.access().access.presets;
+            expect(app.eq().savePreset(`${random()}`)).toBe(!isAtLimit);
+        },
+        () => app.eq().deletePreset(any(app.eq().presets)?.id ?? 'none'),
+        () =>
+            app
+                .eq()
+                .change({
+                    bass_tuner_db: any([0, 6, 12]),
+                    night_loudness: coin(),
+                    limiter: coin(),
+                    balance: any([0, -1, 0.5]),
+                }),
+        () => app.scenes().chooseScene(any(SCENE_IDS)),
+        () => app.scenes().changeSchedule({ enabled: coin() }),
+        () => app.settings().change({ speaker_eq: coin(), engine: any(['basic', 'basic', 'full'] as const) }),
+        () => app.grants().watchVideo(any(FEATURES)),
+        () => (coin() ? app.grants().purchase(any(['lifetime', 'yearly', 'monthly'] as const)) : undefined),
+        () => app.billing.lapse().then(app.enterForeground),
+        () => (random() < 0.1 ? app.deleteAllData().then(app.settings().finishOnboarding) : undefined),
+    ];
+
+    const checkSound = async () => {
+        const snapshot = await rig.service.read();
+        const { route, connection } = snapshot;
+        const data = app.readUserData();
+        const conditions = { ...handset.conditions(), trigger: snapshot.trigger };
+        const access = accessAt(data.grants, conditions.nowMs);
+        const { headphones, active_headphone_id, picked_connection } = data.library;
+
+        // Worked out here from the records, not by the rules under test.
+        const isUnlocked = (usedAt: string) =>
+            access.headphones || headphones.filter(({ last_used_at }) => last_used_at > usedAt).length < 2;
+        const due = headphones.find(
+            ({ id, link_key, auto, last_used_at }) =>
+                route.key !== null &&
+                link_key === route.key &&
+                isUnlocked(last_used_at) &&
+                (auto || (id === active_headphone_id && picked_connection === connection)),
+        );
+        const { scene, loudnessStep } = lookUp(
+            outlinePlan(data, conditions.nowMs, planWording('detailed')).rules,
+            conditions,
+        );
+        if (!access.scenes) expect(['everyday', 'commute']).toContain(scene);
+        if (isOpen) expect(app.playing()).toMatchObject({ headphoneId: due?.id ?? null, scene });
+
+        const effect = rig.phone.settledEffect();
+        if (route.kind === 'speaker' && !data.settings.speaker_eq) {
+            expect(effect ? gainsOf(effect).filter((db) => db !== 0) : []).toEqual([]);
+            return seen.add('bypass');
+        }
+        const engine = data.settings.engine === 'basic' ? 'basic' : 'full';
+        const wanted = soundOf(toneOf(due ?? null, data.eq, access), engine, { scene, loudnessStep }).effect;
+        const wantedDb = gainsOf(wanted);
+        expect(effectRefusals(effect!, engine)).toEqual([]);
+        expect(effect!.preEq.map(([hz]) => hz)).toEqual(wanted.preEq.map(([hz]) => hz));
+        expect(Math.max(...gainsOf(effect!).map((db, band) => Math.abs(db - wantedDb[band])))).toBeLessThan(0.05);
+        return seen.add(`${due ? 'corrected' : 'uncorrected'}, app ${isOpen ? 'open' : 'closed'}`);
+    };
+
+    for (let step = 0; step < STEPS; step++) {
+        if (random() < (isOpen ? 0.02 : 0.15)) {
+            if (isOpen) {
+                app.leaveForeground();
+                rig.kill();
+            } else app = await rig.open();
+            isOpen = !isOpen;
+        } else {
+            const wasAtMs = handset.nowMs();
+            await any(isOpen ? [...onThePhone, ...inTheApp] : onThePhone)();
+            // A plan knows only what lay ahead when it was made, so a clock set back waits for the app.
+            if (!isOpen && handset.nowMs() < wasAtMs) [app, isOpen] = [await rig.open(), true];
+        }
+        await rig.pass();
+        await checkSound();
+        expect(app.storage()).toMatchObject({ hasSetAside: false, hasUnsaved: false });
+    }
+    expect(seen.size).toBe(5);
+});

@@ -1,0 +1,107 @@
+// What version 1 of the app stored, by key. Never edit this: later versions must open it as it is.
+export const FORMAT_1 = {
+    headphones: {
+        headphones: [
+            {
+                id: 'V1StGXR8_Z5jdHi6B-myT',
+                label: 'Desk 🎧',
+                model_id: 'Retired Model One',
+                model: {
+                    id: 'Retired Model One',
+                    name: 'Retired Model One',
+                    type: 'over-ear',
+                    source: 'Test bench',
+                    estimated: false,
+                    preamp_db: -6,
+                    filters: [
+                        { kind: 'LSC', fc_hz: 105, gain_db: 6, q: 0.7 },
+                        { kind: 'PK', fc_hz: 3000, gain_db: -4, q: 1.5 },
+                        { kind: 'HSC', fc_hz: 10000, gain_db: -1, q: 0.7 },
+                    ],
+                    measured: [
+                        [20, -6],
+                        [200, 0],
+                        [3000, 4],
+                        [20000, 1],
+                    ],
+                    target: [
+                        [20, 0],
+                        [200, 0],
+                        [3000, 0],
+                        [20000, 0],
+                    ],
+                    target_name: 'Flat',
+                },
+                link_kind: 'wired',
+                link_key: 'wired',
+                device_name: null,
+                strength: 0.75,
+                auto: true,
+                run_trigger: false,
+                scene_on_connect: 'commute',
+                created_at: '2027-01-06T09:00:00.000Z',
+                last_used_at: '2027-01-07T09:00:00.000Z',
+            },
+            {
+                id: 'Uakgb_J5m9g-0JDMbcJqL',
+                label: 'Running buds',
+                model_id: null,
+                model: null,
+                link_kind: 'bluetooth',
+                link_key: 'bluetooth:00:11:22:AA:BB:CC',
+                device_name: 'Sport Buds',
+                strength: 1,
+                auto: false,
+                run_trigger: true,
+                scene_on_connect: null,
+                created_at: '2027-01-06T10:00:00.000Z',
+                last_used_at: '2027-01-06T10:00:00.000Z',
+            },
+        ],
+        dismissed: [{ link_key: 'usb:Car dock', device_name: 'Car dock', dismissed_at: '2027-01-06T11:00:00.000Z' }],
+        active_headphone_id: 'V1StGXR8_Z5jdHi6B-myT',
+        picked_connection: 3,
+    },
+    eq: {
+        preset_id: 'k2Jd8sLq0PzXw4Ny7TbRe',
+        bands: [3, 2.5, 1, 0, -1, 0, 1.5, 2, -0.5, 4],
+        is_five_band: false,
+        presets: [
+            {
+                id: 'k2Jd8sLq0PzXw4Ny7TbRe',
+                name: 'Late jazz',
+                builtin: false,
+                pro: false,
+                bands: [3, 2.5, 1, 0, -1, 0, 1.5, 2, -0.5, 4],
+                is_five_band: false,
+                created_at: '2027-01-06T12:00:00.000Z',
+            },
+        ],
+        limiter: false,
+        balance: -0.15,
+        bass_tuner_db: 4.5,
+        night_loudness: true,
+        reference_volume_db: -20,
+    },
+    scenes: {
+        scene_id: 'run',
+        hold: { since: '2027-01-07T08:00:00.000Z', trigger_count: 4 },
+        schedule: { night_start: '23:30', night_end: '07:15', enabled: true },
+    },
+    grants: {
+        entitlement: { pro: true, kind: 'yearly', expires_at: '2099-01-09T09:00:00.000Z', trial: true },
+        unlocks: [{ feature: 'bass', until: '2027-01-06T10:00:00.000Z' }],
+    },
+    settings: {
+        is_onboarded: true,
+        engine: 'basic',
+        speaker_eq: true,
+        notification_style: 'discreet',
+        ad_consent: true,
+    },
+};
+
+export const format1Texts = (): Record<string, string> => ({
+    ...Object.fromEntries(Object.entries(FORMAT_1).map(([key, state]) => [key, JSON.stringify({ state, version: 1 })])),
+    'billing-stand-in': JSON.stringify(FORMAT_1.grants.entitlement),
+});
