@@ -11,4 +11,4 @@ export const gainToDb = (gain: number): number => DB_PER_NEPER * Math.log(Math.m
 export const roundDb = (db: number): number => Math.round(db * 100) / 100 + 0;
 
 /** Like `roundDb`, but toward quieter, for levels that guard against clipping. Floating-point dust is ignored. */
-export const floorDb = (db: number): number => Math.floor(db * 100 + 1e-6) / 100 + 0;
+export const floorDb = (db: number): number => Math.floor(db * 100 + 1e-3) / 100 + 0;

@@ -1,6 +1,9 @@
 import type { CompressorBand, LimiterSettings, SceneId } from '../types/sound';
+import { lastBinOf } from './bins';
 import { floorDb, roundDb } from './decibels';
 import { BASS_TUNER_HZ } from './layers';
+import { deliveredDb } from './leakage';
+import type { Steps } from './staircase';
 
 /** The effect's detectors read RMS, which for a sine lies this far under its peak. */
 const SINE_CREST_DB = 3.01;
@@ -11,8 +14,14 @@ const USUAL_LIMIT = { ceilingDb: -0.1, releaseMs: 120 };
 const TIGHT_LIMIT = { ceilingDb: -1, releaseMs: 50 };
 
 const BASS_RATIO = 2;
-const BASS_ATTACK_MS = 10;
-const BASS_RELEASE_MS = 150;
+const BASS_ATTACK_MS = 20;
+const BASS_RELEASE_MS = 120;
+
+/** Deep bass, where the Bass Tuner's shelf is at its full height. */
+const DEEP_BASS_HZ = 40;
+
+/** The detector counts bin 0 twice, so where bins are wide enough for deep bass to fall in it, it reads this high. */
+const BIN_ZERO_EXCESS_DB = 3.5;
 
 const limitOf = (scene: SceneId): typeof USUAL_LIMIT => (scene === 'run' ? TIGHT_LIMIT : USUAL_LIMIT);
 
@@ -40,12 +49,16 @@ export const limiterOf = (scene: SceneId, loudPeakDb: number): LimiterSettings =
  * The threshold lies the Bass Tuner's amount under the level at which full-scale bass reaches the compressor. At 2:1
  * that bass loses half the lift, while quiet bass keeps all of it. The upper band is left alone.
  */
-export const bassCompressorOf = (amountDb: number, bassGainDb: number, nyquistHz: number): CompressorBand[] | null => {
+export const bassCompressorOf = (amountDb: number, steps: Steps, preampDb: number): CompressorBand[] | null => {
     if (amountDb === 0) return null;
+    const { binHz, lastBins } = steps.staircase;
+    const [bassGainDb] = deliveredDb(steps, [DEEP_BASS_HZ]);
+    const misreadDb = lastBinOf(DEEP_BASS_HZ, binHz) === 0 ? BIN_ZERO_EXCESS_DB : 0;
+    const fullScaleDb = preampDb + bassGainDb - SINE_CREST_DB + misreadDb;
+    const thresholdDb = roundDb(Math.min(0, fullScaleDb - amountDb));
     const common = { attackMs: BASS_ATTACK_MS, releaseMs: BASS_RELEASE_MS, kneeDb: 0, preGainDb: 0, postGainDb: 0 };
-    const thresholdDb = roundDb(Math.min(0, bassGainDb - SINE_CREST_DB - amountDb));
     return [
         { ...common, cutoffHz: BASS_TUNER_HZ, ratio: BASS_RATIO, thresholdDb },
-        { ...common, cutoffHz: nyquistHz, ratio: 1, thresholdDb: 0 },
+        { ...common, cutoffHz: Math.round(lastBins[lastBins.length - 1] * binHz), ratio: 1, thresholdDb: 0 },
     ];
 };

@@ -2,9 +2,8 @@ import type { HeadphoneModel } from '../types/catalogue';
 import type { Moment, Sound, Tone } from '../types/sound';
 import { meanBalanceDb } from './balance';
 import { addCurves, logGrid, resampleCurve } from './curve';
-import { gainToDb } from './decibels';
 import { layersDb } from './layers';
-import { deliveredGains, leakageAt, toLinearGains } from './leakage';
+import { deliveredDb } from './leakage';
 import { stepsOfEffect } from './staircase';
 
 /** Twenty points an octave. */
@@ -78,11 +77,11 @@ export const graphCurves = (model: HeadphoneModel | null, tone: Tone, moment: Mo
     return { measuredDb, targetDb, resultDb, distance };
 };
 
-const differsNoticeably = (deliveredDb: Float64Array, wantedDb: Float64Array): boolean => {
+const differsNoticeably = (heardDb: Float64Array, wantedDb: Float64Array): boolean => {
     let run = 0;
     return GRAPH_HZ.some((hz, point) => {
         const isInRange = hz >= NOTICEABLE_FROM_HZ && hz <= NOTICEABLE_UP_TO_HZ;
-        run = isInRange && Math.abs(deliveredDb[point] - wantedDb[point]) > NOTICEABLE_DB ? run + 1 : 0;
+        run = isInRange && Math.abs(heardDb[point] - wantedDb[point]) > NOTICEABLE_DB ? run + 1 : 0;
         return run >= NOTICEABLE_POINTS;
     });
 };
@@ -95,7 +94,6 @@ export const deliveredCurve = (
     sound: Sound,
     sampleRate: number,
 ): ArrayLike<number> | null => {
-    const { staircase, stepsDb } = stepsOfEffect(sound.effect, sampleRate);
-    const deliveredDb = deliveredGains(leakageAt(staircase, GRAPH_HZ), toLinearGains(stepsDb)).map(gainToDb);
-    return differsNoticeably(deliveredDb, eqCurveDb(tone, moment)) ? resultOf(model, tone, deliveredDb) : null;
+    const heardDb = deliveredDb(stepsOfEffect(sound.effect, sampleRate), GRAPH_HZ);
+    return differsNoticeably(heardDb, eqCurveDb(tone, moment)) ? resultOf(model, tone, heardDb) : null;
 };

@@ -26,9 +26,9 @@ const PLATEAU_DB = 0.05;
 const MIDDLE_HZ = 1000;
 
 /** On a plateau, the point nearest to the middle of hearing says more than one at its inaudible end. */
-const peakHzOf = ({ hz, leakage }: Samples, stepsDb: number[], topDb: number): number => {
+const peakHzOf = ({ hz, leakage }: Samples, stepsDb: number[]): number => {
     const delivered = deliveredGains(leakage, toLinearGains(stepsDb));
-    const plateauGain = dbToGain(topDb - PLATEAU_DB);
+    const plateauGain = Math.max(...delivered) * dbToGain(-PLATEAU_DB);
     const distance = (at: number): number => Math.abs(Math.log(at / MIDDLE_HZ));
     return hz
         .filter((_, row) => delivered[row] >= plateauGain)
@@ -46,11 +46,11 @@ export const describeHeadroom = (tone: Tone, moment: Moment, sound: Sound, sampl
     const { effect, preampDb } = sound;
     const { staircase, stepsDb } = stepsOfEffect(effect, sampleRate);
     const samples = samplesOf(staircase);
-    const { topDb, loudPeakDb } = levelMeterOf(samples)(stepsDb);
+    const { loudPeakDb } = levelMeterOf(samples)(stepsDb);
     const reserveDb = roundDb(-(effect.limiter?.postGainDb ?? 0));
     return {
         preampDb,
-        peak: preampDb < 0 ? peakAt(tone, moment, peakHzOf(samples, stepsDb, topDb)) : null,
+        peak: preampDb < 0 ? peakAt(tone, moment, peakHzOf(samples, stepsDb)) : null,
         reserveDb,
         ceilingDb: effect.limiter ? ceilingDbOf(moment.scene) : null,
         loudPeakDb: roundDb(loudPeakDb + preampDb - reserveDb),

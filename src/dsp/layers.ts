@@ -1,3 +1,4 @@
+import type { Filter } from '../types/catalogue';
 import type { Moment, SceneId, Tone } from '../types/sound';
 import { bandCurveDb } from './bands';
 import { filterResponseDb } from './biquad';
@@ -24,15 +25,15 @@ export const loudnessStepOf = (tone: Tone, { scene, loudnessStep }: Moment): num
 export const sceneCurveDb = (scene: SceneId, frequenciesHz: ArrayLike<number>): Float64Array =>
     bandCurveDb(SCENE_BANDS_DB[scene], false, frequenciesHz);
 
+export const filtersAtStrength = (filters: Filter[], strength: number): Filter[] =>
+    filters.map((filter) => ({ ...filter, gain_db: filter.gain_db * strength }));
+
 /** The layers that the user sets. */
 export const toneLayersDb = (
     { filters, strength, bands, isFiveBand, bassTunerDb }: Tone,
     frequenciesHz: ArrayLike<number>,
 ): Record<Exclude<Layer, 'scene' | 'loudness'>, Float64Array> => ({
-    correction: filterResponseDb(
-        filters.map((filter) => ({ ...filter, gain_db: filter.gain_db * strength })),
-        frequenciesHz,
-    ),
+    correction: filterResponseDb(filtersAtStrength(filters, strength), frequenciesHz),
     bands: bandCurveDb(bands, isFiveBand, frequenciesHz),
     bassTuner: filterResponseDb(
         [{ kind: 'LSC', fc_hz: BASS_TUNER_HZ, gain_db: bassTunerDb, q: BASS_TUNER_Q }],

@@ -1,5 +1,5 @@
-import { DB_PER_NEPER } from './decibels';
-import type { Staircase } from './staircase';
+import { DB_PER_NEPER, gainToDb } from './decibels';
+import type { Staircase, Steps } from './staircase';
 
 /** Bins further than this from the nearest one carry under 0.2% of a tone. */
 const REACH_BINS = 2;
@@ -72,3 +72,7 @@ export const deliveredGains = ({ firstSteps, counts, shares }: Leakage, stepGain
     }
     return delivered;
 };
+
+/** The gain in dB that a quiet steady tone gets from these steps. */
+export const deliveredDb = ({ staircase, stepsDb }: Steps, frequenciesHz: ArrayLike<number>): Float64Array =>
+    deliveredGains(leakageAt(staircase, frequenciesHz), toLinearGains(stepsDb)).map(gainToDb);

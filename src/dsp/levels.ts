@@ -1,6 +1,7 @@
 import { filterResponseDb } from './biquad';
 import { LOWEST_HZ } from './curve';
 import { gainToDb } from './decibels';
+import { highestGain } from './highestGain';
 import { deliveredGains, toLinearGains } from './leakage';
 import { loudPeakGain, ZONE_COUNT, ZONE_HZ, ZONES_PER_OCTAVE } from './loudPeak';
 import type { Samples } from './samples';
@@ -21,23 +22,24 @@ const K_HIGH_PASS_HZ = 38;
 const K_POWERS = ZONE_HZ.map((hz, zone) => 10 ** (K_SHELF_DB[zone] / 10) / (1 + (K_HIGH_PASS_HZ / hz) ** 2) ** 2);
 
 /** Prepares to measure many sets of gains on one staircase. */
-export const levelMeterOf = ({ hz, octaves, leakage }: Samples): ((stepsDb: ArrayLike<number>) => Levels) => {
+export const levelMeterOf = (samples: Samples): ((stepsDb: ArrayLike<number>) => Levels) => {
+    const { hz, octaves, leakage } = samples;
     const zones = hz.map((at) => Math.min(ZONE_COUNT - 1, Math.floor(ZONES_PER_OCTAVE * Math.log2(at / LOWEST_HZ))));
     const zoneOctaves = new Float64Array(ZONE_COUNT);
     zones.forEach((zone, row) => (zoneOctaves[zone] += octaves[row]));
 
     return (stepsDb) => {
-        const delivered = deliveredGains(leakage, toLinearGains(stepsDb));
+        const stepGains = toLinearGains(stepsDb);
+        const delivered = deliveredGains(leakage, stepGains);
         const means = new Float64Array(ZONE_COUNT);
         const squares = new Float64Array(ZONE_COUNT);
-        let top = 0;
+        const top = highestGain(samples, stepGains, delivered);
         for (let row = 0; row < delivered.length; row++) {
             const gain = delivered[row];
             const zone = zones[row];
             const weighted = (gain * octaves[row]) / zoneOctaves[zone];
             means[zone] += weighted;
             squares[zone] += weighted * gain;
-            if (gain > top) top = gain;
         }
         let power = 0;
         let plainPower = 0;

@@ -11,7 +11,7 @@ import type { Staircase } from './staircase';
  * Steps are placed as if an unknown curve of this slope lay on top of the correction. That leaves room for the user's
  * bands and the scenes, so that cutoffs, which the service can only move under a duck, never depend on them.
  */
-const SPARE_DB_PER_OCTAVE = 3;
+const SPARE_DB_PER_OCTAVE = 1.5;
 
 const RELAXING_SWEEPS = 4;
 
@@ -41,7 +41,7 @@ const stepCostOf = (filters: Filter[], binHz: number, binCount: number): StepCos
 };
 
 /** Starts with a step for each bin and keeps removing the edge that is missed least. */
-const mergeBins = (cost: StepCost, binCount: number, stepCount: number): number[] => {
+export const mergeBins = (cost: StepCost, binCount: number, stepCount: number): number[] => {
     const edges = Array.from({ length: binCount + 1 }, (_, bin) => bin);
     const lossWithout = (edge: number): number => {
         if (edge === 0 || edge === edges.length - 1) return Infinity;

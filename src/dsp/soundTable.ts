@@ -1,12 +1,11 @@
 import type { EngineTarget, Mix, Moment, SceneId, SoundTable, Tone } from '../types/sound';
 import { balanceDb } from './balance';
 import { addCurves } from './curve';
-import { gainToDb, roundDb } from './decibels';
+import { roundDb } from './decibels';
 import { bassCompressorOf, limiterOf, preampDbOf } from './dynamics';
 import { ENGINES } from './engines';
 import { fitSteps } from './fit';
 import { hasLoudnessIn, loudnessStepOf, sceneCurveDb, toneLayersDb } from './layers';
-import { deliveredGains, leakageAt, toLinearGains } from './leakage';
 import { levelMeterOf } from './levels';
 import { LOUDNESS_STEP_COUNT, loudnessCurveDb, loudnessLiftDb } from './loudness';
 import { placeSteps } from './placeSteps';
@@ -19,15 +18,12 @@ interface Offset {
     weightAt: (moment: Moment) => number;
 }
 
-/** Deep bass, where the Bass Tuner's shelf is at its full height. */
-const DEEP_BASS_HZ = 40;
-
 const sceneOffset = (scene: SceneId): Offset => ({
     curveDb: (frequenciesHz) => sceneCurveDb(scene, frequenciesHz),
     weightAt: (moment) => (moment.scene === scene ? 1 : 0),
 });
 
-/** The lift keeps its shape as it grows, to within 0.02 dB, so one offset scaled by the bass serves every step. */
+/** The lift keeps its shape as it grows, to within a few hundredths of a dB, so one offset scaled by the bass serves every step. */
 const loudnessOffset = (tone: Tone): Offset => {
     const fullLift = loudnessLiftDb(LOUDNESS_STEP_COUNT);
     return {
@@ -85,7 +81,6 @@ export const buildSoundTable = (
     );
 
     const measure = levelMeterOf(samples);
-    const deepBass = leakageAt(staircase, [DEEP_BASS_HZ]);
     const [leftDb, rightDb] = balanceDb(tone.balance);
     const mixOf = (moment: Moment): Mix => {
         const weights = offsets.map(({ weightAt }) => weightAt(moment));
@@ -93,13 +88,12 @@ export const buildSoundTable = (
         const { topDb, loudPeakDb, loudnessDb } = measure(stepsDb);
         const preampDb = preampDbOf(topDb);
         const limiter = tone.hasLimiter ? limiterOf(moment.scene, loudPeakDb + preampDb) : null;
-        const bassGainDb = gainToDb(deliveredGains(deepBass, toLinearGains(stepsDb))[0]) + preampDb;
         return {
             scene: moment.scene,
             loudnessStep: moment.loudnessStep,
             weights,
             inputGainDb: [roundDb(preampDb + leftDb), roundDb(preampDb + rightDb)],
-            mbc: bassCompressorOf(tone.bassTunerDb, bassGainDb, Math.round(target.sampleRate / 2)),
+            mbc: bassCompressorOf(tone.bassTunerDb, { staircase, stepsDb }, preampDb),
             limiter,
             preampDb,
             levelDb: roundDb(loudnessDb + preampDb + (limiter?.postGainDb ?? 0)),

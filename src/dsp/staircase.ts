@@ -14,7 +14,12 @@ export interface Staircase {
     lastBins: number[];
 }
 
-export type Cutoffs = Pick<SoundTable, 'preCutoffsHz' | 'postCutoffsHz'>;
+export interface Steps {
+    staircase: Staircase;
+    stepsDb: number[];
+}
+
+type Cutoffs = Pick<SoundTable, 'preCutoffsHz' | 'postCutoffsHz'>;
 
 /** Where bin 0 ends, in bins: a cutoff of 0 Hz might be refused. */
 const LOWEST_CUTOFF_BINS = 0.25;
@@ -53,7 +58,7 @@ export const staircaseOfTable = (table: SoundTable, { engine, sampleRate }: Engi
 };
 
 /** Reads the steps back from settings that were made from a staircase. */
-export const stepsOfEffect = (effect: Effect, sampleRate: number): { staircase: Staircase; stepsDb: number[] } => {
+export const stepsOfEffect = (effect: Effect, sampleRate: number): Steps => {
     const bands = joinStages(effect.preEq, effect.postEq);
     const cutoffsHz = bands.map((band) => band[0]);
     return {
