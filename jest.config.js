@@ -17,6 +17,12 @@ module.exports = {
             testMatch: ['**/*.test.tsx'],
             testPathIgnorePatterns: IGNORED,
             resolver: 'react-native-worklets/jest/resolver.js',
+            setupFiles: ['react-native-gesture-handler/jestSetup'],
+            moduleNameMapper: {
+                '^react-native-gesture-handler/ReanimatedSwipeable$':
+                    'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+            },
+            transformIgnorePatterns: ['/node_modules/(?!(@?react-native|@?expo|@react-navigation|@shopify|nanoid))'],
         },
     ],
     testTimeout: 120000,

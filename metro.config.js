@@ -2,14 +2,21 @@ const { existsSync } = require('node:fs');
 const path = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
 
+const { buildWorklet } = require('./scripts/web/buildWorklet');
+
 const STARTER_ASSET = path.join(__dirname, 'src/catalogue/starterAsset.ts');
 const GENERATED_ASSET = path.join(__dirname, 'assets/generated/catalogue.json');
+
+// Paper would bundle 1.3 MB of icons that the app never shows.
+const ALIASES = { '@expo/vector-icons/MaterialCommunityIcons': '@expo/vector-icons/Ionicons' };
+
+buildWorklet();
 
 const config = getDefaultConfig(__dirname);
 
 // The source names the starter set, so that a fresh clone builds. The full catalogue takes its place once generated.
 config.resolver.resolveRequest = (context, moduleName, platform) => {
-    const resolution = context.resolveRequest(context, moduleName, platform);
+    const resolution = context.resolveRequest(context, ALIASES[moduleName] ?? moduleName, platform);
     return resolution.filePath === STARTER_ASSET && existsSync(GENERATED_ASSET)
         ? { type: 'sourceFile', filePath: GENERATED_ASSET }
         : resolution;

@@ -1,9 +1,8 @@
-import { spawnSync } from 'node:child_process';
 import { existsSync, readdirSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { ensureCatalogue } from '../catalogue/ensureCatalogue';
-import { buildWorklet } from './buildWorklet';
+import { exportWithExpo } from './exportWithExpo';
 
 export const DEFAULT_FOLDER = 'dist';
 
@@ -22,11 +21,5 @@ export const buildWeb = async (folder: string): Promise<void> => {
         throw new Error(`${folder} holds files that the export would delete. Name a new or empty folder.`);
     }
     await ensureCatalogue();
-    buildWorklet();
-    const { status } = spawnSync(
-        process.execPath,
-        [require.resolve('expo/bin/cli'), 'export', '--platform', 'web', '--output-dir', folder],
-        { stdio: 'inherit', env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' } },
-    );
-    if (status !== 0) throw new Error("The browser build failed. Expo's output above says why.");
+    exportWithExpo('web', folder);
 };
