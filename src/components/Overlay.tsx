@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, StyleSheet } from 'react-native';
+import { KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { SCRIM } from '../theme/colors';
@@ -26,8 +26,13 @@ export const Overlay = ({ label, isVisible, onClose, place, children }: OverlayP
             onRequestClose={onClose}
         >
             <KeyboardAvoidingView behavior="padding" style={[styles.scrim, styles[place]]}>
+                {/* No button, so that it takes no focus: Back, Escape and the content's own button also close it. */}
+                <View
+                    onStartShouldSetResponder={() => true}
+                    onResponderRelease={onClose}
+                    style={StyleSheet.absoluteFill}
+                />
                 {children}
-                <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.outside} />
             </KeyboardAvoidingView>
         </Modal>
     );
@@ -37,5 +42,4 @@ const styles = StyleSheet.create({
     scrim: { flex: 1, alignItems: 'center', backgroundColor: SCRIM },
     bottom: { justifyContent: 'flex-end' },
     centre: { justifyContent: 'center' },
-    outside: { ...StyleSheet.absoluteFill, zIndex: -1 },
 });

@@ -7,6 +7,7 @@ import { useSharedValue } from 'react-native-reanimated';
 import type { SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import { setDraft } from '../store/useDraftStore';
 import { keyProps } from '../utils/keyProps';
 import { snapTo } from '../utils/numbers';
 import type { SteppedRange } from '../utils/numbers';
@@ -62,6 +63,10 @@ export const useSlider = (options: SliderOptions, isVertical: boolean): Slider =
     useEffect(() => {
         if (draggedValue === null) position.set(value);
     }, [draggedValue, position, value]);
+
+    // An unlock can end, or the output change, and take the slider away under the finger.
+    const isDragging = draggedValue !== null;
+    useEffect(() => (isDragging ? () => setDraft(null) : undefined), [isDragging]);
 
     const handleSlide = useStableCallback((next: number): void => {
         setDraggedValue(next);

@@ -11,6 +11,8 @@ import { usePermissionStore } from './usePermissionStore';
 import { usePlayingStore } from './usePlayingStore';
 import { CHOICE_STORES, clearUserData, loadUserData } from './userData';
 
+let isStarted = false;
+
 const follow = (cause: 'user' | 'automatic'): void => {
     const { output, owner, scene, sceneCause, loudnessStep, trigger } = currentPlan().choice;
     const headphoneId = output?.headphoneId ?? null;
@@ -40,6 +42,8 @@ export const leaveForeground = (): void => {
 
 /** Loads the stored data and then ties the stores to the services. False when the data cannot be used. */
 export const startUp = async (): Promise<boolean> => {
+    // Android keeps the process for the service, and mounts the app on it again each time it is reopened.
+    if (isStarted) return enterForeground().then(() => true);
     if (!(await loadUserData())) return false;
     audioService.subscribe(adoptSnapshot);
     await enterForeground();
@@ -53,6 +57,7 @@ export const startUp = async (): Promise<boolean> => {
         if (draft !== before.draft) planSender.slide(draft);
     });
     follow('automatic');
+    isStarted = true;
     return true;
 };
 
