@@ -22,6 +22,7 @@ const CASES: [name: string, changes: Partial<Tone>, scene: SceneId][] = [
     ['a cut at 125 Hz', { bands: oneBand(2, -12) }, 'everyday'],
     ['a small cut at 1 kHz', { bands: oneBand(5, -3) }, 'everyday'],
     ['bands in a zigzag', { bands: [12, -12, 12, -12, 12, -12, 12, -12, 12, -12] }, 'everyday'],
+    ['a sharp low boost', { bands: [-6, -12, -12, 12, -12, -12, -6, -6, -6, -6] }, 'everyday'],
     ['a gentle correction', { filters: CORRECTIONS.hd600, strength: 0.3 }, 'everyday'],
     ['a drastic correction', { filters: CORRECTIONS.earPods }, 'commute'],
     ['Bass Tuner', { bassTunerDb: 12 }, 'everyday'],

@@ -1,12 +1,17 @@
 import type { CompressorBand, LimiterSettings, SceneId } from '../types/sound';
 import { lastBinOf } from './bins';
+import { clamp } from './curve';
 import { floorDb, roundDb } from './decibels';
 import { BASS_TUNER_HZ } from './layers';
 import { deliveredDb } from './leakage';
+import type { Levels } from './levels';
 import type { Steps } from './staircase';
 
 /** The effect's detectors read RMS, which for a sine lies this far under its peak. */
 const SINE_CREST_DB = 3.01;
+
+/** Between uneven bins a tone's level flutters from block to block, so its peaks stand higher over its RMS. */
+const MAX_FLUTTER_DB = 0.7;
 
 const LIMITER_RATIO = 50;
 const LIMITER_ATTACK_MS = 1;
@@ -34,14 +39,16 @@ export const preampDbOf = (topDb: number): number => floorDb(Math.min(0, -topDb)
  * The platform's limiter reads RMS and cannot see peaks. So its threshold only catches sustained tones, and its
  * post-gain holds back whatever a loud master's peaks would exceed the ceiling by.
  */
-export const limiterOf = (scene: SceneId, loudPeakDb: number): LimiterSettings => {
+export const limiterOf = (scene: SceneId, { topDb, loudPeakDb, loudnessDb }: Levels): LimiterSettings => {
     const { ceilingDb, releaseMs } = limitOf(scene);
+    // The top stands out from the average only on an uneven curve, so a flat one gets no allowance.
+    const flutterDb = clamp(topDb - loudnessDb, 0, MAX_FLUTTER_DB);
     return {
         attackMs: LIMITER_ATTACK_MS,
         releaseMs,
         ratio: LIMITER_RATIO,
-        thresholdDb: roundDb(ceilingDb - SINE_CREST_DB),
-        postGainDb: floorDb(Math.min(0, ceilingDb - loudPeakDb)),
+        thresholdDb: roundDb(ceilingDb - SINE_CREST_DB - flutterDb),
+        postGainDb: floorDb(Math.min(0, ceilingDb - loudPeakDb - preampDbOf(topDb))),
     };
 };
 

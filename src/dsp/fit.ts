@@ -101,20 +101,22 @@ const forcesOn = (problem: Problem, delivered: Float64Array, isFirstPass: boolea
     return { pulls, stiffnesses };
 };
 
-/** One Gauss-Newton pass: how far each step should move. A tone feels few steps, so the system is banded. */
-const movesDb = (problem: Problem, stepsDb: Float64Array, isFirstPass: boolean): Float64Array => {
+/** One Gauss-Newton pass: how far the lowest `freeCount` steps should move. A tone feels few steps, so it is banded. */
+const movesDb = (problem: Problem, stepsDb: Float64Array, freeCount: number, isFirstPass: boolean): Float64Array => {
     const { samples, meansDb, ties } = problem;
     const { leakage } = samples;
     const stepCount = stepsDb.length;
     const { firstSteps, counts, shares } = leakage;
     const gains = toLinearGains(stepsDb);
-    const delivered = deliveredGains(leakage, gains);
+    let rowCount = 0;
+    while (firstSteps[rowCount] < freeCount) rowCount++;
+    const delivered = deliveredGains(leakage, gains, rowCount);
     const { pulls, stiffnesses } = forcesOn(problem, delivered, isFirstPass);
 
     const normal = new Float64Array(stepCount * MAX_SHARES);
     const right = new Float64Array(stepCount);
     const slopes = new Float64Array(MAX_SHARES);
-    for (let row = 0, rowCount = delivered.length; row < rowCount; row++) {
+    for (let row = 0; row < rowCount; row++) {
         const first = firstSteps[row];
         const gain = delivered[row];
         const pull = pulls[row];
@@ -129,26 +131,32 @@ const movesDb = (problem: Problem, stepsDb: Float64Array, isFirstPass: boolean):
             }
         }
     }
-    for (let step = 0; step < stepCount; step++) {
+    for (let step = 0; step < freeCount; step++) {
         const swingDb = meansDb[step] - stepsDb[step];
         const relative = (swingDb * swingDb) / (WIDE_SWING_DB * WIDE_SWING_DB);
         normal[step * MAX_SHARES] += ties[step] * (1 + 3 * relative);
         right[step] += ties[step] * (1 + relative) * swingDb;
     }
-    return solveBanded(normal, MAX_SHARES, right);
+    return solveBanded(normal, MAX_SHARES, right.subarray(0, freeCount));
 };
 
 /** The steps whose delivered curve, leakage included, comes closest in dB on a log frequency axis. */
 export const fitSteps = (samples: Samples, wantedDb: Float64Array): Float64Array => {
     const problem = problemOf(samples, wantedDb);
     const stepsDb = problem.meansDb.slice();
-    for (let pass = 0; pass < MAX_PASSES; pass++) {
-        const moves = movesDb(problem, stepsDb, pass === 0);
+    let freeCount = stepsDb.length;
+    for (let pass = 0; pass < MAX_PASSES && freeCount > 0; pass++) {
+        const moves = movesDb(problem, stepsDb, freeCount, pass === 0);
         let largestDb = 0;
-        for (let step = 0; step < moves.length; step++) largestDb = Math.max(largestDb, Math.abs(moves[step]));
+        freeCount = 0;
+        for (let step = 0; step < moves.length; step++) {
+            const sizeDb = Math.abs(moves[step]);
+            if (sizeDb > largestDb) largestDb = sizeDb;
+            // The treble settles at once, so later passes stop just above the highest step that still moves.
+            if (sizeDb > SETTLED_DB) freeCount = Math.min(stepsDb.length, step + MAX_SHARES);
+        }
         const scale = Math.min(1, MAX_MOVE_DB / largestDb);
         for (let step = 0; step < moves.length; step++) stepsDb[step] += scale * moves[step];
-        if (largestDb < SETTLED_DB) break;
     }
     return stepsDb;
 };

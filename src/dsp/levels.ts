@@ -1,9 +1,9 @@
 import { filterResponseDb } from './biquad';
-import { LOWEST_HZ } from './curve';
 import { gainToDb } from './decibels';
 import { highestGain } from './highestGain';
 import { deliveredGains, toLinearGains } from './leakage';
-import { loudPeakGain, ZONE_COUNT, ZONE_HZ, ZONES_PER_OCTAVE } from './loudPeak';
+import { ZONE_COUNT, ZONE_HZ, loudPeakGain, zoneOf } from './loudPeak';
+import type { ZoneGains } from './loudPeak';
 import type { Samples } from './samples';
 
 /** What a fitted curve does to level, before any preamp. */
@@ -20,38 +20,44 @@ export interface Levels {
 const K_SHELF_DB = filterResponseDb([{ kind: 'HSC', fc_hz: 1500, gain_db: 4, q: Math.SQRT1_2 }], ZONE_HZ);
 const K_HIGH_PASS_HZ = 38;
 const K_POWERS = ZONE_HZ.map((hz, zone) => 10 ** (K_SHELF_DB[zone] / 10) / (1 + (K_HIGH_PASS_HZ / hz) ** 2) ** 2);
+const K_TOTAL = K_POWERS.reduce((sum, power) => sum + power);
+
+/** Pink noise has the same power in every zone. */
+const loudnessDbOf = ({ squares }: ZoneGains): number =>
+    gainToDb(K_POWERS.reduce((sum, power, zone) => sum + power * squares[zone], 0) / K_TOTAL) / 2;
 
 /** Prepares to measure many sets of gains on one staircase. */
 export const levelMeterOf = (samples: Samples): ((stepsDb: ArrayLike<number>) => Levels) => {
     const { hz, octaves, leakage } = samples;
-    const zones = hz.map((at) => Math.min(ZONE_COUNT - 1, Math.floor(ZONES_PER_OCTAVE * Math.log2(at / LOWEST_HZ))));
+    const zones = hz.map(zoneOf);
     const zoneOctaves = new Float64Array(ZONE_COUNT);
-    zones.forEach((zone, row) => (zoneOctaves[zone] += octaves[row]));
+    for (let row = 0; row < zones.length; row++) zoneOctaves[zones[row]] += octaves[row];
+
+    const zoneMeans = (bySample: Float64Array): Float64Array => {
+        const sums = new Float64Array(ZONE_COUNT);
+        for (let row = 0, rowCount = zones.length; row < rowCount; row++)
+            sums[zones[row]] += octaves[row] * bySample[row];
+        // At low sample rates the top zones lie above Nyquist. They repeat the last real one.
+        for (let zone = 0; zone < ZONE_COUNT; zone++) {
+            sums[zone] = zoneOctaves[zone] > 0 ? sums[zone] / zoneOctaves[zone] : sums[zone - 1];
+        }
+        return sums;
+    };
 
     return (stepsDb) => {
         const stepGains = toLinearGains(stepsDb);
         const delivered = deliveredGains(leakage, stepGains);
-        const means = new Float64Array(ZONE_COUNT);
-        const squares = new Float64Array(ZONE_COUNT);
         const top = highestGain(samples, stepGains, delivered);
-        for (let row = 0; row < delivered.length; row++) {
-            const gain = delivered[row];
-            const zone = zones[row];
-            const weighted = (gain * octaves[row]) / zoneOctaves[zone];
-            means[zone] += weighted;
-            squares[zone] += weighted * gain;
-        }
-        let power = 0;
-        let plainPower = 0;
-        for (let zone = 0; zone < ZONE_COUNT; zone++) {
-            const weight = K_POWERS[zone] * zoneOctaves[zone];
-            power += weight * squares[zone];
-            plainPower += weight;
-        }
+        // Squaring before the leakage also counts the power that uneven neighbouring bins turn into block artefacts.
+        const powers = deliveredGains(
+            leakage,
+            stepGains.map((gain) => gain * gain),
+        );
+        const gains: ZoneGains = { means: zoneMeans(delivered), squares: zoneMeans(powers) };
         return {
             topDb: gainToDb(top),
-            loudPeakDb: gainToDb(Math.max(top, loudPeakGain(means, squares))),
-            loudnessDb: gainToDb(power / plainPower) / 2,
+            loudPeakDb: gainToDb(Math.max(top, loudPeakGain(gains))),
+            loudnessDb: loudnessDbOf(gains),
         };
     };
 };

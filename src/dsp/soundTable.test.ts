@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import type { Moment, Sound } from '../types/sound';
 import { BAND_CENTRES_HZ } from './bands';

@@ -85,9 +85,9 @@ export const buildSoundTable = (
     const mixOf = (moment: Moment): Mix => {
         const weights = offsets.map(({ weightAt }) => weightAt(moment));
         const stepsDb = mixSteps(baseDb, offsetsDb, weights);
-        const { topDb, loudPeakDb, loudnessDb } = measure(stepsDb);
-        const preampDb = preampDbOf(topDb);
-        const limiter = tone.hasLimiter ? limiterOf(moment.scene, loudPeakDb + preampDb) : null;
+        const levels = measure(stepsDb);
+        const preampDb = preampDbOf(levels.topDb);
+        const limiter = tone.hasLimiter ? limiterOf(moment.scene, levels) : null;
         return {
             scene: moment.scene,
             loudnessStep: moment.loudnessStep,
@@ -96,7 +96,7 @@ export const buildSoundTable = (
             mbc: bassCompressorOf(tone.bassTunerDb, { staircase, stepsDb }, preampDb),
             limiter,
             preampDb,
-            levelDb: roundDb(loudnessDb + preampDb + (limiter?.postGainDb ?? 0)),
+            levelDb: roundDb(levels.loudnessDb + preampDb + (limiter?.postGainDb ?? 0)),
         };
     };
 

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import type { Filter } from '../../types/catalogue';
 import type { EngineTarget, Moment, Tone } from '../../types/sound';
