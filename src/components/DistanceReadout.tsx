@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useCurves } from '../hooks/useCurves';
+import { useCurveSource, useLiveCurves } from '../hooks/useCurves';
 import { usePalette } from '../theme/paperTheme';
 import type { Headphone } from '../types/records';
 import { formatAmount } from '../utils/format';
@@ -16,10 +16,12 @@ interface DistanceReadoutProps {
 export const DistanceReadout = ({ headphone }: DistanceReadoutProps): ReactElement | null => {
     const { t } = useTranslation();
     const palette = usePalette();
-    const { distance } = useCurves(headphone);
-    if (!distance) return null;
-    const before = formatAmount(distance.beforeDb);
-    const after = formatAmount(distance.afterDb);
+    const amounts = useLiveCurves(
+        useCurveSource(headphone),
+        ({ distance }) => distance && [distance.beforeDb, distance.afterDb].map(formatAmount),
+    );
+    if (!amounts) return null;
+    const [before, after] = amounts;
     return (
         <View accessible role="group" aria-label={t('graph.distanceSpoken', { before, after })} style={styles.row}>
             <AppText type="caption" isMuted style={styles.label}>

@@ -21,14 +21,13 @@ const ChipWithDelete = ({ preset, isSelected, isLocked, onDelete }: PresetChipPr
     const { t } = useTranslation();
     const palette = usePalette();
     const openPaywall = usePaywall();
-    const builtInNames: Record<string, string> = t('presets', { returnObjects: true });
     const handlePress = (): void => {
         if (!useEqStore.getState().choosePreset(preset)) openPaywall('presets');
     };
     return (
         <View style={styles.pair}>
             <Chip
-                label={preset.builtin ? builtInNames[preset.id] : preset.name}
+                label={preset.builtin ? t(`presets.${preset.id}`, preset.name) : preset.name}
                 isSelected={isSelected}
                 isLocked={isLocked}
                 onPress={handlePress}

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Svg, { ClipPath, Defs, G, Rect } from 'react-native-svg';
 
-import { useCurves } from '../hooks/useCurves';
+import { useCurveSource, useLiveCurves } from '../hooks/useCurves';
 import { useGraphCursor } from '../hooks/useGraphCursor';
 import { usePlot } from '../hooks/usePlot';
 import { dbRangeOf, pointAtX, regionMeans } from '../rules/graphScale';
@@ -14,7 +14,7 @@ import { usePalette } from '../theme/paperTheme';
 import type { Headphone } from '../types/records';
 import { formatGain } from '../utils/format';
 import { curveLines, deliveredPen } from './curveLines';
-import { GraphCurve } from './GraphCurve';
+import { GraphCurve, LiveResultCurve } from './GraphCurve';
 import { GraphGrid } from './GraphGrid';
 import { GraphReadout } from './GraphReadout';
 import { LegendKey } from './LegendKey';
@@ -30,7 +30,8 @@ export const ResponseGraph = ({ headphone, deliveredDb, height }: ResponseGraphP
     const palette = usePalette();
     const clipId = `plot${useId().replace(/\W/g, '')}`;
     const { gesture, x } = useGraphCursor();
-    const curves = useCurves(headphone);
+    const source = useCurveSource(headphone);
+    const curves = source(null);
     // It describes the last settled sound, so it steps aside during a drag.
     const showsDelivered = useDraftStore(({ draft }) => deliveredDb !== null && draft === null);
 
@@ -42,7 +43,7 @@ export const ResponseGraph = ({ headphone, deliveredDb, height }: ResponseGraphP
                   { id: 'delivered' as const, name: t('graph.delivered'), pen: deliveredPen(palette), db: deliveredDb },
               ]
             : legend;
-    const { plot, width, onLayout } = usePlot(height, dbRangeOf(legend.map(({ db }) => db)));
+    const { plot, width, onLayout } = usePlot(height, useLiveCurves(source, dbRangeOf));
 
     const inWords = (db: ArrayLike<number>): string => {
         const { bass, mids, treble } = regionMeans(db, curves.targetDb);
@@ -65,9 +66,13 @@ export const ResponseGraph = ({ headphone, deliveredDb, height }: ResponseGraphP
                             </Defs>
                             <GraphGrid plot={plot} />
                             <G clipPath={`url(#${clipId})`}>
-                                {lines.map(({ id, db, pen }) => (
-                                    <GraphCurve key={id} id={id} plot={plot} db={db} {...pen} />
-                                ))}
+                                {lines.map(({ id, db, pen }) =>
+                                    id === 'result' ? (
+                                        <LiveResultCurve key={id} source={source} plot={plot} {...pen} />
+                                    ) : (
+                                        <GraphCurve key={id} id={id} plot={plot} db={db} {...pen} />
+                                    ),
+                                )}
                             </G>
                         </Svg>
                     )}

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
@@ -16,15 +17,18 @@ interface SliderTrackProps {
     height?: number;
 }
 
-const RAIL = 6;
+interface RailProps extends Pick<Slider, 'gesture' | 'position' | 'length'>, Pick<SteppedRange, 'min' | 'max'> {
+    isVertical: boolean;
+}
 
-export const SliderTrack = ({ slider, range: { min, max }, height }: SliderTrackProps): ReactElement => {
+const RAIL = 4;
+const INSET = THUMB_SIZE / 2;
+
+/** Moves by transforms on the UI thread, so a drag neither re-renders it nor lays it out. */
+const Rail = ({ gesture, position, length, min, max, isVertical }: RailProps): ReactElement => {
     const palette = usePalette();
-    const { gesture, position, length, viewProps } = slider;
-    const isVertical = height !== undefined;
     // The fill grows from zero where the range has both signs.
     const origin = min < 0 && max > 0 ? 0 : min;
-
     const shareOf = (value: number): number => {
         'worklet';
         return (isVertical ? max - value : value - min) / (max - min);
@@ -34,43 +38,45 @@ export const SliderTrack = ({ slider, range: { min, max }, height }: SliderTrack
         return { transform: [isVertical ? { translateY: offset } : { translateX: offset }] };
     });
     const fillStyle = useAnimatedStyle(() => {
-        const ends = [shareOf(position.get()) * length.get(), shareOf(origin) * length.get()];
-        const from = THUMB_SIZE / 2 + Math.min(...ends);
-        const size = Math.abs(ends[0] - ends[1]);
-        return isVertical ? { top: from, height: size } : { left: from, width: size };
+        const [from, to] = [shareOf(origin), shareOf(position.get())];
+        const offset = ((from + to - 1) / 2) * length.get();
+        const scale = Math.abs(to - from);
+        return {
+            transform: isVertical
+                ? [{ translateY: offset }, { scaleY: scale }]
+                : [{ translateX: offset }, { scaleX: scale }],
+        };
     });
-
+    const bar = isVertical ? styles.columnBar : styles.rowBar;
     return (
         <GestureDetector gesture={gesture} touchAction={isVertical ? 'none' : 'pan-y'}>
-            <View {...viewProps} style={isVertical ? [styles.column, { height }] : styles.row}>
-                <View
-                    style={[
-                        styles.bar,
-                        isVertical ? styles.columnRail : styles.rowRail,
-                        { backgroundColor: palette.track },
-                    ]}
-                />
-                <Animated.View
-                    style={[
-                        styles.bar,
-                        isVertical ? styles.columnFill : styles.rowFill,
-                        { backgroundColor: palette.accent },
-                        fillStyle,
-                    ]}
-                />
+            <View collapsable={false} style={isVertical ? styles.column : styles.row}>
+                <View style={[bar, { backgroundColor: palette.track }]} />
+                <Animated.View style={[bar, { backgroundColor: palette.accent }, fillStyle]} />
                 <Animated.View style={[styles.thumb, { backgroundColor: palette.accent }, thumbStyle]} />
             </View>
         </GestureDetector>
     );
 };
 
+const StillRail = memo(Rail);
+
+export const SliderTrack = ({
+    slider: { viewProps, gesture, position, length },
+    range: { min, max },
+    height,
+}: SliderTrackProps): ReactElement => (
+    <View {...viewProps} style={height === undefined ? styles.wide : [styles.tall, { height }]}>
+        <StillRail {...{ gesture, position, length, min, max }} isVertical={height !== undefined} />
+    </View>
+);
+
 const styles = StyleSheet.create({
-    row: { height: TOUCH_TARGET, justifyContent: 'center' },
-    column: { width: TOUCH_TARGET, alignItems: 'center' },
-    bar: { position: 'absolute', borderRadius: RAIL / 2 },
-    rowRail: { left: THUMB_SIZE / 2, right: THUMB_SIZE / 2, height: RAIL - 2 },
-    columnRail: { top: THUMB_SIZE / 2, bottom: THUMB_SIZE / 2, width: RAIL - 2 },
-    rowFill: { height: RAIL },
-    columnFill: { width: RAIL },
-    thumb: { width: THUMB_SIZE, height: THUMB_SIZE, borderRadius: THUMB_SIZE / 2 },
+    wide: { height: TOUCH_TARGET },
+    tall: { width: TOUCH_TARGET },
+    row: { flex: 1, justifyContent: 'center' },
+    column: { flex: 1, alignItems: 'center' },
+    rowBar: { position: 'absolute', left: INSET, right: INSET, height: RAIL, borderRadius: RAIL / 2 },
+    columnBar: { position: 'absolute', top: INSET, bottom: INSET, width: RAIL + 2, borderRadius: RAIL / 2 + 1 },
+    thumb: { width: THUMB_SIZE, height: THUMB_SIZE, borderRadius: INSET },
 });

@@ -1,26 +1,44 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useMemo } from 'react';
+import { useShallow } from 'zustand/shallow';
 
 import { graphCurves } from '../dsp/graphCurves';
 import type { GraphCurves } from '../dsp/graphCurves';
-import { toneOf, withDraft } from '../rules/tone';
+import { draftedEq, draftedHeadphone, toneOf } from '../rules/tone';
 import { useAccessStore } from '../store/useAccessStore';
 import { useDraftStore } from '../store/useDraftStore';
 import { useEqStore } from '../store/useEqStore';
-import { useHeadphoneStore } from '../store/useHeadphoneStore';
-import type { Headphone } from '../types/records';
+import type { Access, Draft, EqState, Headphone } from '../types/records';
+import type { Moment } from '../types/sound';
 import { useMoment } from './useMoment';
 
-/** The graph's curves, which follow a slider in mid-drag on the screen in front only. */
-export const useCurves = (headphone: Headphone | null): GraphCurves => {
-    const isFocused = useIsFocused();
-    const draft = useDraftStore((store) => (isFocused ? store.draft : null));
+/** The graph's curves under a draft, or as settled under null. */
+export type CurveSource = (draft: Draft | null) => GraphCurves;
+
+const sourceOf = (headphone: Headphone | null, eq: EqState, access: Access, moment: Moment): CurveSource => {
+    const curvesAt: CurveSource = (draft) => {
+        const tone = toneOf(headphone && draftedHeadphone(headphone, draft), draftedEq(eq, draft), access);
+        return graphCurves(headphone?.model ?? null, tone, moment);
+    };
+    const settled = curvesAt(null);
+    // Several parts of the graph ask about each step of a drag.
+    let latest: { draft: Draft; curves: GraphCurves } | undefined;
+    return (draft) => {
+        if (draft === null) return settled;
+        if (latest?.draft !== draft) latest = { draft, curves: curvesAt(draft) };
+        return latest.curves;
+    };
+};
+
+export const useCurveSource = (headphone: Headphone | null): CurveSource => {
     const eq = useEqStore();
     const access = useAccessStore((store) => store.access);
     const moment = useMoment();
-    return useMemo(() => {
-        const drafted = withDraft({ eq, library: useHeadphoneStore.getState() }, draft);
-        const shown = drafted.library.headphones.find(({ id }) => id === headphone?.id) ?? null;
-        return graphCurves(headphone?.model ?? null, toneOf(shown, drafted.eq, access), moment);
-    }, [access, draft, eq, headphone, moment]);
+    return useMemo(() => sourceOf(headphone, eq, access, moment), [access, eq, headphone, moment]);
+};
+
+/** One part of the curves. A drag re-renders the caller only if it changes that part, on the screen in front. */
+export const useLiveCurves = <Part>(source: CurveSource, select: (curves: GraphCurves) => Part): Part => {
+    const isFocused = useIsFocused();
+    return useDraftStore(useShallow(({ draft }) => select(source(isFocused ? draft : null))));
 };

@@ -3,6 +3,8 @@ import { dbLinesOf, dbRangeOf, pathOf, pointAtX, regionMeans, xOfHz } from './gr
 
 const PLOT = { left: 30, top: 10, width: 300, height: 200, lowDb: -10, highDb: 10 };
 const curveOf = (dbAt: (hz: number) => number) => Array.from(GRAPH_HZ, dbAt);
+const rangeOf = (dbAt: (hz: number) => number) =>
+    dbRangeOf({ measuredDb: curveOf(dbAt), targetDb: null, resultDb: curveOf(() => 0) });
 
 test('each decade from 20 Hz to 20 kHz takes a third of the width', () => {
     [30, 130, 230, 330].forEach((x, decade) => expect(xOfHz(PLOT, 20 * 10 ** decade)).toBeCloseTo(x));
@@ -10,8 +12,8 @@ test('each decade from 20 Hz to 20 kHz takes a third of the width', () => {
 });
 
 test('a dive at the extremes does not stretch the range, but one in the middle does', () => {
-    expect(dbRangeOf([curveOf((hz) => (hz < 30 || hz > 15000 ? -45 : 0))])).toEqual({ lowDb: -10, highDb: 10 });
-    expect(dbRangeOf([curveOf((hz) => (hz < 1000 ? 17 : -21))])).toEqual({ lowDb: -25, highDb: 20 });
+    expect(rangeOf((hz) => (hz < 30 || hz > 15000 ? -45 : 0))).toEqual({ lowDb: -10, highDb: 10 });
+    expect(rangeOf((hz) => (hz < 1000 ? 17 : -21))).toEqual({ lowDb: -25, highDb: 20 });
 });
 
 test('the grid thins out over a wide range, and keeps its zero', () => {

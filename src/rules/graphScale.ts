@@ -1,4 +1,5 @@
 import { GRAPH_HZ } from '../dsp/graphCurves';
+import type { GraphCurves } from '../dsp/graphCurves';
 import { clamp } from '../utils/numbers';
 
 export interface Plot {
@@ -22,11 +23,15 @@ const FLOOR_UP_TO_HZ = 12000;
 const LAST_POINT = GRAPH_HZ.length - 1;
 
 /** Whole steps of the grid, so that the scale holds still through most of a drag. */
-export const dbRangeOf = (curves: ArrayLike<number>[]): Pick<Plot, 'lowDb' | 'highDb'> => {
+export const dbRangeOf = ({
+    measuredDb,
+    targetDb,
+    resultDb,
+}: Omit<GraphCurves, 'distance'>): Pick<Plot, 'lowDb' | 'highDb'> => {
     let lowest = -LEAST_REACH_DB;
     let highest = LEAST_REACH_DB;
-    for (const curve of curves) {
-        for (let point = 0; point <= LAST_POINT; point++) {
+    for (const curve of [resultDb, measuredDb ?? [], targetDb ?? []]) {
+        for (let point = 0; point < curve.length; point++) {
             const hz = GRAPH_HZ[point];
             if (curve[point] > highest) highest = curve[point];
             if (hz >= FLOOR_FROM_HZ && hz <= FLOOR_UP_TO_HZ && curve[point] < lowest) lowest = curve[point];

@@ -1,7 +1,6 @@
-import type { Access, Draft, EqState, Headphone, UserData } from '../types/records';
+import type { Access, Draft, EqState, Headphone } from '../types/records';
 import type { Tone } from '../types/sound';
 import { allowedCurve } from './eq';
-import { withHeadphoneChange } from './library';
 
 /** What a headphone, or an output with none, sounds like with this much access. */
 export const toneOf = (headphone: Headphone | null, eq: EqState, access: Access): Tone => {
@@ -18,9 +17,10 @@ export const toneOf = (headphone: Headphone | null, eq: EqState, access: Access)
     };
 };
 
-export const withDraft = <Data extends Pick<UserData, 'eq' | 'library'>>(data: Data, draft: Draft | null): Data => {
-    if (draft === null) return data;
-    return 'eq' in draft
-        ? { ...data, eq: { ...data.eq, ...draft.eq } }
-        : { ...data, library: withHeadphoneChange(data.library, draft.headphoneId, { strength: draft.strength }) };
-};
+export const draftedEq = (eq: EqState, draft: Draft | null): EqState =>
+    draft && 'eq' in draft ? { ...eq, ...draft.eq } : eq;
+
+export const draftedHeadphone = (headphone: Headphone, draft: Draft | null): Headphone =>
+    draft && 'strength' in draft && draft.headphoneId === headphone.id
+        ? { ...headphone, strength: draft.strength }
+        : headphone;

@@ -1,5 +1,6 @@
 import { buildSoundTable } from '../dsp/soundTable';
 import type { Recipe } from '../rules/planOutline';
+import { draftedEq, draftedHeadphone, toneOf } from '../rules/tone';
 import { audioService } from '../services/AudioService';
 import type { PlanCause } from '../types/audio';
 import { PLAN_VERSION } from '../types/plan';
@@ -9,8 +10,10 @@ import type { SoundTable } from '../types/sound';
 import { currentPlan } from './currentPlan';
 import type { CurrentPlan } from './currentPlan';
 import { fitKey, fitTable, recentTable } from './fittedTables';
+import { currentAccess } from './useAccessStore';
 import { useAudioStore } from './useAudioStore';
 import { usePlayingStore } from './usePlayingStore';
+import { readUserData } from './userData';
 
 // The effect takes at most 20 updates a second.
 const SLIDE_MS = 50;
@@ -71,12 +74,19 @@ class PlanSender {
 
     private sendSlide(): void {
         this.isSlideDue = false;
-        const plan = currentPlan(this.draft);
+        const plan = currentPlan();
         const { rules, choice, target } = plan;
         const { owner, scene, loudnessStep } = choice;
         if (owner === null) return;
-        const settled = recentTable(recipesOf(currentPlan(), owner)[0], target);
-        const table = buildSoundTable(recipesOf(plan, owner)[0].tone, target, [{ scene, loudnessStep }], settled);
+        const { library, eq } = readUserData();
+        const headphone = library.headphones.find(({ id }) => id === owner);
+        const tone = toneOf(
+            headphone ? draftedHeadphone(headphone, this.draft) : null,
+            draftedEq(eq, this.draft),
+            currentAccess(),
+        );
+        const settled = recentTable(recipesOf(plan, owner)[0], target);
+        const table = buildSoundTable(tone, target, [{ scene, loudnessStep }], settled);
         this.sentKeys.delete(owner);
         void this.post(rules, { [owner]: [table] }, 'slide');
     }

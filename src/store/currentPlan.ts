@@ -3,9 +3,7 @@ import { outlinePlan } from '../rules/planOutline';
 import type { PlanOutline } from '../rules/planOutline';
 import { lookUp } from '../rules/service/lookUp';
 import { engineInUse } from '../rules/settings';
-import { withDraft } from '../rules/tone';
 import type { Choice } from '../types/plan';
-import type { Draft } from '../types/records';
 import type { EngineTarget } from '../types/sound';
 import { currentConditions, useAudioStore } from './useAudioStore';
 import { readUserData } from './userData';
@@ -15,8 +13,8 @@ export interface CurrentPlan extends PlanOutline {
     target: EngineTarget;
 }
 
-export const currentPlan = (draft: Draft | null = null): CurrentPlan => {
-    const data = withDraft(readUserData(), draft);
+export const currentPlan = (): CurrentPlan => {
+    const data = readUserData();
     const audio = useAudioStore.getState();
     const conditions = currentConditions();
     const outline = outlinePlan(data, conditions.nowMs, planWording(data.settings.notification_style));
