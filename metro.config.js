@@ -14,6 +14,11 @@ buildWorklet();
 
 const config = getDefaultConfig(__dirname);
 
+// A module then runs at its first use, so start-up does not pay for the screens and locales that it never shows.
+config.transformer.getTransformOptions = async () => ({
+    transform: { experimentalImportSupport: true, inlineRequires: true },
+});
+
 // The source names the starter set, so that a fresh clone builds. The full catalogue takes its place once generated.
 config.resolver.resolveRequest = (context, moduleName, platform) => {
     const resolution = context.resolveRequest(context, ALIASES[moduleName] ?? moduleName, platform);

@@ -1,5 +1,7 @@
 import { defineConfig } from '@playwright/test';
 
+import { CHROMIUM_ARGS } from './scripts/web/chromium';
+
 // `npm run e2e` builds and serves the app, then sets E2E_URL and CHROMIUM_PATH.
 export default defineConfig({
     testDir: 'e2e',
@@ -20,14 +22,7 @@ export default defineConfig({
         screenshot: 'only-on-failure',
         launchOptions: {
             executablePath: process.env.CHROMIUM_PATH,
-            args: [
-                '--disable-gpu',
-                '--disable-quic',
-                '--no-first-run',
-                '--disable-background-networking',
-                '--disable-component-update',
-                '--disable-sync',
-            ],
+            args: CHROMIUM_ARGS,
         },
     },
 });

@@ -5,6 +5,16 @@ import { delimiter, join } from 'node:path';
 const COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
 const ADVICE = 'Install Chromium or Chrome, or set CHROMIUM_PATH to its executable.';
 
+/** Keeps the browser itself off the network. */
+export const CHROMIUM_ARGS = [
+    '--disable-gpu',
+    '--disable-quic',
+    '--no-first-run',
+    '--disable-background-networking',
+    '--disable-component-update',
+    '--disable-sync',
+];
+
 const onPath = (command: string): string | undefined =>
     (process.env.PATH ?? '')
         .split(delimiter)
