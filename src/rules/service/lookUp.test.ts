@@ -4,7 +4,14 @@ import { planWith, readShared } from './testing/vectors';
 
 const vectors = readShared('vectors/lookUps.json');
 
-const choose = (vector) =>
+interface Vector {
+    route: string;
+    at?: string;
+    set?: Record<string, unknown>;
+    conditions?: object;
+}
+
+const choose = (vector: Vector) =>
     lookUp(planWith(vector.set), {
         ...vectors.conditions,
         ...vector.conditions,
@@ -12,7 +19,7 @@ const choose = (vector) =>
         route: vectors.routes[vector.route],
     });
 
-test.each(vectors.cases)('$name', (vector: any) => {
+test.each<Vector & { expect: object }>(vectors.cases)('$name', (vector) => {
     const choice = choose(vector);
     const sound = chosenSound(planWith(vector.set), choice);
     const gainsDb = sound?.effect.preEq.map(([, gainDb]) => gainDb) ?? null;

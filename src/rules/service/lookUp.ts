@@ -2,22 +2,14 @@
 import { UNCORRECTED } from '../../types/plan';
 import type { Choice, Conditions, Era, PlanOutput, PlanRules, Route, SceneCause } from '../../types/plan';
 import type { SceneId } from '../../types/sound';
+import { DAY_MS, MINUTE_MS } from '../../utils/time';
+import { isHeadphoneRoute, isLinkedByName } from '../routes';
 
-const MINUTE_MS = 60_000;
-const DAY_MINUTES = 1440;
-const NAME_KEY_PREFIX = 'name:';
-
-const isHeadphoneRoute = ({ kind }: Route): boolean => kind !== 'speaker' && kind !== 'other';
-
-/** A hidden address on either side leaves only the name to go by. */
-const sharesName = (output: PlanOutput, route: Route): boolean =>
-    route.kind === 'bluetooth' &&
-    route.name !== null &&
-    output.deviceName === route.name &&
-    [output.key, route.key].some((key) => key?.startsWith(NAME_KEY_PREFIX));
+export const DAY_MINUTES = DAY_MS / MINUTE_MS;
 
 const linkedOutput = ({ outputs }: Era, route: Route): PlanOutput | undefined =>
-    outputs.find(({ key }) => key !== null && key === route.key) ?? outputs.find((output) => sharesName(output, route));
+    outputs.find(({ key }) => key !== null && key === route.key) ??
+    outputs.find((output) => isLinkedByName(output, route));
 
 const localMinute = (ms: number, { utcOffsetMinutes }: Conditions): number =>
     Math.floor(ms / MINUTE_MS) + utcOffsetMinutes;

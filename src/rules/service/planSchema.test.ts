@@ -3,11 +3,13 @@ import { CORRECTIONS, ENGINE_IDS, toneOf } from '../../dsp/testing/tones';
 import { readPlan } from './planSchema';
 import { planWith, readShared } from './testing/vectors';
 
+const checks: { set: Record<string, unknown>; problem: string | null }[] = readShared('vectors/planChecks.json').cases;
+
 test('opens a plan stored in format 1', () => {
     expect(readPlan(planWith())).toEqual({ plan: planWith(), problem: null });
 });
 
-test.each(readShared('vectors/planChecks.json').cases)('$name: $problem', ({ set, problem }: any) => {
+test.each(checks)('$name: $problem', ({ set, problem }) => {
     expect(readPlan(planWith(set)).problem).toBe(problem);
 });
 

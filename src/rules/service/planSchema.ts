@@ -2,14 +2,16 @@
 import { z } from 'zod';
 import type { PlanProblem } from '../../types/audio';
 import { PLAN_VERSION, type Plan } from '../../types/plan';
+import { SCENE_IDS } from '../scenes';
+import { DAY_MINUTES } from './lookUp';
 
 const MAX_BANDS = 128;
 /** A live effect cannot change its band count, so the compressor always has this many. */
 const COMPRESSOR_BANDS = 2;
 
-const sceneId = z.enum(['everyday', 'commute', 'run', 'night']);
+const sceneId = z.enum(SCENE_IDS);
 const count = z.int().min(0);
-const minute = count.max(1439);
+const minute = count.max(DAY_MINUTES - 1);
 const gainDb = z.number().min(-200).max(200);
 const timeMs = z.number().min(0).max(60_000);
 const cutoffHz = z.number().positive().max(192_000);
