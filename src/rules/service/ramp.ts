@@ -3,9 +3,10 @@
 // A driver creates its effect from `restingAt(sound, heldDb).effect` and keeps that state. Whenever the wish changes,
 // and it is not already waiting, it calls `nextUpdate` with the latest wish, makes the writes in order (`applyWrite`
 // in writes.ts does so on a plain Effect), keeps `update.state`, waits `update.waitMs` and calls again.
-// An update without writes ends the loop. The effect may then be released if the wish was Off, and has to be created
-// anew if `update.needsRebuild`. `heldDb` comes from heldLevel.ts, and is 0 for Off.
+// An update without writes ends the loop, and the effect may then be released if the wish was Off. A sound for another
+// engine takes a new effect, which is the driver's business. `heldDb` comes from heldLevel.ts, and is 0 for Off.
 import type { Effect, EqBand, Sound } from '../../types/sound';
+import { speechGainDb } from './gains';
 import { turnedDown, valleyBetween } from './valley';
 import { changedParts, type Write } from './writes';
 
@@ -28,20 +29,18 @@ export interface Update {
     writes: Write[];
     state: RampState;
     waitMs: number;
-    /** The wanted sound is for another engine, and this effect has become inaudible. */
-    needsRebuild: boolean;
 }
 
-type Goal = Pick<Sound, 'effect' | 'levelDb'>;
+export type Goal = Pick<Sound, 'effect' | 'levelDb'>;
 
 const flatten = (bands: EqBand[]): EqBand[] => bands.map(([cutoffHz]) => [cutoffHz, 0]);
 
-const bypassOf = ({ frameMs, preEq, postEq }: Effect): Goal => ({
+export const bypassOf = ({ frameMs, preEq, postEq }: Effect): Goal => ({
     effect: { frameMs, inputGainDb: [0, 0], preEq: flatten(preEq), postEq: flatten(postEq), mbc: null, limiter: null },
     levelDb: 0,
 });
 
-const isSameEngine = (a: Effect, b: Effect): boolean =>
+export const isSameEngine = (a: Effect, b: Effect): boolean =>
     a.frameMs === b.frameMs && a.preEq.length === b.preEq.length && a.postEq.length === b.postEq.length;
 
 export const restingAt = ({ effect, levelDb }: Goal, heldDb: number): RampState => ({
@@ -50,22 +49,27 @@ export const restingAt = ({ effect, levelDb }: Goal, heldDb: number): RampState 
     riseDb: 0,
 });
 
-/** The tone changes at once and only the input gain ramps, which keeps a ramp to one write an update. */
-const stepToward = (now: RampState, goal: Goal, heldDb: number): RampState => {
-    const gapDb = goal.levelDb + heldDb - now.levelDb;
-    const riseDb = Math.max(now.riseDb, gapDb / RAMP_UPDATES);
-    const isGradual = (now.riseDb > 0 || gapDb > JUMP_DB) && gapDb > riseDb + ARRIVED_DB;
-    return isGradual ? { ...restingAt(goal, heldDb - gapDb + riseDb), riseDb } : restingAt(goal, heldDb);
+/** The larger rise of the level and of speech, which gains the whole preamp when a bass boost ends. */
+const gapDbOf = (now: RampState, target: RampState): number => {
+    const levelGapDb = target.levelDb - now.levelDb;
+    // Compare's two sounds are matched in level, and a ramp between them would spoil that.
+    if (Math.abs(levelGapDb) < ARRIVED_DB) return 0;
+    return Math.max(levelGapDb, speechGainDb(target.effect) - speechGainDb(now.effect));
 };
 
-/** A null sound is bypass. */
+/** The tone changes at once and only the input gain ramps, which keeps a ramp to one write an update. */
+export const stepToward = (now: RampState, goal: Goal, heldDb: number): RampState => {
+    const target = restingAt(goal, heldDb);
+    const gapDb = gapDbOf(now, target);
+    const riseDb = Math.max(now.riseDb, gapDb / RAMP_UPDATES);
+    const isGradual = (now.riseDb > 0 || gapDb > JUMP_DB) && gapDb > riseDb + ARRIVED_DB;
+    return isGradual ? { ...restingAt(goal, heldDb - gapDb + riseDb), riseDb } : target;
+};
+
+/** The sound is for this effect's engine, or null for bypass. */
 export const nextUpdate = (now: RampState, wanted: Sound | null, heldDb: number): Update => {
-    // Audio passes untouched while an effect is replaced, so the old one glides there first.
-    const isForeign = wanted !== null && !isSameEngine(now.effect, wanted.effect);
-    const goal = wanted === null || isForeign ? bypassOf(now.effect) : wanted;
-    const state = stepToward(now, goal, isForeign ? 0 : heldDb);
+    const state = stepToward(now, wanted ?? bypassOf(now.effect), heldDb);
     const valley = valleyBetween(now.effect, state.effect);
     const writes = [...changedParts(now.effect, valley), ...changedParts(valley, state.effect)];
-    const isResting = writes.length === 0;
-    return { writes, state, waitMs: isResting ? 0 : UPDATE_MS, needsRebuild: isForeign && isResting };
+    return { writes, state, waitMs: writes.length === 0 ? 0 : UPDATE_MS };
 };

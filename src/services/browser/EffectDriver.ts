@@ -1,4 +1,4 @@
-import { nextUpdate, restingAt } from '../../rules/service/ramp';
+import { isSameEngine, nextUpdate, restingAt, stepToward, UPDATE_MS } from '../../rules/service/ramp';
 import type { RampState } from '../../rules/service/ramp';
 import type { Sound } from '../../types/sound';
 import type { EffectSink, WallClock } from './ports';
@@ -28,11 +28,17 @@ export class EffectDriver {
 
     private step(): void {
         const { sound, heldDb } = this.wish ?? { sound: null, heldDb: 0 };
-        const update = this.live && nextUpdate(this.live, sound, heldDb);
-        if (!update || update.needsRebuild) {
+        if (!this.live) {
             if (sound) this.create(restingAt(sound, heldDb));
             return;
         }
+        // Unlike a phone, the player can cross-fade two effects, so another engine simply takes over.
+        if (sound && !isSameEngine(this.live.effect, sound.effect)) {
+            this.create(stepToward(this.live, sound, heldDb));
+            this.wait(UPDATE_MS);
+            return;
+        }
+        const update = nextUpdate(this.live, sound, heldDb);
         this.live = update.state;
         if (update.writes.length > 0) {
             this.sink({ kind: 'write', writes: update.writes });

@@ -1,4 +1,5 @@
 import { CORRECTIONS } from '../../dsp/testing/tones';
+import { speechGainDb } from '../../rules/service/gains';
 import type { Plan } from '../../types/plan';
 import { HOUR_MS } from '../../utils/time';
 import { memoryStorage, NOON_MS, phoneRig } from './testing/phoneRig';
@@ -54,9 +55,10 @@ describe('on and off', () => {
         expect(creations()).toBe(1);
 
         const full = tableOf({ filters: CORRECTIONS.hd600 }, 'full');
+        const count = commands.length;
         await service.sendPlan(planOf({ sounds: { hd600: [full] } }), 'user');
         expect(settledEffect()).toEqual(soundIn(full).effect);
-        expect(creations()).toBe(2);
+        expect(commands.slice(count)).toMatchObject([{ kind: 'create', effect: soundIn(full).effect }]);
     });
 
     test('a flood of plans becomes one update in 50 ms, and the last one wins', async () => {
@@ -171,13 +173,13 @@ describe('automatic changes', () => {
         eras: [eraOf({ untilMs: NOON_MS + HOUR_MS }), eraOf({ toneIndex: 1 })],
         sounds: { hd600: [CORRECTED, FLAT] },
     });
-    const riseDb = soundIn(FLAT).levelDb - soundIn(CORRECTED).levelDb;
+    const riseDb = speechGainDb(soundIn(FLAT).effect) - speechGainDb(soundIn(CORRECTED).effect);
 
     test.each<[string, (phone: Phone) => void]>([
         ['a pause', ({ setPlaying }) => setPlaying(false)],
         ['a volume touch', ({ handset }) => handset.set({ volumeDb: -30 })],
         ['a change of route', ({ handset }) => handset.connect({ kind: 'wired' })],
-    ])('an expiry keeps the old level until %s', async (_, release) => {
+    ])('an expiry keeps speech at its old level until %s', async (_, release) => {
         const phone = await playingPhone(expiring);
         phone.pass(HOUR_MS);
         phone.service.tick();
