@@ -58,7 +58,7 @@ const gapDbOf = (now: RampState, target: RampState): number => {
 };
 
 /** The tone changes at once and only the input gain ramps, which keeps a ramp to one write an update. */
-export const stepToward = (now: RampState, goal: Goal, heldDb: number): RampState => {
+const stepToward = (now: RampState, goal: Goal, heldDb: number): RampState => {
     const target = restingAt(goal, heldDb);
     const gapDb = gapDbOf(now, target);
     const riseDb = Math.max(now.riseDb, gapDb / RAMP_UPDATES);

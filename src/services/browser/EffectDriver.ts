@@ -1,4 +1,4 @@
-import { isSameEngine, nextUpdate, restingAt, stepToward, UPDATE_MS } from '../../rules/service/ramp';
+import { isSameEngine, nextUpdate, restingAt } from '../../rules/service/ramp';
 import type { RampState } from '../../rules/service/ramp';
 import type { Sound } from '../../types/sound';
 import type { EffectSink, WallClock } from './ports';
@@ -32,18 +32,16 @@ export class EffectDriver {
             if (sound) this.create(restingAt(sound, heldDb));
             return;
         }
-        // Unlike a phone, the player can cross-fade two effects, so another engine simply takes over.
-        if (sound && !isSameEngine(this.live.effect, sound.effect)) {
-            this.create(stepToward(this.live, sound, heldDb));
-            this.wait(UPDATE_MS);
-            return;
-        }
-        const update = nextUpdate(this.live, sound, heldDb);
+        // As on a phone, an effect for another engine has to glide out first.
+        const isLeaving = !this.wish || (sound !== null && !isSameEngine(this.live.effect, sound.effect));
+        const update = isLeaving ? nextUpdate(this.live, null, 0) : nextUpdate(this.live, sound, heldDb);
         this.live = update.state;
         if (update.writes.length > 0) {
             this.sink({ kind: 'write', writes: update.writes });
             this.wait(update.waitMs);
-        } else if (!this.wish) {
+        } else if (sound && isLeaving) {
+            this.create(restingAt(sound, heldDb));
+        } else if (isLeaving) {
             this.live = null;
             this.sink({ kind: 'release' });
         }
