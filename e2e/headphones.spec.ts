@@ -65,6 +65,14 @@ test.describe('with both permissions', () => {
         await app.addHeadphone(page, HD_600);
         await openTab(page, 'Headphones');
         await app.drag(page, row(page, HD_600), -0.4, 0);
+        await button(page, 'Cancel').click();
+        await expect(heading(page, 'Headphones')).toBeVisible();
+        await expect(async () => {
+            await row(page, HD_600).click();
+            await expect(field(page, 'Name')).toBeVisible({ timeout: 1000 });
+        }).toPass();
+        await app.goBack(page);
+        await app.drag(page, row(page, HD_600), -0.4, 0);
         await button(page, 'Delete').click();
         await expect(heading(page, 'Headphones')).toBeVisible();
         await expect(row(page, HD_600)).toBeHidden();

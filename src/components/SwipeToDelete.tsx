@@ -11,7 +11,8 @@ import { Glyph } from './Glyph';
 
 interface SwipeToDeleteProps {
     onDelete: () => void;
-    children: ReactNode;
+    /** A mouse released after a swipe also counts as a tap, which the row must then ignore. */
+    children: (isSwiping: boolean) => ReactNode;
 }
 
 const renderBin = (): ReactElement => (
@@ -36,13 +37,11 @@ export const SwipeToDelete = ({ onDelete, children }: SwipeToDeleteProps): React
             renderRightActions={renderBin}
             onSwipeableWillOpen={handleOpen}
             onSwipeableOpenStartDrag={() => setIsSwiping(true)}
-            onSwipeableWillClose={() => setIsSwiping(false)}
+            onSwipeableClose={() => setIsSwiping(false)}
             containerStyle={styles.row}
             childrenContainerStyle={{ backgroundColor: palette.card }}
         >
-            {children}
-            {/* A mouse released over the row would also count as a tap on it. */}
-            {isSwiping && <View style={StyleSheet.absoluteFill} />}
+            {children(isSwiping)}
         </ReanimatedSwipeable>
     );
 };

@@ -16,6 +16,8 @@ import { useHeadphoneStore } from '../store/useHeadphoneStore';
 import { usePlayingStore } from '../store/usePlayingStore';
 import type { Headphone } from '../types/records';
 
+const ignore = (): void => undefined;
+
 export const HeadphonesScreen = (): ReactElement => {
     const { t } = useTranslation();
     const navigation = useNavigation();
@@ -40,12 +42,14 @@ export const HeadphonesScreen = (): ReactElement => {
             {headphones.length === 0 && <NoHeadphonesState />}
             {headphones.map((headphone) => (
                 <SwipeToDelete key={headphone.id} onDelete={() => setDoomed(headphone)}>
-                    <HeadphoneRow
-                        headphone={headphone}
-                        isInUse={headphone.id === heardId}
-                        isLocked={!unlocked.includes(headphone)}
-                        onPress={handleOpen}
-                    />
+                    {(isSwiping) => (
+                        <HeadphoneRow
+                            headphone={headphone}
+                            isInUse={headphone.id === heardId}
+                            isLocked={!unlocked.includes(headphone)}
+                            onPress={isSwiping ? ignore : handleOpen}
+                        />
+                    )}
                 </SwipeToDelete>
             ))}
             <AdBanner />

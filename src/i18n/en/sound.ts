@@ -6,7 +6,7 @@ export const SOUND_STRINGS = {
         scene: 'Scene',
         unknownOutput: 'Unknown output',
         noCorrection: 'No correction',
-        emptyTitle: 'No headphones yet — add one',
+        emptyTitle: 'No headphones yet — add\u00a0one',
         emptyText: 'Find your model, and it is corrected toward a balanced sound.',
         addOne: 'Add one',
         compare: 'Compare',
