@@ -53,7 +53,7 @@ export const resampleCurve = (points: CurvePoint[], frequenciesHz: ArrayLike<num
 
 /**
  * A smooth curve through rising points that never overshoots them, flat outside. It is a cubic on log frequency whose
- * slope at a point is the harmonic mean of the slopes on either side, and zero at a turn or an end (Fritsch and Butland).
+ * slope at a point is the harmonic mean of the slopes on either side, and zero at a turn or an end.
  */
 export const smoothCurve = (points: CurvePoint[], frequenciesHz: ArrayLike<number>): Float64Array => {
     const widths = points.slice(1).map(([hz], index) => Math.log(hz / points[index][0]));

@@ -22,7 +22,8 @@ const ROOF_SLACK = 0.05;
 
 /** Rumble gets more slack, because the step below hearing does much to shape the deep bass. */
 const RUMBLE_SLACK = 0.25;
-const RUMBLE_SAMPLE_OCTAVES = 0.001;
+const MAX_RUMBLE_SLACK_DB = 1.8;
+const RUMBLE_SAMPLE_OCTAVES = 0.002;
 
 /**
  * Errors beyond this share of the worst one, and beyond this size, weigh steeply more. The fit then gives up a little
@@ -87,13 +88,15 @@ const forcesOn = (problem: Problem, delivered: Float64Array, isFirstPass: boolea
 
     // The first pass is plain least squares: far from the answer, the steep terms would only slow it down.
     const outlierSquare = isFirstPass ? Infinity : Math.max(OUTLIER_DB ** 2, OUTLIER_SHARE ** 2 * worstSquare);
+    const roofDb = topDb * (1 + ROOF_SLACK);
+    const rumbleRoofDb = topDb + Math.min(MAX_RUMBLE_SLACK_DB, topDb * RUMBLE_SLACK);
     const pulls = new Float64Array(rowCount);
     const stiffnesses = new Float64Array(rowCount);
     for (let row = 0; row < rowCount; row++) {
         const errorDb = errorsDb[row];
         const width = octaves[row];
         const relative = (errorDb * errorDb) / outlierSquare;
-        const overDb = wantedDb[row] - errorDb - topDb * (1 + (width > 0 ? ROOF_SLACK : RUMBLE_SLACK));
+        const overDb = wantedDb[row] - errorDb - (width > 0 ? roofDb : rumbleRoofDb);
         const roofWeight = overDb > 0 && !isFirstPass ? ROOF_WEIGHT * (width || RUMBLE_SAMPLE_OCTAVES) : 0;
         pulls[row] = width * (1 + relative * relative) * errorDb - roofWeight * overDb;
         stiffnesses[row] = width * (1 + 5 * relative * relative) + roofWeight;

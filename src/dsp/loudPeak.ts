@@ -21,7 +21,7 @@ export interface ZoneGains {
  * The peak that a small deviation adds, per unit of deviation, and how fast that falls off for large ones, whose peaks
  * coincide less with the master's own. Both are calibrated on rendered music mastered at −9 dB RMS, with a margin.
  */
-const PEAK_PER_DEVIATION = 1.95;
+const PEAK_PER_DEVIATION = 1.9;
 const SATURATION = 0.7;
 
 /** Real music often has most of its power around one register, from a bass line to a lead voice. */
@@ -53,7 +53,7 @@ const SPECTRA = [...REGISTERS_HZ.map(registerSpectrum), BRIGHT_SPECTRUM];
 
 /**
  * Estimates the output peak, as a linear gain, of a loud master whose own peaks are at full scale. The output is the
- * master at the EQ's mean gain, plus a remainder that no mastering limiter has tamed, whose size is the gain's deviation
+ * master at the EQ's mean gain, plus a remainder that no mastering limiter has tamed, sized by the gain's deviation
  * from that mean. Both depend on where the music's power lies, so the worst of several spectra counts.
  */
 export const loudPeakGain = ({ means, squares }: ZoneGains): number => {

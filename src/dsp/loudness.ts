@@ -1,7 +1,7 @@
 import { clamp, resampleCurve, smoothCurve } from './curve';
 import { roundDb } from './decibels';
 
-export interface LoudnessLift {
+interface LoudnessLift {
     bassDb: number;
     trebleDb: number;
 }
@@ -13,7 +13,7 @@ interface ContourRow {
     thresholdDb: number;
 }
 
-export const MAX_LIFT_DB = 6;
+const MAX_LIFT_DB = 6;
 
 /** Each step adds about 1 dB of bass, and the last one reaches the cap. */
 export const LOUDNESS_STEP_COUNT = 6;

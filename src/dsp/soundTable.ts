@@ -23,7 +23,7 @@ const sceneOffset = (scene: SceneId): Offset => ({
     weightAt: (moment) => (moment.scene === scene ? 1 : 0),
 });
 
-/** The lift keeps its shape as it grows, to within a few hundredths of a dB, so one offset scaled by the bass serves every step. */
+/** The lift all but keeps its shape as it grows, so one offset, scaled by the bass, serves every step. */
 const loudnessOffset = (tone: Tone): Offset => {
     const fullLift = loudnessLiftDb(LOUDNESS_STEP_COUNT);
     return {
@@ -57,9 +57,9 @@ export const momentsOf = (tone: Tone, scenes: SceneId[]): Moment[] =>
     );
 
 /**
- * Fits a tone to the engine, with a mix for each moment. A moment's sound does not depend on which others are asked for.
- * Cutoffs depend only on the filters and the target, so passing a `previous` table of the same filters just saves the
- * time of placing them. One made for another target is ignored.
+ * Fits a tone to the engine, with a mix for each moment. A moment's sound does not depend on the others asked for.
+ * A `previous` table's cutoffs are kept, unless it was made for another target. Cutoffs depend only on the filters and
+ * the target, so with the same filters that changes nothing but the time taken.
  */
 export const buildSoundTable = (
     tone: Tone,
