@@ -27,6 +27,7 @@ const CASES: [name: string, changes: Partial<Tone>, scene: SceneId][] = [
     ['a drastic correction', { filters: CORRECTIONS.earPods }, 'commute'],
     ['Bass Tuner', { bassTunerDb: 12 }, 'everyday'],
     ['Bass Tuner on a correction', { filters: CORRECTIONS.wh1000xm4, bassTunerDb: 6 }, 'night'],
+    ['Bass Tuner over a deep cut', { bands: [-12, -12, 12, -6, -6, -6, -6, -6, -6, -6], bassTunerDb: 12 }, 'everyday'],
     ['Run', { filters: CORRECTIONS.airPodsPro }, 'run'],
 ];
 

@@ -25,6 +25,9 @@ const BASS_RELEASE_MS = 120;
 /** Deep bass, where the Bass Tuner's shelf is at its full height. */
 const DEEP_BASS_HZ = 40;
 
+/** The threshold follows the loudest of these, or a cut in the deep bass would squash quiet notes above it. */
+const COMPRESSED_HZ = [30, DEEP_BASS_HZ, 55, 70, 85, 100, BASS_TUNER_HZ];
+
 /** The detector counts bin 0 twice, so where bins are wide enough for deep bass to fall in it, it reads this high. */
 const BIN_ZERO_EXCESS_DB = 3.5;
 
@@ -59,7 +62,7 @@ export const limiterOf = (scene: SceneId, { topDb, loudPeakDb, loudnessDb }: Lev
 export const bassCompressorOf = (amountDb: number, steps: Steps, preampDb: number): CompressorBand[] | null => {
     if (amountDb === 0) return null;
     const { binHz, lastBins } = steps.staircase;
-    const [bassGainDb] = deliveredDb(steps, [DEEP_BASS_HZ]);
+    const bassGainDb = Math.max(...deliveredDb(steps, COMPRESSED_HZ));
     const misreadDb = lastBinOf(DEEP_BASS_HZ, binHz) === 0 ? BIN_ZERO_EXCESS_DB : 0;
     const fullScaleDb = preampDb + bassGainDb - SINE_CREST_DB + misreadDb;
     const thresholdDb = roundDb(Math.min(0, fullScaleDb - amountDb));

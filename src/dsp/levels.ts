@@ -22,9 +22,14 @@ const K_HIGH_PASS_HZ = 38;
 const K_POWERS = ZONE_HZ.map((hz, zone) => 10 ** (K_SHELF_DB[zone] / 10) / (1 + (K_HIGH_PASS_HZ / hz) ** 2) ** 2);
 const K_TOTAL = K_POWERS.reduce((sum, power) => sum + power);
 
+/** How much of the blocks' artefact power is left once they overlap, as measured on rendered noise. */
+const HEARD_ARTEFACT_SHARE = 0.1;
+
 /** Pink noise has the same power in every zone. */
-const loudnessDbOf = ({ squares }: ZoneGains): number =>
-    gainToDb(K_POWERS.reduce((sum, power, zone) => sum + power * squares[zone], 0) / K_TOTAL) / 2;
+const loudnessDbOf = (zonePowers: Float64Array): number =>
+    gainToDb(K_POWERS.reduce((sum, power, zone) => sum + power * zonePowers[zone], 0) / K_TOTAL) / 2;
+
+const squared = (gains: Float64Array): Float64Array => gains.map((gain) => gain * gain);
 
 /** Prepares to measure many sets of gains on one staircase. */
 export const levelMeterOf = (samples: Samples): ((stepsDb: ArrayLike<number>) => Levels) => {
@@ -48,16 +53,16 @@ export const levelMeterOf = (samples: Samples): ((stepsDb: ArrayLike<number>) =>
         const stepGains = toLinearGains(stepsDb);
         const delivered = deliveredGains(leakage, stepGains);
         const top = highestGain(samples, stepGains, delivered);
-        // Squaring before the leakage also counts the power that uneven neighbouring bins turn into block artefacts.
-        const powers = deliveredGains(
-            leakage,
-            stepGains.map((gain) => gain * gain),
-        );
+        // Squaring before the leakage counts each block's artefacts. They make peaks, but add little loudness.
+        const powers = deliveredGains(leakage, squared(stepGains));
         const gains: ZoneGains = { means: zoneMeans(delivered), squares: zoneMeans(powers) };
+        const heard = zoneMeans(squared(delivered)).map(
+            (power, zone) => power + HEARD_ARTEFACT_SHARE * (gains.squares[zone] - power),
+        );
         return {
             topDb: gainToDb(top),
             loudPeakDb: gainToDb(Math.max(top, loudPeakGain(gains))),
-            loudnessDb: loudnessDbOf(gains),
+            loudnessDb: loudnessDbOf(heard),
         };
     };
 };
