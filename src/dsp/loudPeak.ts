@@ -29,6 +29,10 @@ const REGISTERS_HZ = [57, 113, 226, 453, 905, 1810, 3620];
 const REGISTER_SHARE = 0.6;
 const REGISTER_WIDTH_OCTAVES = 0.7;
 
+/** A choir or a solo line with no bass under it is more concentrated still. */
+const MELODY_REGISTERS_HZ = [640, 1280];
+const MELODY_SHARE = 0.75;
+
 const TREBLE_ROLL_OFF_HZ = 12000;
 
 /** Each zone's share of the power. */
@@ -44,12 +48,16 @@ const broadSpectrum = (bassHz: number, fallDbPerOctave: number): number[] =>
 const TYPICAL_SPECTRUM = broadSpectrum(45, 1.2);
 const BRIGHT_SPECTRUM = broadSpectrum(60, 0);
 
-const registerSpectrum = (centreHz: number): number[] =>
+const registerSpectrum = (centreHz: number, ownShare: number): number[] =>
     spectrumOf((hz) => Math.exp(-((Math.log2(hz / centreHz) / REGISTER_WIDTH_OCTAVES) ** 2) / 2)).map(
-        (share, zone) => REGISTER_SHARE * share + (1 - REGISTER_SHARE) * TYPICAL_SPECTRUM[zone],
+        (share, zone) => ownShare * share + (1 - ownShare) * TYPICAL_SPECTRUM[zone],
     );
 
-const SPECTRA = [...REGISTERS_HZ.map(registerSpectrum), BRIGHT_SPECTRUM];
+const SPECTRA = [
+    ...REGISTERS_HZ.map((hz) => registerSpectrum(hz, REGISTER_SHARE)),
+    ...MELODY_REGISTERS_HZ.map((hz) => registerSpectrum(hz, MELODY_SHARE)),
+    BRIGHT_SPECTRUM,
+];
 
 /**
  * Estimates the output peak, as a linear gain, of a loud master whose own peaks are at full scale. The output is the
