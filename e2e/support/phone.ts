@@ -56,7 +56,6 @@ export const useSpeaker = (page: Page) => press(page, WORDS.connect.speaker);
 
 /** Moves the clock forward to the next "HH:mm". */
 export const setClock = (page: Page, time: string) => fillAndPress(page, WORDS.time, time, WORDS.setClock);
-export const advanceHour = (page: Page) => press(page, WORDS.addHour);
 
 /** Whole dB from −60 to 0. It moves one way only, as volume keys would. */
 export const setVolume = (page: Page, volumeDb: number) =>

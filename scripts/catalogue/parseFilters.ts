@@ -1,5 +1,5 @@
-import { z } from 'zod';
-import { FILTER_KINDS, type Figures } from '../../src/catalogue/figures';
+import type { Figures } from '../../src/catalogue/figures';
+import { filterSchema, gainSchema } from '../../src/catalogue/filterSchema';
 import type { Filter } from '../../src/types/catalogue';
 
 const NUMBER = String.raw`([-+]?(?:\d+\.?\d*|\.\d+))`;
@@ -10,15 +10,6 @@ const FILTER_LINE = new RegExp(
 );
 const IGNORED_LINE = /^(?:$|#|filter\s*\d*\s*:\s*off\b)/i;
 
-// Wide enough for anything AutoEq writes, and inside what a biquad at 44.1 kHz and the packed format can hold.
-const gainSchema = z.coerce.number().min(-60).max(60);
-const filterSchema = z.object({
-    kind: z.string().toUpperCase().pipe(z.enum(FILTER_KINDS)),
-    fc_hz: z.coerce.number().min(1).max(22000),
-    gain_db: gainSchema,
-    q: z.coerce.number().min(0.01).max(100),
-});
-
 /** Reads a `ParametricEQ.txt`. One bad line refuses the file, since a correction with a filter missing is a wrong one. */
 export const parseFilters = (bytes: Uint8Array): Omit<Figures, 'measuredDb'> => {
     const preamps: number[] = [];
@@ -26,9 +17,10 @@ export const parseFilters = (bytes: Uint8Array): Omit<Figures, 'measuredDb'> => 
     const lines = new TextDecoder().decode(bytes).split(/\r\n|\r|\n/);
     for (const [position, line] of lines.map((text) => text.trim()).entries()) {
         if (IGNORED_LINE.test(line)) continue;
-        const [, kind, fc_hz, gain_db, q] = FILTER_LINE.exec(line) ?? [];
-        const filter = filterSchema.safeParse({ kind, fc_hz, gain_db, q });
-        const preamp = gainSchema.safeParse(PREAMP_LINE.exec(line)?.[1]);
+        const [, kind, ...figures] = FILTER_LINE.exec(line) ?? [];
+        const [fc_hz, gain_db, q] = figures.map(Number);
+        const filter = filterSchema.safeParse({ kind: kind?.toUpperCase(), fc_hz, gain_db, q });
+        const preamp = gainSchema.safeParse(Number(PREAMP_LINE.exec(line)?.[1]));
         if (filter.success) filters.push(filter.data);
         else if (preamp.success) preamps.push(preamp.data);
         else

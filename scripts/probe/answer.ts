@@ -1,38 +1,28 @@
 import { z } from 'zod';
 
-import { BAND_CENTRES_HZ, MAX_BAND_DB } from '../../src/dsp/bands';
+import { filterSchema } from '../../src/catalogue/filterSchema';
 import { soundAt } from '../../src/dsp/soundAt';
 import { buildSoundTable } from '../../src/dsp/soundTable';
+import { BALANCE_RANGE, BASS_TUNER_RANGE, INITIAL_EQ } from '../../src/rules/eq';
+import { STRENGTH_RANGE } from '../../src/rules/library';
+import { bandsSchema, within } from '../../src/rules/stored/shapes';
 import type { Catalogue } from '../../src/types/catalogue';
+import { ENGINE_IDS, SCENE_IDS } from '../../src/types/sound';
 import type { Moment, Sound, Tone } from '../../src/types/sound';
 
 const MAX_NAMES = 50;
-const MAX_BASS_TUNER_DB = 12;
-
-/** Well beyond anything published, and within what the effect accepts. */
-const MAX_FILTER_DB = 60;
-
-const filterSchema = z.object({
-    kind: z.enum(['PK', 'LSC', 'HSC']),
-    fc_hz: z.number().positive(),
-    gain_db: z.number().min(-MAX_FILTER_DB).max(MAX_FILTER_DB),
-    q: z.number().positive(),
-});
 
 const planSchema = z.object({
     op: z.literal('plan'),
     filters: z.array(filterSchema).default([]),
-    strength: z.number().min(0).max(1).default(1),
-    bands: z
-        .array(z.number().min(-MAX_BAND_DB).max(MAX_BAND_DB))
-        .length(BAND_CENTRES_HZ.length)
-        .default(BAND_CENTRES_HZ.map(() => 0)),
-    scene: z.enum(['everyday', 'commute', 'run', 'night']).default('everyday'),
-    bass_tuner_db: z.number().min(0).max(MAX_BASS_TUNER_DB).default(0),
-    balance: z.number().min(-1).max(1).default(0),
+    strength: within(STRENGTH_RANGE).default(1),
+    bands: bandsSchema.default(INITIAL_EQ.bands),
+    scene: z.enum(SCENE_IDS).default('everyday'),
+    bass_tuner_db: within(BASS_TUNER_RANGE).default(0),
+    balance: within(BALANCE_RANGE).default(0),
     limiter: z.boolean().default(true),
     sampleRate: z.number().int().min(8000).max(384000).default(48000),
-    engine: z.enum(['basic', 'full']).default('full'),
+    engine: z.enum(ENGINE_IDS).default('full'),
 });
 
 const requestSchema = z.discriminatedUnion('op', [

@@ -3,9 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { BAND_CENTRES_HZ } from '../dsp/bands';
+import { BAND_CENTRES_HZ, BAND_RANGE } from '../dsp/bands';
 import { useSlider } from '../hooks/useSlider';
-import { BAND_RANGE } from '../rules/eq';
 import { useEqStore } from '../store/useEqStore';
 import { formatGain, formatHz, formatShortHz, formatSigned } from '../utils/format';
 import { AppText } from './AppText';

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { SCENE_IDS } from '../rules/scenes';
 import { useAccessStore } from '../store/useAccessStore';
 import { useHeadphoneStore } from '../store/useHeadphoneStore';
 import type { Headphone } from '../types/records';
@@ -13,6 +12,7 @@ import { LINK_ICONS } from './looks';
 import { PillButton } from './PillButton';
 import { RowGroup } from './RowGroup';
 import { SwitchRow } from './SwitchRow';
+import { SCENE_IDS } from '../types/sound';
 
 interface ConnectionGroupProps {
     headphone: Headphone;

@@ -1,3 +1,4 @@
+import { ENGINE_IDS } from '../types/sound';
 import type { Effect } from '../types/sound';
 import { EffectProcessor } from './EffectProcessor';
 import { effectRefusals } from './engines';
@@ -5,7 +6,7 @@ import { deliveredDb } from './leakage';
 import { stepsOfEffect } from './staircase';
 import { render, renderChannels, toneGainDb } from './testing/render';
 import { TEST_RATE, peakDb, pinkNoise, rmsDb, sine } from './testing/signals';
-import { CORRECTIONS, ENGINE_IDS, soundOf, toneOf } from './testing/tones';
+import { CORRECTIONS, soundOf, toneOf } from './testing/tones';
 
 const BIN_HZ = TEST_RATE / 512;
 const FLAT: Effect = { frameMs: 10, inputGainDb: [0, 0], preEq: [[24000, 0]], postEq: [], mbc: null, limiter: null };

@@ -1,14 +1,13 @@
 import type { CurvePoint } from '../types/catalogue';
-import { clamp, smoothCurve } from './curve';
+import { snapTo } from '../utils/numbers';
+import type { SteppedRange } from '../utils/numbers';
+import { smoothCurve } from './curve';
 
 export const BAND_CENTRES_HZ = [31, 62, 125, 250, 500, 1000, 2000, 4000, 8000, 16000];
 export const FIVE_BAND_INDICES = [1, 3, 5, 7, 9];
-export const MAX_BAND_DB = 12;
-export const BAND_STEP_DB = 0.5;
+export const BAND_RANGE: SteppedRange = { min: -12, max: 12, step: 0.5 };
 
-/** Adding 0 turns −0 into 0. */
-export const snapBandGain = (db: number): number =>
-    Math.round(clamp(db, -MAX_BAND_DB, MAX_BAND_DB) / BAND_STEP_DB) * BAND_STEP_DB + 0;
+export const snapBandGain = (db: number): number => snapTo(db, BAND_RANGE);
 
 /** The curve through ten slider values, or through five of them. */
 export const bandCurveDb = (ten: number[], isFiveBand: boolean, frequenciesHz: ArrayLike<number>): Float64Array => {

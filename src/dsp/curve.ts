@@ -3,8 +3,6 @@ import type { CurvePoint } from '../types/catalogue';
 export const LOWEST_HZ = 20;
 export const HIGHEST_HZ = 20000;
 
-export const clamp = (value: number, low: number, high: number): number => Math.min(high, Math.max(low, value));
-
 /** `count` frequencies from 20 Hz to 20 kHz, evenly spaced on a log axis. */
 export const logGrid = (count: number): number[] =>
     Array.from({ length: count }, (_, index) => LOWEST_HZ * (HIGHEST_HZ / LOWEST_HZ) ** (index / (count - 1)));

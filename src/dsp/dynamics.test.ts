@@ -1,3 +1,4 @@
+import { ENGINE_IDS } from '../types/sound';
 import type { SceneId, Tone } from '../types/sound';
 import { comparisonSound } from './compare';
 import { logGrid } from './curve';
@@ -8,7 +9,7 @@ import { stepsOfEffect } from './staircase';
 import { loudProgramme } from './testing/loudMaster';
 import { render, toneGainDb } from './testing/render';
 import { TEST_RATE, fadeEnds, kWeightedDb, peakDb, pinkNoise, rmsDb, sine } from './testing/signals';
-import { CORRECTIONS, ENGINE_IDS, EVERYDAY, soundOf, toneOf } from './testing/tones';
+import { CORRECTIONS, EVERYDAY, soundOf, toneOf } from './testing/tones';
 
 const PROGRAMME = loudProgramme(7);
 const GRID_HZ = logGrid(400);

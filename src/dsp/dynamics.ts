@@ -1,6 +1,6 @@
 import type { CompressorBand, LimiterSettings, SceneId } from '../types/sound';
+import { clamp } from '../utils/numbers';
 import { lastBinOf } from './bins';
-import { clamp } from './curve';
 import { floorDb, roundDb } from './decibels';
 import { BASS_TUNER_HZ } from './layers';
 import { deliveredDb } from './leakage';

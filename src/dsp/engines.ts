@@ -11,7 +11,7 @@ export const ENGINES: Record<EngineId, Engine> = {
     full: { frameMs: 40, preEqBands: 128, postEqBands: 128 },
 };
 
-const COMPRESSOR_BANDS = 2;
+export const COMPRESSOR_BANDS = 2;
 const MAX_GAIN_DB = 200;
 const MAX_RATIO = 50;
 const MAX_TIME_MS = 60000;

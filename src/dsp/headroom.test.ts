@@ -1,7 +1,8 @@
+import { ENGINE_IDS } from '../types/sound';
 import type { Moment, Tone } from '../types/sound';
 import { describeHeadroom } from './headroom';
 import { TEST_RATE } from './testing/signals';
-import { CORRECTIONS, ENGINE_IDS, EVERYDAY, soundOf, toneOf } from './testing/tones';
+import { CORRECTIONS, EVERYDAY, soundOf, toneOf } from './testing/tones';
 
 describe.each(ENGINE_IDS)('on the %s engine', (engine) => {
     const headroomOf = (changes: Partial<Tone>, moment = EVERYDAY) => {

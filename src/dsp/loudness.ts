@@ -1,4 +1,5 @@
-import { clamp, resampleCurve, smoothCurve } from './curve';
+import { clamp } from '../utils/numbers';
+import { resampleCurve, smoothCurve } from './curve';
 import { roundDb } from './decibels';
 
 interface LoudnessLift {

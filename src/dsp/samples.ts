@@ -1,4 +1,5 @@
-import { HIGHEST_HZ, LOWEST_HZ, clamp } from './curve';
+import { clamp } from '../utils/numbers';
+import { HIGHEST_HZ, LOWEST_HZ } from './curve';
 import { leakageAt } from './leakage';
 import type { Leakage } from './leakage';
 import type { Staircase } from './staircase';

@@ -1,5 +1,6 @@
 import * as fc from 'fast-check';
 
+import { ENGINE_IDS, SCENE_IDS } from '../types/sound';
 import type { Moment, Sound } from '../types/sound';
 import { BAND_CENTRES_HZ } from './bands';
 import { filterResponseDb } from './biquad';
@@ -16,7 +17,7 @@ import { anyMoment, anyTarget, anyTone } from './testing/arbitraries';
 import { toneGainDb } from './testing/render';
 import { TEST_RATE } from './testing/signals';
 import { highestGainDb, soundFaults } from './testing/soundFaults';
-import { CORRECTIONS, ENGINE_IDS, EVERYDAY, SCENE_IDS, soundOf, toneOf } from './testing/tones';
+import { CORRECTIONS, EVERYDAY, soundOf, toneOf } from './testing/tones';
 
 const GRID_HZ = logGrid(300);
 

@@ -48,7 +48,7 @@ const mixSteps = (baseDb: number[], offsetsDb: number[][], weights: number[]): n
 };
 
 /** Every moment that a tone can meet in these scenes, in the order that `soundAt` expects. */
-export const momentsOf = (tone: Tone, scenes: SceneId[]): Moment[] =>
+export const momentsOf = (tone: Tone, scenes: readonly SceneId[]): Moment[] =>
     scenes.flatMap((scene) =>
         Array.from({ length: hasLoudnessIn(tone, scene) ? LOUDNESS_STEP_COUNT + 1 : 1 }, (_, loudnessStep) => ({
             scene,

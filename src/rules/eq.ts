@@ -1,17 +1,8 @@
-import {
-    BAND_CENTRES_HZ,
-    BAND_STEP_DB,
-    FIVE_BAND_INDICES,
-    foldToFiveBands,
-    MAX_BAND_DB,
-    snapBandGain,
-    spreadFiveBands,
-} from '../dsp/bands';
+import { BAND_CENTRES_HZ, FIVE_BAND_INDICES, foldToFiveBands, snapBandGain, spreadFiveBands } from '../dsp/bands';
 import type { Access, BandCurve, EqState, Preset } from '../types/records';
 import type { SteppedRange } from '../utils/numbers';
 import { findPreset, FLAT_PRESET, isPresetLocked } from './presets';
 
-export const BAND_RANGE: SteppedRange = { min: -MAX_BAND_DB, max: MAX_BAND_DB, step: BAND_STEP_DB };
 export const BALANCE_RANGE: SteppedRange = { min: -1, max: 1, step: 0.05 };
 export const BASS_TUNER_RANGE: SteppedRange = { min: 0, max: 12, step: 0.5 };
 export const REFERENCE_VOLUME_RANGE: SteppedRange = { min: -40, max: 0, step: 1 };

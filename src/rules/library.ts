@@ -6,7 +6,7 @@ import { isoOf } from '../utils/time';
 import { cutName } from './names';
 import { isHeadphoneRoute, isLinkedByName } from './routes';
 
-export const FREE_HEADPHONE_LIMIT = 2;
+const FREE_HEADPHONE_LIMIT = 2;
 export const HEADPHONE_NAME_LIMIT = 60;
 export const STRENGTH_RANGE: SteppedRange = { min: 0, max: 1, step: 0.01 };
 

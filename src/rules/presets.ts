@@ -1,7 +1,7 @@
 import { FIVE_BAND_INDICES, spreadFiveBands } from '../dsp/bands';
 import type { Access, Preset } from '../types/records';
 
-export const FREE_PRESET_LIMIT = 3;
+const FREE_PRESET_LIMIT = 3;
 export const PRESET_NAME_LIMIT = 30;
 
 const RELEASED_AT = '2027-01-01T00:00:00.000Z';

@@ -1,7 +1,6 @@
 import type { Access, SceneState } from '../types/records';
+import { SCENE_IDS } from '../types/sound';
 import type { SceneId } from '../types/sound';
-
-export const SCENE_IDS = ['everyday', 'commute', 'run', 'night'] as const satisfies SceneId[];
 
 export const INITIAL_SCENES: SceneState = {
     scene_id: 'everyday',

@@ -10,10 +10,10 @@ import { RunTriggerRow } from '../components/RunTriggerRow';
 import { SceneTile } from '../components/SceneTile';
 import { StatusStrip } from '../components/StatusStrip';
 import { SwitchRow } from '../components/SwitchRow';
-import { SCENE_IDS } from '../rules/scenes';
 import { useAccessStore } from '../store/useAccessStore';
 import { usePlayingStore } from '../store/usePlayingStore';
 import { useSceneStore } from '../store/useSceneStore';
+import { SCENE_IDS } from '../types/sound';
 
 export const ScenesScreen = (): ReactElement => {
     const { t } = useTranslation();

@@ -6,11 +6,11 @@ import { accessAt, FEATURES } from '../rules/access';
 import { sliderBands } from '../rules/eq';
 import { outlinePlan } from '../rules/planOutline';
 import { BUILT_IN_PRESETS } from '../rules/presets';
-import { SCENE_IDS } from '../rules/scenes';
 import { lookUp } from '../rules/service/lookUp';
 import { modelOf } from '../rules/testing/records';
 import { toneOf } from '../rules/tone';
 import type { Device } from '../services/browser/devices';
+import { SCENE_IDS } from '../types/sound';
 import type { Effect } from '../types/sound';
 import { HOUR_MS, MINUTE_MS } from '../utils/time';
 import { appRig } from './testing/appRig';
@@ -75,14 +75,12 @@ test.each([1, 2, 3])(`${STEPS} random actions keep every promise (seed %d)`, asy
         },
         () => app.eq().deletePreset(any(app.eq().presets)?.id ?? 'none'),
         () =>
-            app
-                .eq()
-                .change({
-                    bass_tuner_db: any([0, 6, 12]),
-                    night_loudness: coin(),
-                    limiter: coin(),
-                    balance: any([0, -1, 0.5]),
-                }),
+            app.eq().change({
+                bass_tuner_db: any([0, 6, 12]),
+                night_loudness: coin(),
+                limiter: coin(),
+                balance: any([0, -1, 0.5]),
+            }),
         () => app.scenes().chooseScene(any(SCENE_IDS)),
         () => app.scenes().changeSchedule({ enabled: coin() }),
         () => app.settings().change({ speaker_eq: coin(), engine: any(['basic', 'basic', 'full'] as const) }),

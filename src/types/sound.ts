@@ -1,8 +1,10 @@
 import type { Filter } from './catalogue';
 
-export type EngineId = 'basic' | 'full';
+export const ENGINE_IDS = ['basic', 'full'] as const;
+export type EngineId = (typeof ENGINE_IDS)[number];
 
-export type SceneId = 'everyday' | 'commute' | 'run' | 'night';
+export const SCENE_IDS = ['everyday', 'commute', 'run', 'night'] as const;
+export type SceneId = (typeof SCENE_IDS)[number];
 
 export type EqBand = [cutoffHz: number, gainDb: number];
 

@@ -1,12 +1,8 @@
 import type { Filter } from '../../types/catalogue';
-import type { EngineId, Moment, SceneId, Sound, Tone } from '../../types/sound';
+import type { EngineId, Moment, Sound, Tone } from '../../types/sound';
 import { soundAt } from '../soundAt';
 import { buildSoundTable } from '../soundTable';
 import { TEST_RATE } from './signals';
-
-export const ENGINE_IDS: EngineId[] = ['basic', 'full'];
-
-export const SCENE_IDS: SceneId[] = ['everyday', 'commute', 'run', 'night'];
 
 export const EVERYDAY: Moment = { scene: 'everyday', loudnessStep: 0 };
 

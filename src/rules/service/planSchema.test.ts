@@ -1,7 +1,8 @@
 import { buildSoundTable, momentsOf } from '../../dsp/soundTable';
-import { CORRECTIONS, ENGINE_IDS, toneOf } from '../../dsp/testing/tones';
+import { CORRECTIONS, toneOf } from '../../dsp/testing/tones';
 import { readPlan } from './planSchema';
 import { planWith, readShared } from './testing/vectors';
+import { ENGINE_IDS } from '../../types/sound';
 
 const checks: { set: Record<string, unknown>; problem: string | null }[] = readShared('vectors/planChecks.json').cases;
 

@@ -1,13 +1,12 @@
 // What the service accepts as a plan. PlanCheck.kt is the phone's side of it.
 import { z } from 'zod';
+import { COMPRESSOR_BANDS } from '../../dsp/engines';
 import type { PlanProblem } from '../../types/audio';
 import { PLAN_VERSION, type Plan } from '../../types/plan';
-import { SCENE_IDS } from '../scenes';
 import { DAY_MINUTES } from './lookUp';
+import { SCENE_IDS } from '../../types/sound';
 
 const MAX_BANDS = 128;
-/** A live effect cannot change its band count, so the compressor always has this many. */
-const COMPRESSOR_BANDS = 2;
 
 const sceneId = z.enum(SCENE_IDS);
 const count = z.int().min(0);
@@ -92,7 +91,7 @@ const strings = z.object({
     unknownApp: z.string(),
 });
 
-export const planSchema: z.ZodType<Plan> = z.object({
+const planSchema: z.ZodType<Plan> = z.object({
     version: z.literal(PLAN_VERSION),
     eras: z.array(era).min(1),
     silentKeys: z.array(z.string()),

@@ -2,7 +2,8 @@
 import { comparisonSound } from '../../dsp/compare';
 import { EffectProcessor } from '../../dsp/EffectProcessor';
 import { kWeightedDb, peakDb, pinkNoise, rmsDb, shapedNoise, TEST_RATE } from '../../dsp/testing/signals';
-import { CORRECTIONS, ENGINE_IDS, soundOf, toneOf } from '../../dsp/testing/tones';
+import { CORRECTIONS, soundOf, toneOf } from '../../dsp/testing/tones';
+import { ENGINE_IDS } from '../../types/sound';
 import type { Effect, Sound, Tone } from '../../types/sound';
 import { heldAfter } from './heldLevel';
 import { bypassOf, nextUpdate, restingAt } from './ramp';

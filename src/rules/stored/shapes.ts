@@ -1,31 +1,24 @@
 import { z } from 'zod';
 
-import { BAND_CENTRES_HZ } from '../../dsp/bands';
+import { filterSchema } from '../../catalogue/filterSchema';
+import { BAND_CENTRES_HZ, BAND_RANGE } from '../../dsp/bands';
 import type { EqState, Grants, Library, SceneState, Settings } from '../../types/records';
 import type { SteppedRange } from '../../utils/numbers';
 import { FEATURES } from '../access';
-import { BALANCE_RANGE, BAND_RANGE, BASS_TUNER_RANGE, REFERENCE_VOLUME_RANGE } from '../eq';
+import { BALANCE_RANGE, BASS_TUNER_RANGE, REFERENCE_VOLUME_RANGE } from '../eq';
 import { STRENGTH_RANGE } from '../library';
-import { SCENE_IDS } from '../scenes';
 import { parseTime } from '../schedule';
 import type { Shape } from './readStored';
+import { ENGINE_IDS, SCENE_IDS } from '../../types/sound';
 
-const within = ({ min, max }: SteppedRange): z.ZodNumber => z.number().min(min).max(max);
+export const within = ({ min, max }: SteppedRange): z.ZodNumber => z.number().min(min).max(max);
 
 const text = z.string().min(1);
 const moment = z.iso.datetime();
 const scene = z.enum(SCENE_IDS);
 const time = z.string().refine((value) => parseTime(value) === value);
-const bands = z.array(within(BAND_RANGE)).length(BAND_CENTRES_HZ.length);
+export const bandsSchema = z.array(within(BAND_RANGE)).length(BAND_CENTRES_HZ.length);
 const curve = z.array(z.tuple([z.number().positive(), z.number()])).min(2);
-
-// Far wider than any published correction, and narrow enough that a phone takes the result.
-const filter = z.object({
-    kind: z.enum(['PK', 'LSC', 'HSC']),
-    fc_hz: z.number().positive().max(22050),
-    gain_db: z.number().min(-60).max(60),
-    q: z.number().positive(),
-});
 
 const model = z.object({
     id: text,
@@ -34,7 +27,7 @@ const model = z.object({
     source: text,
     estimated: z.boolean(),
     preamp_db: z.number(),
-    filters: z.array(filter),
+    filters: z.array(filterSchema),
     measured: curve,
     target: curve,
     target_name: text,
@@ -65,7 +58,7 @@ export const LIBRARY_SHAPE: Shape<Library> = {
 
 export const EQ_SHAPE: Shape<EqState> = {
     preset_id: text.nullable(),
-    bands,
+    bands: bandsSchema,
     is_five_band: z.boolean(),
     presets: {
         each: z.object({
@@ -73,7 +66,7 @@ export const EQ_SHAPE: Shape<EqState> = {
             name: text,
             builtin: z.literal(false),
             pro: z.boolean(),
-            bands,
+            bands: bandsSchema,
             is_five_band: z.boolean(),
             created_at: moment,
         }),
@@ -105,7 +98,7 @@ export const GRANTS_SHAPE: Shape<Grants> = {
 
 export const SETTINGS_SHAPE: Shape<Settings> = {
     is_onboarded: z.boolean(),
-    engine: z.enum(['auto', 'basic', 'full']),
+    engine: z.enum(['auto', ...ENGINE_IDS]),
     speaker_eq: z.boolean(),
     notification_style: z.enum(['detailed', 'discreet']),
     ad_consent: z.boolean(),

@@ -1,0 +1,24 @@
+import { openCatalogue } from '../../catalogue/openCatalogue';
+import starterAsset from '../../catalogue/starterAsset';
+import { INITIAL_LIBRARY, withNewHeadphone } from '../library';
+import { NOON_MS, WIRED } from '../testing/records';
+import { readStored } from './readStored';
+import { LIBRARY_SHAPE } from './shapes';
+
+test('whatever the catalogue offers can be stored and read back whole', () => {
+    const catalogue = openCatalogue(starterAsset);
+    const library = catalogue
+        .search('', null, catalogue.modelCount)
+        .reduce(
+            (before, { id }) =>
+                withNewHeadphone(
+                    before,
+                    { id, label: id, model: catalogue.model(id) },
+                    { route: WIRED, connection: 1, nowMs: NOON_MS },
+                ),
+            INITIAL_LIBRARY,
+        );
+    const text = JSON.stringify({ state: library, version: 1 });
+    expect(library.headphones).toHaveLength(51);
+    expect(readStored(text, LIBRARY_SHAPE)).toEqual({ isNewer: false, isWhole: true, state: JSON.parse(text).state });
+});
