@@ -13,8 +13,10 @@ test.describe('with both permissions', () => {
         for (const query of ['hd600', 'sennheiser hd-600', 'senheiser hd 600']) {
             await field(page, 'Search headphones').fill('sony');
             await expect(first).toContainText('Sony');
+            await first.hover();
+            await page.mouse.wheel(0, 900);
             await field(page, 'Search headphones').fill(query);
-            await expect(first.getByText(HD_600, { exact: true })).toBeVisible();
+            await expect(first.getByText(HD_600, { exact: true })).toBeInViewport();
         }
         await field(page, 'Search headphones').fill('sony');
         await choice(page, 'In-ear').click();

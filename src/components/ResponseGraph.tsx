@@ -58,7 +58,7 @@ export const ResponseGraph = ({ headphone, deliveredDb, height }: ResponseGraphP
             <GestureDetector gesture={gesture} touchAction="pan-y">
                 <View accessible role="img" aria-label={summary} onLayout={onLayout} style={{ height }}>
                     {width > 0 && (
-                        <Svg width={width} height={height}>
+                        <Svg width={width} height={height} style={styles.canvas}>
                             <Defs>
                                 <ClipPath id={clipId}>
                                     <Rect x={0} y={0} width={width} height={plot.top + plot.height + 1} />
@@ -90,5 +90,7 @@ export const ResponseGraph = ({ headphone, deliveredDb, height }: ResponseGraphP
 
 const styles = StyleSheet.create({
     graph: { gap: 6 },
+    // Out of the flow, so that a new path does not lay the page out again.
+    canvas: { position: 'absolute' },
     legend: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', columnGap: 16 },
 });

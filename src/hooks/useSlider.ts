@@ -1,3 +1,4 @@
+import debounce from 'lodash.debounce';
 import { useEffect, useMemo, useState } from 'react';
 import { Platform } from 'react-native';
 import type { AccessibilityActionEvent, LayoutChangeEvent, ViewProps } from 'react-native';
@@ -39,6 +40,8 @@ const ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 // A screen reader's swipe should cross the range in a bearable number of moves.
 const MOST_SWIPES = 48;
 const COARSE_STEPS = 5;
+// Nobody reads a number that changes faster, and each new one lays the page out again.
+const READOUT_MS = 80;
 
 // Android holds a control's range in whole numbers, so there the spoken text alone gives the value.
 const sliderValueProps = (value: number, { min, max }: SteppedRange, isVertical: boolean): object =>
@@ -68,12 +71,17 @@ export const useSlider = (options: SliderOptions, isVertical: boolean): Slider =
     const isDragging = draggedValue !== null;
     useEffect(() => (isDragging ? () => setDraft(null) : undefined), [isDragging]);
 
+    const showDragged = useMemo(
+        () => debounce(setDraggedValue, READOUT_MS, { leading: true, maxWait: READOUT_MS }),
+        [],
+    );
     const handleSlide = useStableCallback((next: number): void => {
-        setDraggedValue(next);
+        showDragged(next);
         options.onSlide?.(next);
     });
     const handleCommit = useStableCallback((next: number): void => {
         options.onCommit(snapTo(next, range));
+        showDragged.cancel();
         setDraggedValue(null);
     });
 

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BandsCard } from '../components/BandsCard';
+import { BelowTheFold } from '../components/BelowTheFold';
 import { EqSlider } from '../components/EqSlider';
 import { GroupLabel } from '../components/GroupLabel';
 import { HeadroomCard } from '../components/HeadroomCard';
@@ -27,39 +28,41 @@ export const EqScreen = (): ReactElement => {
         <PageFrame title={t('eq.title')} trailing={<MasterSwitch />}>
             {isBypassed && <OutputNoticeStrip />}
             <BandsCard />
-            <PresetSection />
-            <HeadroomCard />
-            <GroupLabel>{t('eq.more')}</GroupLabel>
-            <RowGroup>
-                <EqSlider field="balance" label={t('eq.balance')} range={BALANCE_RANGE} format={formatBalance} />
-                {!access.bands10 && (
-                    <LockedRow
-                        feature="bands10"
-                        icon="options-outline"
-                        title={t('eq.tenBands')}
-                        subtitle={t('eq.tenBandsHint')}
-                    />
-                )}
-            </RowGroup>
-            <RowGroup>
-                {access.bass ? (
-                    <EqSlider
-                        field="bass_tuner_db"
-                        label={t('eq.bassTuner')}
-                        range={BASS_TUNER_RANGE}
-                        format={formatGain}
-                        hint={t('eq.bassTunerHint')}
-                    />
-                ) : (
-                    <LockedRow
-                        feature="bass"
-                        icon="radio-outline"
-                        title={t('eq.bassTuner')}
-                        subtitle={t('eq.bassTunerHint')}
-                    />
-                )}
-            </RowGroup>
-            <LoudnessCard />
+            <BelowTheFold>
+                <PresetSection />
+                <HeadroomCard />
+                <GroupLabel>{t('eq.more')}</GroupLabel>
+                <RowGroup>
+                    <EqSlider field="balance" label={t('eq.balance')} range={BALANCE_RANGE} format={formatBalance} />
+                    {!access.bands10 && (
+                        <LockedRow
+                            feature="bands10"
+                            icon="options-outline"
+                            title={t('eq.tenBands')}
+                            subtitle={t('eq.tenBandsHint')}
+                        />
+                    )}
+                </RowGroup>
+                <RowGroup>
+                    {access.bass ? (
+                        <EqSlider
+                            field="bass_tuner_db"
+                            label={t('eq.bassTuner')}
+                            range={BASS_TUNER_RANGE}
+                            format={formatGain}
+                            hint={t('eq.bassTunerHint')}
+                        />
+                    ) : (
+                        <LockedRow
+                            feature="bass"
+                            icon="radio-outline"
+                            title={t('eq.bassTuner')}
+                            subtitle={t('eq.bassTunerHint')}
+                        />
+                    )}
+                </RowGroup>
+                <LoudnessCard />
+            </BelowTheFold>
         </PageFrame>
     );
 };

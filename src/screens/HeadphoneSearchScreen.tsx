@@ -1,6 +1,7 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { FlashList } from '@shopify/flash-list';
-import { useMemo, useState } from 'react';
+import type { FlashListRef } from '@shopify/flash-list';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
@@ -20,7 +21,7 @@ import { usePaywall } from '../hooks/usePaywall';
 import { useStableCallback } from '../hooks/useStableCallback';
 import { useHeadphoneStore } from '../store/useHeadphoneStore';
 import { GUTTER } from '../theme/metrics';
-import type { HeadphoneModel, HeadphoneType } from '../types/catalogue';
+import type { HeadphoneModel, HeadphoneType, ModelSummary } from '../types/catalogue';
 import type { RootRoutes } from '../types/navigation';
 
 const DEBOUNCE_MS = 200;
@@ -38,6 +39,10 @@ export const HeadphoneSearchScreen = ({
     const [type, setType] = useState<HeadphoneType | null>(null);
     const query = useDebounced(text, DEBOUNCE_MS).trim();
     const results = useMemo(() => catalogue?.search(query, type, RESULT_LIMIT), [catalogue, query, type]);
+
+    const list = useRef<FlashListRef<ModelSummary>>(null);
+    // A new search starts at its best match.
+    useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [results]);
 
     const addAndShow = (label: string, model: HeadphoneModel | null): void => {
         // A second tap can land while this screen is leaving.
@@ -86,8 +91,8 @@ export const HeadphoneSearchScreen = ({
                 </ScrollView>
             ) : (
                 <FlashList
-                    // A new search starts at its best match.
-                    key={`${type}/${query}`}
+                    ref={list}
+                    maintainVisibleContentPosition={{ disabled: true }}
                     data={results}
                     keyExtractor={({ id }) => id}
                     renderItem={({ item }) => <ModelRow model={item} onPick={handlePick} />}

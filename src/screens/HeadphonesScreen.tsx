@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AdBanner } from '../components/AdBanner';
+import { BelowTheFold } from '../components/BelowTheFold';
 import { HeadphoneDeleteDialog } from '../components/HeadphoneDeleteDialog';
 import { HeadphoneRow } from '../components/HeadphoneRow';
 import { NoHeadphonesState } from '../components/NoHeadphonesState';
@@ -16,6 +17,8 @@ import { useHeadphoneStore } from '../store/useHeadphoneStore';
 import { usePlayingStore } from '../store/usePlayingStore';
 import type { Headphone } from '../types/records';
 
+const FIRST_ROWS = 8;
+
 const ignore = (): void => undefined;
 
 export const HeadphonesScreen = (): ReactElement => {
@@ -27,6 +30,18 @@ export const HeadphonesScreen = (): ReactElement => {
     const unlocked = useUnlockedHeadphones();
     const [doomed, setDoomed] = useState<Headphone | null>(null);
     const handleOpen = useCallback((id: string) => navigation.navigate('HeadphoneDetail', { id }), [navigation]);
+    const renderRow = (headphone: Headphone): ReactElement => (
+        <SwipeToDelete key={headphone.id} onDelete={() => setDoomed(headphone)}>
+            {(isSwiping) => (
+                <HeadphoneRow
+                    headphone={headphone}
+                    isInUse={headphone.id === heardId}
+                    isLocked={!unlocked.includes(headphone)}
+                    onPress={isSwiping ? ignore : handleOpen}
+                />
+            )}
+        </SwipeToDelete>
+    );
     return (
         <PageFrame
             title={t('headphones.title')}
@@ -40,18 +55,8 @@ export const HeadphonesScreen = (): ReactElement => {
             }
         >
             {headphones.length === 0 && <NoHeadphonesState />}
-            {headphones.map((headphone) => (
-                <SwipeToDelete key={headphone.id} onDelete={() => setDoomed(headphone)}>
-                    {(isSwiping) => (
-                        <HeadphoneRow
-                            headphone={headphone}
-                            isInUse={headphone.id === heardId}
-                            isLocked={!unlocked.includes(headphone)}
-                            onPress={isSwiping ? ignore : handleOpen}
-                        />
-                    )}
-                </SwipeToDelete>
-            ))}
+            {headphones.slice(0, FIRST_ROWS).map(renderRow)}
+            <BelowTheFold>{headphones.slice(FIRST_ROWS).map(renderRow)}</BelowTheFold>
             <AdBanner />
             {doomed && <HeadphoneDeleteDialog headphone={doomed} onClose={() => setDoomed(null)} />}
         </PageFrame>

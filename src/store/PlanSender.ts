@@ -7,6 +7,7 @@ import { PLAN_VERSION } from '../types/plan';
 import type { Plan, PlanRules } from '../types/plan';
 import type { Draft } from '../types/records';
 import type { SoundTable } from '../types/sound';
+import { clamp } from '../utils/numbers';
 import { currentPlan } from './currentPlan';
 import type { CurrentPlan } from './currentPlan';
 import { fitKey, fitTable, recentTable } from './fittedTables';
@@ -17,6 +18,9 @@ import { readUserData } from './userData';
 
 // The effect takes at most 20 updates a second.
 const SLIDE_MS = 50;
+// A slow phone refits less often, which leaves the graph most of its time.
+const SLIDE_REST_PER_WORK = 10;
+const SLOWEST_SLIDE_MS = 150;
 // Long enough that a run of taps refits the other headphones once.
 const OTHERS_DELAY_MS = 250;
 const RETRY_MS = 10_000;
@@ -36,12 +40,16 @@ class PlanSender {
     private unsentFits = new Map<string, Fit>();
     private hasUserChange = false;
     private isSlideDue = false;
+    private slideWaitMs = SLIDE_MS;
+    /** What a slide starts from, worked out once unless something else changes meanwhile. */
+    private slideBase: CurrentPlan | null = null;
     private draft: Draft | null = null;
     private timer: ReturnType<typeof setTimeout> | undefined;
 
     /** The fit waits a turn, so that the screen answers the tap first. */
     update(cause: 'user' | 'automatic'): void {
         this.hasUserChange ||= cause === 'user';
+        this.slideBase = null;
         if (this.draft === null) this.later(() => this.sendPlaying(), 0);
     }
 
@@ -49,7 +57,7 @@ class PlanSender {
     slide(draft: Draft | null): void {
         this.draft = draft;
         if (draft === null) this.update('user');
-        else if (!this.isSlideDue) this.later(() => this.sendSlide(), SLIDE_MS);
+        else if (!this.isSlideDue) this.later(() => this.sendSlide(), this.slideWaitMs);
         this.isSlideDue = draft !== null;
     }
 
@@ -74,7 +82,8 @@ class PlanSender {
 
     private sendSlide(): void {
         this.isSlideDue = false;
-        const plan = currentPlan();
+        const startMs = performance.now();
+        const plan = (this.slideBase ??= currentPlan());
         const { rules, choice, target } = plan;
         const { owner, scene, loudnessStep } = choice;
         if (owner === null) return;
@@ -89,6 +98,7 @@ class PlanSender {
         const table = buildSoundTable(tone, target, [{ scene, loudnessStep }], settled);
         this.sentKeys.delete(owner);
         void this.post(rules, { [owner]: [table] }, 'slide');
+        this.slideWaitMs = clamp(SLIDE_REST_PER_WORK * (performance.now() - startMs), SLIDE_MS, SLOWEST_SLIDE_MS);
     }
 
     private sendPlaying(): void {
