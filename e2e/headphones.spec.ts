@@ -124,7 +124,9 @@ test.describe('with both permissions', () => {
 
     test('only "Not now" dismisses a device, and Settings can take that back', async ({ page }) => {
         await phone.connectBluetooth(page, 'Family car');
-        await button(app.matchSheet(page), 'Close').click();
+        await expect(app.matchSheet(page)).toBeVisible();
+        await page.mouse.click(180, 120);
+        await expect(app.matchSheet(page)).toBeHidden();
         await phone.connectBluetooth(page, 'Family car');
         await button(page, 'Not now').click();
         await openTab(page, 'Settings');

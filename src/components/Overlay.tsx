@@ -26,12 +26,14 @@ export const Overlay = ({ label, isVisible, onClose, place, children }: OverlayP
             onRequestClose={onClose}
         >
             <KeyboardAvoidingView behavior="padding" style={[styles.scrim, styles[place]]}>
-                {/* No button, so that it takes no focus: Back, Escape and the content's own button also close it. */}
-                <View
-                    onStartShouldSetResponder={() => true}
-                    onResponderRelease={onClose}
-                    style={StyleSheet.absoluteFill}
-                />
+                {/* No button, so that it takes no focus. A dialog has none, since a stray tap would lose typed text. */}
+                {place === 'bottom' && (
+                    <View
+                        onStartShouldSetResponder={() => true}
+                        onResponderRelease={onClose}
+                        style={StyleSheet.absoluteFill}
+                    />
+                )}
                 {children}
             </KeyboardAvoidingView>
         </Modal>

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { useUnlockedHeadphones } from '../hooks/useHeadphones';
+import { movableHeadphones } from '../rules/library';
 import { useAudioStore } from '../store/useAudioStore';
 import { useHeadphoneStore } from '../store/useHeadphoneStore';
 import { MatchSheet } from './MatchSheet';
@@ -20,7 +21,7 @@ export const PendingOutputSheet = (): ReactElement | null => {
     return (
         <MatchSheet
             route={route}
-            ownHeadphones={unlocked.filter(({ link_kind }) => link_kind === 'none')}
+            ownHeadphones={movableHeadphones(unlocked)}
             onClose={clearPendingRoute}
             onNotNow={handleNotNow}
         />

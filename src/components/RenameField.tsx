@@ -21,7 +21,7 @@ export const RenameField = ({ headphone: { id, label } }: RenameFieldProps): Rea
     const save = useStableCallback<void>(() => {
         if (!problem && name !== label) rename(id, name);
     });
-    // Going back with the keyboard open does not blur the field.
+    // Leaving the screen does not blur the field first.
     useEffect(() => save, [save]);
     return (
         <TextField

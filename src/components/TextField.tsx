@@ -1,6 +1,6 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import type { ReactElement } from 'react';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { Keyboard, StyleSheet, TextInput, View } from 'react-native';
 import type { TextInputProps } from 'react-native';
 
 import { RADIUS, TOUCH_TARGET } from '../theme/metrics';
@@ -18,6 +18,12 @@ interface TextFieldProps extends Omit<TextInputProps, 'style' | 'onFocus' | 'onB
 export const TextField = ({ label, error, onDone, ...inputProps }: TextFieldProps): ReactElement => {
     const palette = usePalette();
     const [isFocused, setIsFocused] = useState(false);
+    useEffect(() => {
+        if (!isFocused) return undefined;
+        // Android's Back hides the keyboard without leaving the field, so what was typed would look saved and not be.
+        const listener = Keyboard.addListener('keyboardDidHide', Keyboard.dismiss);
+        return () => listener.remove();
+    }, [isFocused]);
     const restingBorder = isFocused ? palette.accent : palette.outline;
     return (
         <View style={styles.field}>

@@ -2,6 +2,7 @@ import type { Route } from '../types/plan';
 import type { Library } from '../types/records';
 import {
     canAddHeadphone,
+    movableHeadphones,
     unlockedHeadphones,
     withDismissal,
     withHeardHeadphone,
@@ -39,6 +40,11 @@ test('adding a headphone does not take the Bluetooth device that is being worn',
     expect(links(library)).toEqual(['wired', 'bluetooth:C', null]);
     expect(library.active_headphone_id).toBe('worn');
     expect(unlockedIds(library)).toEqual(['a', 'worn']);
+});
+
+test('a new output is offered the unlinked headphones, then those on other ports', () => {
+    const { headphones } = libraryOf({ jack: WIRED, buds: bluetooth('C'), spare: SPEAKER });
+    expect(movableHeadphones(headphones).map(({ id }) => id)).toEqual(['spare', 'jack']);
 });
 
 test('a pick on the speaker links nothing', () => {

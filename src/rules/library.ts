@@ -34,6 +34,10 @@ export const unlockedHeadphones = (headphones: Headphone[], access: Access): Hea
     return headphones.filter((headphone) => recent.includes(headphone));
 };
 
+/** Those that a new output may turn out to be: the unlinked first, then those last plugged in elsewhere. */
+export const movableHeadphones = (headphones: Headphone[]): Headphone[] =>
+    (['none', 'wired', 'usb'] as const).flatMap((kind) => headphones.filter(({ link_kind }) => link_kind === kind));
+
 export const isLinkedTo = ({ link_key, device_name }: Headphone, route: Route): boolean =>
     link_key !== null && (link_key === route.key || isLinkedByName({ key: link_key, deviceName: device_name }, route));
 

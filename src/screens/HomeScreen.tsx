@@ -44,9 +44,9 @@ export const HomeScreen = (): ReactElement => {
                 </Card>
             )}
             <LocalPlayerCard />
-            {!isBypassed && (
+            {isRunning && !isBypassed && (
                 <RowGroup>
-                    {isRunning && isCorrected && <CompareRow />}
+                    {isCorrected && <CompareRow />}
                     <HeadroomSummaryRow />
                 </RowGroup>
             )}

@@ -45,7 +45,7 @@ export const APP_STRINGS = {
         },
         missing: {
             bluetooth: 'Without the Bluetooth permission, new headphones are not detected.',
-            notifications: 'The equalizer runs, but its status notification is hidden.',
+            notifications: 'The status notification is hidden. The equalizer still works.',
         },
         granted: 'Allowed',
         blocked: 'Blocked in the system settings',
