@@ -12,6 +12,7 @@ import { setDraft } from '../store/useDraftStore';
 import { keyProps } from '../utils/keyProps';
 import { snapTo } from '../utils/numbers';
 import type { SteppedRange } from '../utils/numbers';
+import { oncePerFrame } from '../utils/oncePerFrame';
 import { useStableCallback } from './useStableCallback';
 
 export interface SliderOptions {
@@ -75,11 +76,14 @@ export const useSlider = (options: SliderOptions, isVertical: boolean): Slider =
         () => debounce(setDraggedValue, READOUT_MS, { leading: true, maxWait: READOUT_MS }),
         [],
     );
-    const handleSlide = useStableCallback((next: number): void => {
+    const slideTo = useStableCallback((next: number): void => {
         showDragged(next);
         options.onSlide?.(next);
     });
+    const { call: handleSlide, cancel: dropSlide } = useMemo(() => oncePerFrame(slideTo), [slideTo]);
+    useEffect(() => dropSlide, [dropSlide]);
     const handleCommit = useStableCallback((next: number): void => {
+        dropSlide();
         options.onCommit(snapTo(next, range));
         showDragged.cancel();
         setDraggedValue(null);
