@@ -8,8 +8,8 @@ module.exports = {
             testMatch: ['**/*.test.ts'],
             testPathIgnorePatterns: IGNORED,
             transformIgnorePatterns: ['/node_modules/(?!(nanoid|expo)/)'],
-            // Looking Math up through the sandbox makes the signal tests many times slower.
-            sandboxInjectedGlobals: ['Math'],
+            // Looking these up through the sandbox makes the signal tests many times slower.
+            sandboxInjectedGlobals: ['Math', 'Symbol', 'Array', 'Object', 'Float64Array'],
         },
         {
             displayName: 'android',

@@ -90,7 +90,7 @@ export const APP_STRINGS = {
         engines: { auto: 'Automatic', basic: 'Basic', full: 'Full' },
         engineHints: {
             auto: 'The one known to suit this phone',
-            basic: 'Works on every phone, with less delay',
+            basic: 'The safe choice, with less delay',
             full: 'Finer bass. Some phones play it wrongly',
         },
         engineRefused: 'This phone refused Full, so it uses Basic',

@@ -16,7 +16,6 @@ export const HEADPHONE_STRINGS = {
         inUse: 'In use',
         locked: 'Locked',
         flat: 'Flat correction',
-        delete: 'Delete {{name}}',
         deleteTitle: 'Delete these headphones?',
         deleteText: '“{{name}}” is removed, and its output gets no correction.',
     },

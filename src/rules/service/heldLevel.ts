@@ -9,11 +9,10 @@ import { bypassOf, type Goal } from './ramp';
  */
 const riseDb = (from: Goal, to: Goal): number => {
     const givenBackDb = broadbandGainDb(to.effect) - broadbandGainDb(from.effect);
-    return Math.max(
-        to.levelDb - from.levelDb,
-        speechGainDb(to.effect) - speechGainDb(from.effect),
-        Math.min(givenBackDb, largestRiseDb(from.effect, to.effect)),
-    );
+    const heardDb = Math.max(to.levelDb - from.levelDb, speechGainDb(to.effect) - speechGainDb(from.effect));
+    // Comparing band by band is slow, and this runs at every tick.
+    if (givenBackDb <= heardDb) return heardDb;
+    return Math.max(heardDb, Math.min(givenBackDb, largestRiseDb(from.effect, to.effect)));
 };
 
 /**
@@ -25,7 +24,7 @@ const riseDb = (from: Goal, to: Goal): number => {
  */
 export const heldAfter = (heldDb: number, before: Sound | null, after: Sound | null, isAutomatic: boolean): number => {
     const either = before ?? after;
-    if (either === null) return heldDb;
+    if (either === null || (heldDb === 0 && !isAutomatic)) return heldDb;
     const from = before ?? bypassOf(either.effect);
     const to = after ?? bypassOf(either.effect);
     return Math.min(0, isAutomatic ? heldDb - riseDb(from, to) : heldDb + Math.max(0, riseDb(to, from)));
