@@ -1,7 +1,6 @@
-import type { EqBand, Sound } from '../types/sound';
+import type { Sound } from '../types/sound';
 import { roundDb } from './decibels';
-
-const flatten = (bands: EqBand[]): EqBand[] => bands.map(([cutoffHz]) => [cutoffHz, 0]);
+import { withFlatEq } from './flatEq';
 
 /**
  * The untouched tone at this sound's loudness, so that a listener judges tone and not volume. Cutoffs, balance and the
@@ -12,13 +11,7 @@ export const comparisonSound = ({ effect, preampDb, levelDb }: Sound): Sound => 
     const matchedDb = roundDb(levelDb - (effect.limiter?.postGainDb ?? 0));
     const [leftDb, rightDb] = effect.inputGainDb.map((db) => roundDb(db - preampDb + matchedDb));
     return {
-        effect: {
-            ...effect,
-            inputGainDb: [leftDb, rightDb],
-            preEq: flatten(effect.preEq),
-            postEq: flatten(effect.postEq),
-            mbc: null,
-        },
+        effect: { ...withFlatEq(effect), inputGainDb: [leftDb, rightDb] },
         preampDb: matchedDb,
         levelDb,
     };

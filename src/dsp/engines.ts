@@ -12,11 +12,11 @@ export const ENGINES: Record<EngineId, Engine> = {
 };
 
 export const COMPRESSOR_BANDS = 2;
-const MAX_GAIN_DB = 200;
-const MAX_RATIO = 50;
-const MAX_TIME_MS = 60000;
-const MAX_KNEE_DB = 100;
-const MAX_CUTOFF_HZ = 192000;
+export const MAX_GAIN_DB = 200;
+export const MAX_RATIO = 50;
+export const MAX_TIME_MS = 60000;
+export const MAX_KNEE_DB = 100;
+export const MAX_CUTOFF_HZ = 192000;
 
 type Range = [name: string, value: number, low: number, high: number];
 

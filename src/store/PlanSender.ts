@@ -1,5 +1,6 @@
 import { buildSoundTable } from '../dsp/soundTable';
 import type { Recipe } from '../rules/planOutline';
+import { UPDATE_MS } from '../rules/service/ramp';
 import { draftedEq, draftedHeadphone, toneOf } from '../rules/tone';
 import { audioService } from '../services/AudioService';
 import type { PlanCause } from '../types/audio';
@@ -16,8 +17,6 @@ import { useAudioStore } from './useAudioStore';
 import { usePlayingStore } from './usePlayingStore';
 import { readUserData } from './userData';
 
-// The effect takes at most 20 updates a second.
-const SLIDE_MS = 50;
 // A slow phone refits less often, which leaves the graph most of its time.
 const SLIDE_REST_PER_WORK = 10;
 const SLOWEST_SLIDE_MS = 150;
@@ -40,7 +39,7 @@ class PlanSender {
     private unsentFits = new Map<string, Fit>();
     private hasUserChange = false;
     private isSlideDue = false;
-    private slideWaitMs = SLIDE_MS;
+    private slideWaitMs = UPDATE_MS;
     /** What a slide starts from, worked out once unless something else changes meanwhile. */
     private slideBase: CurrentPlan | null = null;
     private draft: Draft | null = null;
@@ -65,7 +64,7 @@ class PlanSender {
     finish(): void {
         this.sendPlaying();
         const plan = currentPlan();
-        while (this.fitOneOther(plan));
+        for (const owner of plan.recipes.keys()) this.fitIfStale(plan, owner, fitTable);
         this.sendFits(plan, 'automatic');
     }
 
@@ -98,7 +97,7 @@ class PlanSender {
         const table = buildSoundTable(tone, target, [{ scene, loudnessStep }], settled);
         this.sentKeys.delete(owner);
         void this.post(rules, { [owner]: [table] }, 'slide');
-        this.slideWaitMs = clamp(SLIDE_REST_PER_WORK * (performance.now() - startMs), SLIDE_MS, SLOWEST_SLIDE_MS);
+        this.slideWaitMs = clamp(SLIDE_REST_PER_WORK * (performance.now() - startMs), UPDATE_MS, SLOWEST_SLIDE_MS);
     }
 
     private sendPlaying(): void {
@@ -113,12 +112,9 @@ class PlanSender {
 
     private sendOthers(): void {
         const plan = currentPlan();
-        if (this.fitOneOther(plan)) this.later(() => this.sendOthers(), 0);
+        const hasFittedOne = [...plan.recipes.keys()].some((owner) => this.fitIfStale(plan, owner, fitTable));
+        if (hasFittedOne) this.later(() => this.sendOthers(), 0);
         else this.sendFits(plan, 'automatic');
-    }
-
-    private fitOneOther(plan: CurrentPlan): boolean {
-        return [...plan.recipes.keys()].some((owner) => this.fitIfStale(plan, owner, fitTable));
     }
 
     private fitIfStale(plan: CurrentPlan, owner: string, fit: typeof fitTable): boolean {

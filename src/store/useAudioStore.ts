@@ -5,6 +5,8 @@ import { clockService } from '../services/ClockService';
 import type { AudioSnapshot } from '../types/audio';
 import type { Conditions } from '../types/plan';
 import type { Sound } from '../types/sound';
+import { isSameJson } from '../utils/isSameJson';
+import { utcOffsetMinutes } from '../utils/time';
 
 /** The native side's state, as last reported. Screens are drawn only after the first report. */
 interface AudioStore extends AudioSnapshot {
@@ -41,7 +43,7 @@ const UNREPORTED: AudioSnapshot = {
 export const adoptSnapshot = (snapshot: AudioSnapshot): void => {
     const known = useAudioStore.getState();
     const changed = Object.entries(snapshot).filter(
-        ([field, value]) => JSON.stringify(value) !== JSON.stringify(known[field as keyof AudioSnapshot]),
+        ([field, value]) => !isSameJson(value, known[field as keyof AudioSnapshot]),
     );
     if (changed.length > 0) useAudioStore.setState(Object.fromEntries(changed));
 };
@@ -72,5 +74,5 @@ export const useAudioStore = create<AudioStore>()((set) => {
 export const currentConditions = (): Conditions => {
     const { route, connection, volumeDb, trigger } = useAudioStore.getState();
     const nowMs = clockService.nowMs();
-    return { nowMs, utcOffsetMinutes: -new Date(nowMs).getTimezoneOffset(), route, connection, volumeDb, trigger };
+    return { nowMs, utcOffsetMinutes: utcOffsetMinutes(nowMs), route, connection, volumeDb, trigger };
 };

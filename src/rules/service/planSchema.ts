@@ -1,6 +1,6 @@
 // What the service accepts as a plan. PlanCheck.kt is the phone's side of it.
 import { z } from 'zod';
-import { COMPRESSOR_BANDS } from '../../dsp/engines';
+import { COMPRESSOR_BANDS, MAX_CUTOFF_HZ, MAX_GAIN_DB, MAX_KNEE_DB, MAX_RATIO, MAX_TIME_MS } from '../../dsp/engines';
 import type { PlanProblem } from '../../types/audio';
 import { PLAN_VERSION, type Plan } from '../../types/plan';
 import { DAY_MINUTES } from './lookUp';
@@ -11,9 +11,9 @@ const MAX_BANDS = 128;
 const sceneId = z.enum(SCENE_IDS);
 const count = z.int().min(0);
 const minute = count.max(DAY_MINUTES - 1);
-const gainDb = z.number().min(-200).max(200);
-const timeMs = z.number().min(0).max(60_000);
-const cutoffHz = z.number().positive().max(192_000);
+const gainDb = z.number().min(-MAX_GAIN_DB).max(MAX_GAIN_DB);
+const timeMs = z.number().min(0).max(MAX_TIME_MS);
+const cutoffHz = z.number().positive().max(MAX_CUTOFF_HZ);
 const cutoffsHz = z
     .array(cutoffHz)
     .max(MAX_BANDS)
@@ -22,7 +22,7 @@ const cutoffsHz = z
 const limiter = z.object({
     attackMs: timeMs,
     releaseMs: timeMs,
-    ratio: z.number().min(1).max(50),
+    ratio: z.number().min(1).max(MAX_RATIO),
     thresholdDb: gainDb.max(0),
     postGainDb: gainDb,
 });
@@ -33,7 +33,7 @@ const mix = z.object({
     weights: z.array(z.number()),
     inputGainDb: z.tuple([gainDb, gainDb]),
     mbc: z
-        .array(limiter.extend({ cutoffHz, kneeDb: z.number().min(0).max(100), preGainDb: gainDb }))
+        .array(limiter.extend({ cutoffHz, kneeDb: z.number().min(0).max(MAX_KNEE_DB), preGainDb: gainDb }))
         .length(COMPRESSOR_BANDS)
         .nullable(),
     limiter: limiter.nullable(),

@@ -5,7 +5,8 @@
 // in writes.ts does so on a plain Effect), keeps `update.state`, waits `update.waitMs` and calls again.
 // An update without writes ends the loop, and the effect may then be released if the wish was Off. A sound for another
 // engine takes a new effect, which is the driver's business. `heldDb` comes from heldLevel.ts, and is 0 for Off.
-import type { Effect, EqBand, Sound } from '../../types/sound';
+import { withFlatEq } from '../../dsp/flatEq';
+import type { Effect, Sound } from '../../types/sound';
 import { speechGainDb } from './gains';
 import { turnedDown, valleyBetween } from './valley';
 import { changedParts, type Write } from './writes';
@@ -33,10 +34,8 @@ export interface Update {
 
 export type Goal = Pick<Sound, 'effect' | 'levelDb'>;
 
-const flatten = (bands: EqBand[]): EqBand[] => bands.map(([cutoffHz]) => [cutoffHz, 0]);
-
-export const bypassOf = ({ frameMs, preEq, postEq }: Effect): Goal => ({
-    effect: { frameMs, inputGainDb: [0, 0], preEq: flatten(preEq), postEq: flatten(postEq), mbc: null, limiter: null },
+export const bypassOf = (effect: Effect): Goal => ({
+    effect: { ...withFlatEq(effect), inputGainDb: [0, 0], limiter: null },
     levelDb: 0,
 });
 

@@ -1,7 +1,8 @@
+import { MAX_GAIN_DB } from '../../dsp/engines';
 import type { CompressorBand, Effect, EqBand, LimiterSettings } from '../../types/sound';
 
 /** The lowest gain that the effect accepts. */
-const SILENT_DB = -200;
+const SILENT_DB = -MAX_GAIN_DB;
 
 export const turnedDown = ([left, right]: Effect['inputGainDb'], byDb: number): Effect['inputGainDb'] => [
     Math.max(SILENT_DB, left - byDb),

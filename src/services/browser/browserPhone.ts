@@ -1,6 +1,7 @@
 // The page's one simulated phone, tied to the real clock, storage and audio.
 import { BROWSER_STRINGS } from '../../i18n/browser';
 import type { AudioSession } from '../../types/audio';
+import { utcOffsetMinutes } from '../../utils/time';
 import { Handset } from './Handset';
 import { LocalPlayer } from './player/LocalPlayer';
 import type { TextStorage, WallClock } from './ports';
@@ -12,7 +13,7 @@ const PLAYER_SESSION: AudioSession = { session_id: 1, package: 'browser', app_la
 
 const clock: WallClock = {
     nowMs: () => Date.now(),
-    utcOffsetMinutes: (atMs) => -new Date(atMs).getTimezoneOffset(),
+    utcOffsetMinutes,
     after: (delayMs, onDue) => setTimeout(onDue, delayMs),
 };
 
