@@ -7,7 +7,7 @@ import { PermissionsAndroid, Platform } from 'react-native';
 
 import App from './App';
 import { toneGainDb } from './src/dsp/testing/render';
-import { phoneRig } from './src/services/browser/testing/phoneRig';
+import { phoneRig } from './src/services/simulator/testing/phoneRig';
 import type { AudioSnapshot } from './src/types/audio';
 
 const mockPhone = phoneRig();

@@ -9,7 +9,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { PhoneFrame } from './src/components/PhoneFrame';
+import { PhoneFrame } from './src/components/simulator/PhoneFrame';
 import { useStartUp } from './src/hooks/useStartUp';
 import { RootNavigator } from './src/navigation/RootNavigator';
 import { UnusableDataScreen } from './src/screens/UnusableDataScreen';

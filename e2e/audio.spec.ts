@@ -2,9 +2,9 @@ import { truncateSync, writeFileSync } from 'node:fs';
 
 import { expect, test, type Locator, type Page } from '@playwright/test';
 
-import { filterResponseDb } from '../src/dsp/biquad';
+import { filterResponseDb } from '../src/dsp/curves/biquad';
 import { kWeightedDb, peakDb, rmsDb } from '../src/dsp/testing/signals';
-import { CORRECTIONS } from '../src/dsp/testing/tones';
+import { CORRECTIONS } from '../src/dsp/testing/soundSettings';
 import { addHeadphone, button, group, HD_600, openApp, openTab, slider, startDrag, toggle } from './support/app';
 import { chooseFile, gainsDb, pinkNoiseWav, record, tapAudio, type Recording } from './support/audio';
 import { setVolume } from './support/phone';

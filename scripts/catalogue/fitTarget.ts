@@ -1,6 +1,6 @@
 import { CURVE_HZ } from '../../src/catalogue/figures';
 import { levelTarget, type Target } from '../../src/catalogue/target';
-import { filterResponseDb } from '../../src/dsp/biquad';
+import { filterResponseDb } from '../../src/dsp/curves/biquad';
 import type { Filter } from '../../src/types/catalogue';
 
 // AutoEq boosts by no more than this, and follows the measurement closely only below the treble.

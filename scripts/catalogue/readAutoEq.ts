@@ -3,7 +3,7 @@ import path from 'node:path';
 import { CURVE_HZ } from '../../src/catalogue/figures';
 import type { CatalogueEntry } from '../../src/catalogue/packCatalogue';
 import { shapeTarget, type Target } from '../../src/catalogue/target';
-import { resampleCurve } from '../../src/dsp/curve';
+import { resampleCurve } from '../../src/dsp/curves/curve';
 import { findFiles, type Result } from './findFiles';
 import { fitTarget } from './fitTarget';
 import { parseCurve } from './parseCurve';

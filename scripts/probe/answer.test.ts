@@ -1,6 +1,6 @@
 import { openCatalogue } from '../../src/catalogue/openCatalogue';
 import starterAsset from '../../src/catalogue/starterAsset';
-import { CORRECTIONS, soundOf, toneOf } from '../../src/dsp/testing/tones';
+import { CORRECTIONS, soundOf, toneOf } from '../../src/dsp/testing/soundSettings';
 import { answer } from './answer';
 
 const ask = (request: object): Promise<any> => answer(JSON.stringify(request), async () => openCatalogue(starterAsset));

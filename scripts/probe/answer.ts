@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
 import { filterSchema } from '../../src/catalogue/filterSchema';
-import { soundAt } from '../../src/dsp/soundAt';
-import { buildSoundTable } from '../../src/dsp/soundTable';
+import { soundAt } from '../../src/dsp/effect/soundAt';
+import { buildSoundTable } from '../../src/dsp/fit/soundTable';
 import { BALANCE_RANGE, BASS_TUNER_RANGE, INITIAL_EQ } from '../../src/rules/eq';
 import { STRENGTH_RANGE } from '../../src/rules/library';
 import { bandsSchema, within } from '../../src/rules/stored/shapes';

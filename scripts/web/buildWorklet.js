@@ -4,7 +4,7 @@ const { buildSync } = require('esbuild');
 /** Bundles the audio thread's code into `public/`, which Expo copies into the export. Metro cannot emit a worklet. */
 const buildWorklet = () => {
     buildSync({
-        entryPoints: ['src/services/browser/player/effectWorklet.ts'],
+        entryPoints: ['src/services/simulator/player/effectWorklet.ts'],
         outdir: 'public/generated',
         bundle: true,
         minify: true,

@@ -1,5 +1,5 @@
 import { fromByteArray, toByteArray } from 'base64-js';
-import { logGrid } from '../dsp/curve';
+import { logGrid } from '../dsp/curves/curve';
 import type { Filter } from '../types/catalogue';
 
 /** One model's numbers. */

@@ -1,5 +1,5 @@
 import * as fc from 'fast-check';
-import { filterResponseDb } from '../dsp/biquad';
+import { filterResponseDb } from '../dsp/curves/biquad';
 import { CURVE_HZ, FILTER_KINDS } from './figures';
 import { openCatalogue } from './openCatalogue';
 import starterAsset from './starterAsset';

@@ -1,4 +1,4 @@
-import { filterResponseDb } from '../dsp/biquad';
+import { filterResponseDb } from '../dsp/curves/biquad';
 import type { Catalogue, CurvePoint, HeadphoneModel, ModelSummary } from '../types/catalogue';
 import { ASSET_FORMAT, type CatalogueAsset, type Origin } from './asset';
 import { CURVE_HZ, unpackFigures } from './figures';

@@ -1,5 +1,5 @@
 import profiles from '../../assets/starter/profiles.json';
-import { resampleCurve } from '../dsp/curve';
+import { resampleCurve } from '../dsp/curves/curve';
 import type { CurvePoint, Filter, HeadphoneType } from '../types/catalogue';
 import { CURVE_HZ } from './figures';
 import { packCatalogue, type CatalogueEntry } from './packCatalogue';

@@ -1,5 +1,5 @@
-import { filterResponseDb } from '../dsp/biquad';
-import { resampleCurve } from '../dsp/curve';
+import { filterResponseDb } from '../dsp/curves/biquad';
+import { resampleCurve } from '../dsp/curves/curve';
 import type { CurvePoint } from '../types/catalogue';
 import { CURVE_HZ } from './figures';
 

@@ -2,15 +2,15 @@ import { useIsFocused } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { useShallow } from 'zustand/shallow';
 
-import { graphCurves } from '../dsp/graphCurves';
-import type { GraphCurves } from '../dsp/graphCurves';
-import { draftedEq, draftedHeadphone, toneOf } from '../rules/tone';
+import { graphCurves } from '../dsp/curves/graphCurves';
+import type { GraphCurves } from '../dsp/curves/graphCurves';
+import { draftedEq, draftedHeadphone, toneOf } from '../rules/plan/soundSettings';
 import { useAccessStore } from '../store/useAccessStore';
 import { useDraftStore } from '../store/useDraftStore';
 import { useEqStore } from '../store/useEqStore';
 import type { Access, Draft, EqState, Headphone } from '../types/records';
 import type { Moment } from '../types/sound';
-import { useMoment } from './useMoment';
+import { useMoment } from './useSoundVariant';
 
 /** The graph's curves under a draft, or as settled under null. */
 export type CurveSource = (draft: Draft | null) => GraphCurves;

@@ -1,10 +1,10 @@
 import { useDeferredValue, useMemo } from 'react';
 
-import { soundAt } from '../dsp/soundAt';
+import { soundAt } from '../dsp/effect/soundAt';
 import { allowedScenes } from '../rules/scenes';
 import { engineInUse } from '../rules/settings';
-import { toneOf } from '../rules/tone';
-import { recentTable } from '../store/fittedTables';
+import { toneOf } from '../rules/plan/soundSettings';
+import { recentTable } from '../store/plan/fittedTables';
 import { useAccessStore } from '../store/useAccessStore';
 import { useAudioStore } from '../store/useAudioStore';
 import { useEqStore } from '../store/useEqStore';
@@ -12,7 +12,7 @@ import { useSettingsStore } from '../store/useSettingsStore';
 import type { HeadphoneModel } from '../types/catalogue';
 import type { Headphone } from '../types/records';
 import type { Moment, Sound, Tone } from '../types/sound';
-import { useMoment } from './useMoment';
+import { useMoment } from './useSoundVariant';
 
 export interface FittedSound {
     model: HeadphoneModel | null;

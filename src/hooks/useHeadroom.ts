@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 
-import { describeHeadroom } from '../dsp/headroom';
-import type { Headroom } from '../dsp/headroom';
+import { describeHeadroom } from '../dsp/levels/headroom';
+import type { Headroom } from '../dsp/levels/headroom';
 import { usePlayingStore } from '../store/usePlayingStore';
 import { useFittedSound } from './useFittedSound';
 import { useHeardHeadphone, useShownHeadphone } from './useHeadphones';

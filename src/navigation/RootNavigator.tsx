@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import { PendingOutputSheet } from '../components/PendingOutputSheet';
+import { PendingOutputSheet } from '../components/headphones/PendingOutputSheet';
 import { CreditsScreen } from '../screens/CreditsScreen';
 import { HeadphoneDetailScreen } from '../screens/HeadphoneDetailScreen';
 import { HeadphoneSearchScreen } from '../screens/HeadphoneSearchScreen';

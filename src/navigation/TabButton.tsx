@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, useDerivedValue, withTiming } from 'react-native-reanimated';
 
-import { AppText } from '../components/AppText';
-import { Glyph } from '../components/Glyph';
-import type { GlyphName } from '../components/Glyph';
-import { Touchable } from '../components/Touchable';
+import { AppText } from '../components/controls/AppText';
+import { Glyph } from '../components/controls/Glyph';
+import type { GlyphName } from '../components/controls/Glyph';
+import { Touchable } from '../components/controls/Touchable';
 import { MOTION_MS, RADIUS, TOUCH_TARGET } from '../theme/metrics';
 import { usePalette } from '../theme/paperTheme';
 

@@ -1,4 +1,4 @@
-import { BAND_CENTRES_HZ } from '../dsp/bands';
+import { BAND_CENTRES_HZ } from '../dsp/curves/bands';
 import type { EqState } from '../types/records';
 import {
     allowedCurve,

@@ -1,4 +1,10 @@
-import { BAND_CENTRES_HZ, FIVE_BAND_INDICES, foldToFiveBands, snapBandGain, spreadFiveBands } from '../dsp/bands';
+import {
+    BAND_CENTRES_HZ,
+    FIVE_BAND_INDICES,
+    foldToFiveBands,
+    snapBandGain,
+    spreadFiveBands,
+} from '../dsp/curves/bands';
 import type { Access, BandCurve, EqState, Preset } from '../types/records';
 import type { SteppedRange } from '../utils/numbers';
 import { findPreset, FLAT_PRESET, isPresetLocked } from './presets';

@@ -1,4 +1,4 @@
-import { GRAPH_HZ } from '../dsp/graphCurves';
+import { GRAPH_HZ } from '../dsp/curves/graphCurves';
 import { dbLinesOf, dbRangeOf, pathOf, pointAtX, regionMeans, xOfHz } from './graphScale';
 
 const PLOT = { left: 30, top: 10, width: 300, height: 200, lowDb: -10, highDb: 10 };

@@ -1,5 +1,5 @@
-import { GRAPH_HZ } from '../dsp/graphCurves';
-import type { GraphCurves } from '../dsp/graphCurves';
+import { GRAPH_HZ } from '../dsp/curves/graphCurves';
+import type { GraphCurves } from '../dsp/curves/graphCurves';
 import { clamp } from '../utils/numbers';
 
 export interface Plot {

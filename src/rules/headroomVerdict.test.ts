@@ -1,5 +1,5 @@
-import { describeHeadroom } from '../dsp/headroom';
-import { EVERYDAY, soundOf, toneOf } from '../dsp/testing/tones';
+import { describeHeadroom } from '../dsp/levels/headroom';
+import { EVERYDAY, soundOf, toneOf } from '../dsp/testing/soundSettings';
 import type { Tone } from '../types/sound';
 import { headroomVerdict } from './headroomVerdict';
 

@@ -1,4 +1,4 @@
-import type { Headroom } from '../dsp/headroom';
+import type { Headroom } from '../dsp/levels/headroom';
 import { clamp } from '../utils/numbers';
 
 export interface HeadroomVerdict {

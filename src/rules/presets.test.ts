@@ -1,5 +1,5 @@
-import { deliveredCurve } from '../dsp/graphCurves';
-import { EVERYDAY, soundOf, toneOf } from '../dsp/testing/tones';
+import { deliveredCurve } from '../dsp/curves/graphCurves';
+import { EVERYDAY, soundOf, toneOf } from '../dsp/testing/soundSettings';
 import { allowedCurve, curveOfPreset, INITIAL_EQ } from './eq';
 import { BUILT_IN_PRESETS, canSavePreset, FLAT_PRESET, isPresetLocked } from './presets';
 import { FREE, onlyAllowing, PRO } from './testing/records';

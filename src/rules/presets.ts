@@ -1,4 +1,4 @@
-import { FIVE_BAND_INDICES, spreadFiveBands } from '../dsp/bands';
+import { FIVE_BAND_INDICES, spreadFiveBands } from '../dsp/curves/bands';
 import type { Access, Preset } from '../types/records';
 
 const FREE_PRESET_LIMIT = 3;

@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../components/AppText';
-import { GlyphTile } from '../components/GlyphTile';
-import { PageFrame } from '../components/PageFrame';
-import { PermissionRow } from '../components/PermissionRow';
-import { PillButton } from '../components/PillButton';
-import { RowGroup } from '../components/RowGroup';
+import { AppText } from '../components/controls/AppText';
+import { GlyphTile } from '../components/controls/GlyphTile';
+import { PageFrame } from '../components/layout/PageFrame';
+import { PermissionRow } from '../components/settings/PermissionRow';
+import { PillButton } from '../components/controls/PillButton';
+import { RowGroup } from '../components/rows/RowGroup';
 import { PERMISSION_NAMES, usePermissionStore } from '../store/usePermissionStore';
 import { useSettingsStore } from '../store/useSettingsStore';
 

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState } from '../components/EmptyState';
-import { PageFrame } from '../components/PageFrame';
-import { PillButton } from '../components/PillButton';
-import { useStorageStore } from '../store/useStorageStore';
+import { EmptyState } from '../components/layout/EmptyState';
+import { PageFrame } from '../components/layout/PageFrame';
+import { PillButton } from '../components/controls/PillButton';
+import { useStorageStore } from '../store/persistence/useStorageStore';
 
 interface UnusableDataScreenProps {
     onRetry: () => void;

@@ -1,5 +1,5 @@
 import { systemAudio } from 'system-audio';
-import { planWith, readShared } from '../rules/service/testing/vectors';
+import { planWith, readShared } from '../rules/testing/vectors';
 import { audioService } from './AudioService';
 
 jest.mock('system-audio', () => ({

@@ -1,4 +1,4 @@
 import type { AudioService } from '../types/audio';
-import { simulatedAudio } from './browser/browserPhone';
+import { simulatedAudio } from './simulator/browserPhone';
 
 export const audioService: AudioService = simulatedAudio;

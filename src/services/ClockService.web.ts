@@ -1,5 +1,5 @@
 import type { ClockService } from '../types/services';
-import { handset } from './browser/browserPhone';
+import { handset } from './simulator/browserPhone';
 
 export const clockService: ClockService = {
     nowMs: () => handset.nowMs(),

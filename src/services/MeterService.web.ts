@@ -1,5 +1,5 @@
 import type { MeterService } from '../types/services';
-import { localPlayer } from './browser/browserPhone';
+import { localPlayer } from './simulator/browserPhone';
 
 export const meterService: MeterService = {
     isLive: true,

@@ -1,5 +1,5 @@
 import type { NetworkService } from '../types/services';
-import { handset } from './browser/browserPhone';
+import { handset } from './simulator/browserPhone';
 
 export const networkService: NetworkService = {
     isOnline: async () => navigator.onLine && !handset.state.isOffline,

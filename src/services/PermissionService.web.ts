@@ -1,5 +1,5 @@
 import type { PermissionService } from '../types/services';
-import { handset } from './browser/browserPhone';
+import { handset } from './simulator/browserPhone';
 
 export const permissionService: PermissionService = {
     check: async (name) => handset.permission(name),

@@ -1,7 +1,7 @@
 import { audioService } from '../services/AudioService';
 import { clockService } from '../services/ClockService';
-import { currentPlan } from './currentPlan';
-import { planSender } from './PlanSender';
+import { currentPlan } from './plan/currentPlan';
+import { planSender } from './plan/PlanSender';
 import { useAccessStore } from './useAccessStore';
 import { adoptSnapshot, useAudioStore } from './useAudioStore';
 import { setDraft, useDraftStore } from './useDraftStore';
@@ -9,7 +9,7 @@ import { useGrantStore } from './useGrantStore';
 import { useHeadphoneStore } from './useHeadphoneStore';
 import { usePermissionStore } from './usePermissionStore';
 import { usePlayingStore } from './usePlayingStore';
-import { CHOICE_STORES, clearUserData, loadUserData } from './userData';
+import { CHOICE_STORES, clearUserData, loadUserData } from './persistence/userData';
 
 let isStarted = false;
 

@@ -9,7 +9,7 @@ import { EQ_SHAPE } from '../rules/stored/shapes';
 import { clockService } from '../services/ClockService';
 import type { EqState, Preset } from '../types/records';
 import { isoOf } from '../utils/time';
-import { storedAs } from './storage';
+import { storedAs } from './persistence/storage';
 import { currentAccess } from './useAccessStore';
 import { setDraft } from './useDraftStore';
 

@@ -9,7 +9,7 @@ import { clockService } from '../services/ClockService';
 import { networkService } from '../services/NetworkService';
 import type { Entitlement, Feature, Grants, PurchaseKind } from '../types/records';
 import type { Offer, RewardResult } from '../types/services';
-import { storedAs } from './storage';
+import { storedAs } from './persistence/storage';
 
 interface GrantStore extends Grants {
     /** These give null or `unavailable` without a connection, and then change nothing. */

@@ -23,7 +23,7 @@ import type { HeadphoneModel } from '../types/catalogue';
 import type { Route } from '../types/plan';
 import type { Library } from '../types/records';
 import type { SceneId } from '../types/sound';
-import { storedAs } from './storage';
+import { storedAs } from './persistence/storage';
 import { currentAccess } from './useAccessStore';
 import { currentConditions } from './useAudioStore';
 import { setDraft } from './useDraftStore';

@@ -8,7 +8,7 @@ import { clockService } from '../services/ClockService';
 import type { SceneState, Schedule } from '../types/records';
 import type { SceneId } from '../types/sound';
 import { isoOf } from '../utils/time';
-import { storedAs } from './storage';
+import { storedAs } from './persistence/storage';
 import { currentAccess } from './useAccessStore';
 import { usePlayingStore } from './usePlayingStore';
 

@@ -4,7 +4,7 @@ import { persist } from 'zustand/middleware';
 import { INITIAL_SETTINGS } from '../rules/settings';
 import { SETTINGS_SHAPE } from '../rules/stored/shapes';
 import type { Settings } from '../types/records';
-import { storedAs } from './storage';
+import { storedAs } from './persistence/storage';
 import { useAudioStore } from './useAudioStore';
 
 interface SettingsStore extends Settings {

@@ -3,7 +3,7 @@ import * as fc from 'fast-check';
 import type { Filter } from '../../types/catalogue';
 import { ENGINE_IDS, SCENE_IDS } from '../../types/sound';
 import type { EngineTarget, Moment, Tone } from '../../types/sound';
-import { LOUDNESS_STEP_COUNT } from '../loudness';
+import { LOUDNESS_STEP_COUNT } from '../curves/loudness';
 
 const stepped = (min: number, max: number, step: number): fc.Arbitrary<number> =>
     fc.integer({ min: Math.round(min / step), max: Math.round(max / step) }).map((count) => count * step);

@@ -1,4 +1,4 @@
-import { dbToGain } from '../decibels';
+import { dbToGain } from '../curves/decibels';
 import { TEST_RATE, amplify, fadeEnds, peakDb, rmsDb, shapedNoise } from './signals';
 
 /** A fast mastering limiter looks about this far ahead and lets go as quickly. */

@@ -1,6 +1,6 @@
 import type { Effect } from '../../types/sound';
-import { gainToDb } from '../decibels';
-import { EffectProcessor } from '../EffectProcessor';
+import { gainToDb } from '../curves/decibels';
+import { EffectProcessor } from '../effect/EffectProcessor';
 import { TEST_RATE, sine } from './signals';
 
 /** Runs whole channels through the effect. The output lines up with the input and is not clamped. */

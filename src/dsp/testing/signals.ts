@@ -1,7 +1,7 @@
 import FFT from 'fft.js';
 
-import { HIGHEST_HZ, LOWEST_HZ } from '../curve';
-import { dbToGain, gainToDb } from '../decibels';
+import { HIGHEST_HZ, LOWEST_HZ } from '../curves/curve';
+import { dbToGain, gainToDb } from '../curves/decibels';
 
 export const TEST_RATE = 48000;
 

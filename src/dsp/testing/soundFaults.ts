@@ -1,7 +1,7 @@
 import type { EngineId, Sound } from '../../types/sound';
-import { effectRefusals } from '../engines';
-import { deliveredDb } from '../leakage';
-import { stepsOfEffect } from '../staircase';
+import { effectRefusals } from '../effect/engines';
+import { deliveredDb } from '../fit/leakage';
+import { stepsOfEffect } from '../fit/staircase';
 
 /** Ten points a bin in the bass, where peaks are sharpest, and at least one a bin up to 24 kHz. */
 const DENSE_HZ = Array.from({ length: 2400 }, (_, point) =>

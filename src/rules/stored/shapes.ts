@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { filterSchema } from '../../catalogue/filterSchema';
-import { BAND_CENTRES_HZ, BAND_RANGE } from '../../dsp/bands';
+import { BAND_CENTRES_HZ, BAND_RANGE } from '../../dsp/curves/bands';
 import type { EqState, Grants, Library, SceneState, Settings } from '../../types/records';
 import type { SteppedRange } from '../../utils/numbers';
 import { FEATURES } from '../access';

@@ -1,4 +1,4 @@
-import { CORRECTIONS } from '../../dsp/testing/tones';
+import { CORRECTIONS } from '../../dsp/testing/soundSettings';
 import type { HeadphoneModel } from '../../types/catalogue';
 import type { Route } from '../../types/plan';
 import type { Access, Entitlement, Feature, Library, UserData } from '../../types/records';

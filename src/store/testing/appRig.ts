@@ -1,6 +1,6 @@
 // The stores and the plan sender on a simulated phone, with storage that can fail and time that moves only on request.
 /* eslint-disable @typescript-eslint/no-require-imports */
-import { phoneRig } from '../../services/browser/testing/phoneRig';
+import { phoneRig } from '../../services/simulator/testing/phoneRig';
 
 const STEP_MS = 1000;
 
@@ -28,7 +28,7 @@ const memoryDisk = (texts: Map<string, string>) => {
 
 const loadApp = () => ({
     ...(require('../lifecycle') as typeof import('../lifecycle')),
-    ...(require('../userData') as typeof import('../userData')),
+    ...(require('../persistence/userData') as typeof import('../persistence/userData')),
     access: (require('../useAccessStore') as typeof import('../useAccessStore')).useAccessStore.getState,
     audio: (require('../useAudioStore') as typeof import('../useAudioStore')).useAudioStore.getState,
     eq: (require('../useEqStore') as typeof import('../useEqStore')).useEqStore.getState,
@@ -39,7 +39,8 @@ const loadApp = () => ({
     playing: (require('../usePlayingStore') as typeof import('../usePlayingStore')).usePlayingStore.getState,
     scenes: (require('../useSceneStore') as typeof import('../useSceneStore')).useSceneStore.getState,
     settings: (require('../useSettingsStore') as typeof import('../useSettingsStore')).useSettingsStore.getState,
-    storage: (require('../useStorageStore') as typeof import('../useStorageStore')).useStorageStore.getState,
+    storage: (require('../persistence/useStorageStore') as typeof import('../persistence/useStorageStore'))
+        .useStorageStore.getState,
     ads: (require('../../services/AdService') as typeof import('../../services/AdService')).adService,
     billing: (require('../../services/BillingService') as typeof import('../../services/BillingService'))
         .billingService,
@@ -72,7 +73,7 @@ export const appRig = (stored: Record<string, string> = {}) => {
         kill();
         jest.resetModules();
         jest.doMock('@react-native-async-storage/async-storage', () => disk);
-        jest.doMock('../../services/browser/browserPhone', () => ({ handset, simulatedAudio: service }));
+        jest.doMock('../../services/simulator/browserPhone', () => ({ handset, simulatedAudio: service }));
         jest.doMock('../../services/AudioService', () => require('../../services/AudioService.web'));
         jest.doMock('../../services/PermissionService', () => require('../../services/PermissionService.web'));
         jest.doMock('../../services/NetworkService', () => ({

@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useCurveSource, useLiveCurves } from '../../hooks/useCurves';
+import { usePalette } from '../../theme/paperTheme';
+import type { Headphone } from '../../types/records';
+import { formatAmount } from '../../utils/format';
+import { AppText } from '../controls/AppText';
+import { Glyph } from '../controls/Glyph';
+
+interface DistanceReadoutProps {
+    headphone: Headphone;
+}
+
+export const DistanceReadout = ({ headphone }: DistanceReadoutProps): ReactElement | null => {
+    const { t } = useTranslation();
+    const palette = usePalette();
+    const amounts = useLiveCurves(
+        useCurveSource(headphone),
+        ({ distance }) => distance && [distance.beforeDb, distance.afterDb].map(formatAmount),
+    );
+    if (!amounts) return null;
+    const [before, after] = amounts;
+    return (
+        <View accessible role="group" aria-label={t('graph.distanceSpoken', { before, after })} style={styles.row}>
+            <AppText type="caption" isMuted style={styles.label}>
+                {t('graph.distance')}
+            </AppText>
+            <AppText type="caption" isMuted>
+                {before}
+            </AppText>
+            <Glyph name="arrow-forward" size={14} color={palette.mutedText} />
+            <AppText type="button">{after}</AppText>
+        </View>
+    );
+};
+
+const styles = StyleSheet.create({
+    row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
+    label: { flexGrow: 1 },
+});

@@ -1,0 +1,65 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useAccessStore } from '../../store/useAccessStore';
+import { useHeadphoneStore } from '../../store/useHeadphoneStore';
+import type { Headphone } from '../../types/records';
+import { joinFacts } from '../../utils/format';
+import { ChoiceRow } from '../rows/ChoiceRow';
+import { ListRow } from '../rows/ListRow';
+import { LockedRow } from '../rows/LockedRow';
+import { LINK_ICONS } from '../controls/icons';
+import { PillButton } from '../controls/PillButton';
+import { RowGroup } from '../rows/RowGroup';
+import { SwitchRow } from '../rows/SwitchRow';
+import { SCENE_IDS } from '../../types/sound';
+
+interface ConnectionGroupProps {
+    headphone: Headphone;
+}
+
+export const ConnectionGroup = ({ headphone }: ConnectionGroupProps): ReactElement => {
+    const { t } = useTranslation();
+    const { unlink, setAutoSwitch, setSceneOnConnect } = useHeadphoneStore.getState();
+    const hasScenes = useAccessStore(({ access }) => access.scenes);
+    const { id, link_kind, link_key, device_name, auto, run_trigger, scene_on_connect } = headphone;
+    const address = link_key?.match(/^bluetooth:(.+)/)?.[1];
+    const sceneRow = { icon: 'color-wand-outline', title: t('detail.sceneOnConnect') } as const;
+    return (
+        <RowGroup label={t('detail.connection')}>
+            <ListRow
+                icon={LINK_ICONS[link_kind]}
+                title={t(`links.${link_kind}`)}
+                subtitle={
+                    link_kind === 'none' ? t('detail.unlinkedHint') : joinFacts([device_name, address]) || undefined
+                }
+                trailing={
+                    link_kind !== 'none' && (
+                        <PillButton kind="tonal" label={t('detail.unlink')} onPress={() => unlink(id)} />
+                    )
+                }
+            />
+            <SwitchRow
+                icon="flash-outline"
+                title={t('detail.autoSwitch')}
+                subtitle={t('detail.autoSwitchHint')}
+                isOn={auto}
+                onChange={(isOn) => setAutoSwitch(id, isOn)}
+            />
+            {hasScenes ? (
+                <ChoiceRow
+                    {...sceneRow}
+                    subtitle={run_trigger ? t('detail.runWins') : undefined}
+                    value={scene_on_connect}
+                    choices={[null, ...SCENE_IDS].map((scene) => ({
+                        value: scene,
+                        title: t(scene ? `scenes.names.${scene}` : 'common.none'),
+                    }))}
+                    onChange={(scene) => setSceneOnConnect(id, scene)}
+                />
+            ) : (
+                <LockedRow {...sceneRow} feature="scenes" />
+            )}
+        </RowGroup>
+    );
+};

@@ -1,0 +1,48 @@
+import { memo } from 'react';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { Headphone } from '../../types/records';
+import { joinFacts } from '../../utils/format';
+import { Badge } from '../controls/Badge';
+import { ListRow } from '../rows/ListRow';
+import { TYPE_ICONS } from '../controls/icons';
+
+interface HeadphoneRowProps {
+    headphone: Headphone;
+    isInUse?: boolean;
+    isLocked?: boolean;
+    onPress: (id: string) => void;
+}
+
+const Row = ({ headphone, isInUse, isLocked, onPress }: HeadphoneRowProps): ReactElement => {
+    const { t } = useTranslation();
+    const { id, label, model, link_kind, auto } = headphone;
+    const modelName = model?.name ?? t('headphones.flat');
+    return (
+        <ListRow
+            icon={isLocked ? 'lock-closed-outline' : TYPE_ICONS[model?.type ?? 'over-ear']}
+            iconSize={48}
+            title={label}
+            subtitle={joinFacts([
+                modelName === label && model ? t(`types.${model.type}`) : modelName,
+                t(`links.${link_kind}`),
+            ])}
+            trailing={
+                <View style={styles.badges}>
+                    {isInUse && <Badge isFilled label={t('headphones.inUse')} />}
+                    {isLocked && <Badge label={t('headphones.locked')} />}
+                    {!isLocked && auto && link_kind !== 'none' && <Badge label={t('headphones.auto')} />}
+                </View>
+            }
+            onPress={() => onPress(id)}
+        />
+    );
+};
+
+export const HeadphoneRow = memo(Row);
+
+const styles = StyleSheet.create({
+    badges: { alignItems: 'flex-end', gap: 4 },
+});

@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useAudioStore } from '../../store/useAudioStore';
+import { usePlayingStore } from '../../store/usePlayingStore';
+import { formatAmount } from '../../utils/format';
+import { StatusStrip } from '../layout/StatusStrip';
+
+const NOTICEABLE_HOLD_DB = -0.5;
+
+/** Whatever keeps the sound from being what the screen shows. */
+export const ServiceNotices = (): ReactElement => {
+    const { t } = useTranslation();
+    const { status, planProblem, hasFailed, heldDb, setEnabled, refresh } = useAudioStore();
+    const isPlanUnsent = usePlayingStore((store) => store.isPlanUnsent);
+    const planKey = (
+        { damaged: 'problem.planDamaged', newer: 'problem.planNewer', unsaved: 'problem.planUnsent' } as const
+    )[planProblem ?? 'unsaved'];
+    return (
+        <>
+            {status !== 'on' && status !== 'off' && (
+                <StatusStrip
+                    isProblem
+                    icon="warning"
+                    message={t(`problem.${status}`)}
+                    action={
+                        status === 'stopped'
+                            ? { label: t('problem.restart'), onPress: () => setEnabled(true) }
+                            : undefined
+                    }
+                />
+            )}
+            {hasFailed && (
+                <StatusStrip
+                    isProblem
+                    icon="warning"
+                    message={t('problem.serviceFailed')}
+                    action={{ label: t('common.retry'), onPress: refresh }}
+                />
+            )}
+            {(planProblem !== null || isPlanUnsent) && <StatusStrip isProblem icon="warning" message={t(planKey)} />}
+            {status === 'on' && heldDb <= NOTICEABLE_HOLD_DB && (
+                <StatusStrip icon="volume-low" message={t('problem.held', { db: formatAmount(heldDb) })} />
+            )}
+        </>
+    );
+};

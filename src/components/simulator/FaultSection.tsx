@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+
+import { handset } from '../../services/simulator/browserPhone';
+import { Card } from '../layout/Card';
+import { GroupLabel } from '../layout/GroupLabel';
+import { SwitchRow } from '../rows/SwitchRow';
+import { useBrowserText } from './useBrowserText';
+import { useHandset } from './usePhoneState';
+
+const PERMISSIONS = ['bluetooth', 'notifications'] as const;
+const QUIRKS = ['refusesGlobalEffect', 'isPlayerUnannounced', 'isOffline'] as const;
+
+export const FaultSection = (): ReactElement => {
+    const t = useBrowserText();
+    const phone = useHandset((state) => state);
+    return (
+        <>
+            <GroupLabel>{t('phone.faults')}</GroupLabel>
+            <Card kind="rows">
+                {PERMISSIONS.map((name) => (
+                    <SwitchRow
+                        key={name}
+                        title={t(`phone.refuse.${name}`)}
+                        isOn={phone[name] === 'refused'}
+                        onChange={(isRefused) => handset.refusePermission(name, isRefused)}
+                    />
+                ))}
+                {QUIRKS.map((quirk) => (
+                    <SwitchRow
+                        key={quirk}
+                        title={t(`phone.quirk.${quirk}`)}
+                        isOn={phone[quirk]}
+                        onChange={(isOn) => handset.set({ [quirk]: isOn })}
+                    />
+                ))}
+            </Card>
+        </>
+    );
+};

@@ -1,0 +1,58 @@
+import type { Moment, Sound, Tone } from '../../types/sound';
+import { dbToGain, roundDb } from '../curves/decibels';
+import { ceilingDbOf } from './dynamics';
+import { layersDb } from '../curves/layers';
+import type { Layer } from '../curves/layers';
+import { deliveredGains, toLinearGains } from '../fit/leakage';
+import { levelMeterOf } from './levels';
+import { samplesOf } from '../fit/fitPoints';
+import type { Samples } from '../fit/fitPoints';
+import { stepsOfEffect } from '../fit/staircase';
+
+export interface Headroom {
+    preampDb: number;
+    /** Where the highest boost is and which layer adds most there. Null when nothing is boosted. */
+    peak: { hz: number; layer: Layer } | null;
+    /** What the limiter holds back beyond the preamp, 0 or more. */
+    reserveDb: number;
+    /** Null with the limiter off. */
+    ceilingDb: number | null;
+    /** The calculated output peak of a loud master, in dBFS. */
+    loudPeakDb: number;
+}
+
+/** Gains this close to the top count as level with it. */
+const PLATEAU_DB = 0.05;
+const MIDDLE_HZ = 1000;
+
+/** On a plateau, the point nearest to the middle of hearing says more than one at its inaudible end. */
+const peakHzOf = ({ hz, leakage }: Samples, stepsDb: number[]): number => {
+    const delivered = deliveredGains(leakage, toLinearGains(stepsDb));
+    const plateauGain = Math.max(...delivered) * dbToGain(-PLATEAU_DB);
+    const distance = (at: number): number => Math.abs(Math.log(at / MIDDLE_HZ));
+    return hz
+        .filter((_, row) => delivered[row] >= plateauGain)
+        .reduce((best, at) => (distance(at) < distance(best) ? at : best));
+};
+
+/** Null when no layer boosts here: then the preamp only covers the engine's ripple beside a cut. */
+const peakAt = (tone: Tone, moment: Moment, hz: number): Headroom['peak'] => {
+    const layers = Object.entries(layersDb(tone, moment, [hz])) as [Layer, Float64Array][];
+    const [layer, [db]] = layers.reduce((best, other) => (other[1][0] > best[1][0] ? other : best));
+    return db > 0 ? { hz: Math.round(hz), layer } : null;
+};
+
+export const describeHeadroom = (tone: Tone, moment: Moment, sound: Sound, sampleRate: number): Headroom => {
+    const { effect, preampDb } = sound;
+    const { staircase, stepsDb } = stepsOfEffect(effect, sampleRate);
+    const samples = samplesOf(staircase);
+    const { loudPeakDb } = levelMeterOf(samples)(stepsDb);
+    const reserveDb = roundDb(-(effect.limiter?.postGainDb ?? 0));
+    return {
+        preampDb,
+        peak: preampDb < 0 ? peakAt(tone, moment, peakHzOf(samples, stepsDb)) : null,
+        reserveDb,
+        ceilingDb: effect.limiter ? ceilingDbOf(moment.scene) : null,
+        loudPeakDb: roundDb(loudPeakDb + preampDb - reserveDb),
+    };
+};

@@ -1,0 +1,93 @@
+import { loudnessVolumesDb } from '../../dsp/curves/loudness';
+import { UNCORRECTED } from '../../types/plan';
+import type { Era, PlanOutput, PlanRules, PlanWording } from '../../types/plan';
+import type { Access, Headphone, UserData } from '../../types/records';
+import type { SceneId, Tone } from '../../types/sound';
+import { accessAt, expiriesMs } from '../access';
+import { unlockedHeadphones } from '../library';
+import { allowedScenes, isSceneLocked } from '../scenes';
+import { minuteOfDay } from '../schedule';
+import { toneOf } from './soundSettings';
+
+/** One table to fit. */
+export interface Recipe {
+    tone: Tone;
+    scenes: SceneId[];
+}
+
+/** A plan before anything is fitted: its rules, and for each owner a recipe per tone index. */
+export interface PlanOutline {
+    rules: PlanRules;
+    recipes: Map<string, Recipe[]>;
+}
+
+const outputOf = (headphone: Headphone, access: Access, wording: PlanWording): PlanOutput => {
+    const scene = headphone.run_trigger ? 'run' : headphone.scene_on_connect;
+    return {
+        headphoneId: headphone.id,
+        key: headphone.link_key,
+        deviceName: headphone.device_name,
+        label: headphone.label,
+        appliedMessage: wording.applied(headphone.label),
+        isAuto: headphone.auto,
+        scene: access.scenes ? scene : null,
+    };
+};
+
+const eraOf = (
+    { library, scenes }: UserData,
+    access: Access,
+    wording: PlanWording,
+): Omit<Era, 'untilMs' | 'toneIndex'> => {
+    const { active_headphone_id: headphoneId, picked_connection: connection } = library;
+    const pick = headphoneId !== null && connection !== null ? { headphoneId, connection } : null;
+    const { schedule, hold } = scenes;
+    return {
+        outputs: unlockedHeadphones(library.headphones, access)
+            .filter(({ id, link_key }) => link_key !== null || id === pick?.headphoneId)
+            .map((headphone) => outputOf(headphone, access, wording)),
+        night:
+            access.scenes && schedule.enabled
+                ? { startMinute: minuteOfDay(schedule.night_start), endMinute: minuteOfDay(schedule.night_end) }
+                : null,
+        ownScene: isSceneLocked(scenes.scene_id, access) ? 'everyday' : scenes.scene_id,
+        hold: hold && { sinceMs: Date.parse(hold.since), triggerCount: hold.trigger_count },
+        pick,
+    };
+};
+
+export const outlinePlan = (data: UserData, nowMs: number, wording: PlanWording): PlanOutline => {
+    const { library, eq, grants, settings } = data;
+    const endsMs = expiriesMs(grants, nowMs);
+    const headphones = new Map(library.headphones.map((headphone) => [headphone.id, headphone]));
+    const recipes = new Map<string, Recipe[]>();
+    let toneIndex = -1;
+    let lastToneKey = '';
+
+    const eras = [nowMs, ...endsMs].map((startMs, index): Era => {
+        const access = accessAt(grants, startMs);
+        const era = eraOf(data, access, wording);
+        // Access only shrinks from era to era, so a table serves until the tone itself changes.
+        const toneKey = JSON.stringify(toneOf(null, eq, access));
+        if (toneKey !== lastToneKey) {
+            lastToneKey = toneKey;
+            toneIndex += 1;
+            const scenes = allowedScenes(access);
+            for (const owner of [UNCORRECTED, ...era.outputs.map(({ headphoneId }) => headphoneId)]) {
+                const tone = toneOf(headphones.get(owner) ?? null, eq, access);
+                recipes.set(owner, [...(recipes.get(owner) ?? []), { tone, scenes }]);
+            }
+        }
+        return { ...era, untilMs: endsMs[index] ?? null, toneIndex };
+    });
+
+    const knownKeys = [...library.dismissed, ...library.headphones].map(({ link_key }) => link_key);
+    const rules: PlanRules = {
+        eras,
+        silentKeys: knownKeys.filter((key) => key !== null),
+        hasSpeakerEq: settings.speaker_eq,
+        loudnessVolumesDb: loudnessVolumesDb(eq.reference_volume_db),
+        strings: wording.strings,
+    };
+    return { rules, recipes };
+};

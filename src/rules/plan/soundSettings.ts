@@ -1,0 +1,26 @@
+import type { Access, Draft, EqState, Headphone } from '../../types/records';
+import type { Tone } from '../../types/sound';
+import { allowedCurve } from '../eq';
+
+/** What a headphone, or an output with none, sounds like with this much access. */
+export const toneOf = (headphone: Headphone | null, eq: EqState, access: Access): Tone => {
+    const { bands, is_five_band } = allowedCurve(eq, access);
+    return {
+        filters: headphone?.model?.filters ?? [],
+        strength: headphone?.strength ?? 1,
+        bands,
+        isFiveBand: is_five_band,
+        bassTunerDb: access.bass ? eq.bass_tuner_db : 0,
+        balance: eq.balance,
+        hasLimiter: eq.limiter,
+        hasLoudness: access.night && eq.night_loudness,
+    };
+};
+
+export const draftedEq = (eq: EqState, draft: Draft | null): EqState =>
+    draft && 'eq' in draft ? { ...eq, ...draft.eq } : eq;
+
+export const draftedHeadphone = (headphone: Headphone, draft: Draft | null): Headphone =>
+    draft && 'strength' in draft && draft.headphoneId === headphone.id
+        ? { ...headphone, strength: draft.strength }
+        : headphone;

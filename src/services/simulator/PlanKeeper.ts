@@ -1,0 +1,35 @@
+import { readPlan } from './planSchema';
+import { mergePlan } from './planSounds';
+import type { PlanCause, PlanProblem } from '../../types/audio';
+import type { Plan } from '../../types/plan';
+import type { TextStorage } from './ports';
+import { StoredJson } from './StoredJson';
+
+/** The last good plan, and what went wrong with the latest one. */
+export class PlanKeeper {
+    plan: Plan | null = null;
+    problem: PlanProblem | null = null;
+    private readonly stored: StoredJson;
+
+    constructor(storage: TextStorage) {
+        this.stored = new StoredJson(storage, 'simulated-phone/plan');
+        const document = this.stored.read();
+        if (document !== undefined) ({ plan: this.plan, problem: this.problem } = readPlan(document));
+    }
+
+    /** Returns the problem with this document, if any. A plan that could not be saved is still in force. */
+    take(document: unknown, cause: PlanCause): PlanProblem | null {
+        const { plan, problem } = readPlan(document);
+        if (!plan) return (this.problem = problem);
+        this.plan = mergePlan(this.plan, plan);
+        // A slide saves nothing, so it cannot make up for a failed save.
+        if (cause === 'slide') return null;
+        return (this.problem = this.stored.write(this.plan) ? null : 'unsaved');
+    }
+
+    erase(): void {
+        this.plan = null;
+        this.problem = null;
+        this.stored.write(undefined);
+    }
+}

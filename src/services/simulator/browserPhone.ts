@@ -1,0 +1,42 @@
+// The page's one simulated phone, tied to the real clock, storage and audio.
+import { BROWSER_STRINGS } from '../../i18n/browser';
+import type { AudioSession } from '../../types/audio';
+import { utcOffsetMinutes } from '../../utils/time';
+import { Handset } from './PhoneState';
+import { LocalPlayer } from './player/LocalPlayer';
+import type { TextStorage, WallClock } from './ports';
+import { SimulatedAudioService } from './SimulatedAudioService';
+
+const TICK_MS = 1000;
+
+const PLAYER_SESSION: AudioSession = { session_id: 1, package: 'browser', app_label: BROWSER_STRINGS.player.appName };
+
+const clock: WallClock = {
+    nowMs: () => Date.now(),
+    utcOffsetMinutes,
+    after: (delayMs, onDue) => setTimeout(onDue, delayMs),
+};
+
+// Where a browser forbids storage, even naming `localStorage` throws, so it is looked up at each use.
+const storage: TextStorage = {
+    getItem: (key) => localStorage.getItem(key),
+    setItem: (key, text) => localStorage.setItem(key, text),
+    removeItem: (key) => localStorage.removeItem(key),
+};
+
+export const handset = new Handset(clock, storage);
+export const localPlayer = new LocalPlayer(handset.state.volumeDb);
+export const simulatedAudio = new SimulatedAudioService(handset, clock, storage, (command) =>
+    localPlayer.applyEffect(command),
+);
+
+handset.store.subscribe(({ volumeDb, isPanelOpen }, before) => {
+    localPlayer.setVolume(volumeDb);
+    // Closing the panel is coming back to the app, which then reads permissions and purchases again.
+    if (before.isPanelOpen && !isPanelOpen) document.dispatchEvent(new Event('visibilitychange'));
+});
+localPlayer.store.subscribe(({ isPlaying }) => handset.set({ playing: isPlaying ? PLAYER_SESSION : null }));
+document.addEventListener('visibilitychange', () => {
+    if (document.hidden) void simulatedAudio.compare(null);
+});
+setInterval(() => simulatedAudio.tick(), TICK_MS);

@@ -1,0 +1,171 @@
+// Ramps as they are heard: every write goes to the effect's model while noise plays through it.
+import { comparisonSound } from '../../../dsp/levels/compare';
+import { EffectProcessor } from '../../../dsp/effect/EffectProcessor';
+import { kWeightedDb, peakDb, pinkNoise, rmsDb, shapedNoise, TEST_RATE } from '../../../dsp/testing/signals';
+import { CORRECTIONS, soundOf, toneOf } from '../../../dsp/testing/soundSettings';
+import { ENGINE_IDS } from '../../../types/sound';
+import type { Effect, Sound, Tone } from '../../../types/sound';
+import { heldAfter } from './withheldGain';
+import { bypassOf, nextUpdate, restingAt } from './ramp';
+import { updatesBetween } from '../testing/drive';
+import { applyWrite } from './writes';
+
+/** A whole number of blocks, and the noise's period, so that any two windows hear the same input. */
+const WINDOW = 4096;
+const SETTLING_WINDOWS = 8;
+const TOLERANCE_DB = 0.1;
+
+const PINK = pinkNoise(1, -30, WINDOW);
+const SPEECH = shapedNoise(1, (hz) => (hz >= 300 && hz <= 3400 ? 1 : 0), -30, WINDOW);
+
+const listener = (first: Effect, noise: Float32Array) => {
+    const processor = new EffectProcessor(first, TEST_RATE, 1);
+    return (effect: Effect, windows = 1): Float32Array => {
+        const output = new Float32Array(WINDOW);
+        processor.setEffect(effect);
+        for (let count = 0; count < windows; count++) processor.process([noise], [output]);
+        return output;
+    };
+};
+
+/** Each state gets a window of its own, far longer than it lasts on a phone. */
+const hear = (from: Sound, states: Effect[], noiseDb = -20) => {
+    const play = listener(from.effect, pinkNoise(1, noiseDb, WINDOW));
+    const start = play(from.effect, SETTLING_WINDOWS);
+    const between = states.map((effect) => play(effect));
+    return { start, between, end: play(states[states.length - 1], SETTLING_WINDOWS) };
+};
+
+/** The loudness of each state, once the one before it has left the effect's buffer. */
+const levelsOf = (states: Effect[], noise: Float32Array): number[] => {
+    const play = listener(states[0], noise);
+    return states.map((effect) => kWeightedDb(play(effect, 3)));
+};
+
+const stepsOf = (levelsDb: number[]): number[] => levelsDb.slice(1).map((db, index) => db - levelsDb[index]);
+
+const rampStates = (from: Sound, to: Sound | null): Effect[] => [
+    from.effect,
+    ...updatesBetween(from, to).map(({ state }) => state.effect),
+];
+
+const statesBetween = (from: Sound, to: Sound | null): Effect[] => {
+    let effect = from.effect;
+    return updatesBetween(from, to)
+        .flatMap(({ writes }) => writes)
+        .map((write) => (effect = applyWrite(effect, write)));
+};
+
+const excessDb = ({ start, between, end }: ReturnType<typeof hear>, measure: (samples: Float32Array) => number) =>
+    Math.max(...between.map(measure)) - Math.max(measure(start), measure(end));
+
+describe.each(ENGINE_IDS)('on the %s engine', (engine) => {
+    const sound = (changes: Partial<Tone>) => soundOf(toneOf(changes), engine);
+    const flat = sound({});
+    const hd600 = sound({ filters: CORRECTIONS.hd600 });
+    const earPods = sound({ filters: CORRECTIONS.earPods });
+    const allUp = sound({ bands: Array(10).fill(12) });
+    const tuner = sound({ filters: CORRECTIONS.hd600, bassTunerDb: 12 });
+
+    const vocal = sound({ bands: [0, 0, 0, 6, 6, 6, 6, 6, 0, 0] });
+
+    const changes: [string, Sound, Sound | null][] = [
+        ['a change of headphone', hd600, earPods],
+        ['a change of headphone back', earPods, hd600],
+        ['all bands +12 to flat', allUp, flat],
+        ['flat to all bands +12', flat, allUp],
+        ['Bass Tuner 12 to 0', tuner, hd600],
+        ['Bass Tuner 0 to 12', hd600, tuner],
+        ['Off', tuner, null],
+        ['Compare on', earPods, comparisonSound(earPods)],
+        ['Compare off', comparisonSound(earPods), earPods],
+    ];
+
+    test.each(changes)('%s is never louder than both ends', (_, from, to) => {
+        // The louder noise peaks about 1 dB under full scale, and works the compressor.
+        for (const noiseDb of [-30, -13]) {
+            const heard = hear(from, statesBetween(from, to), noiseDb);
+            expect(excessDb(heard, kWeightedDb)).toBeLessThan(TOLERANCE_DB);
+            expect(excessDb(heard, rmsDb)).toBeLessThan(TOLERANCE_DB);
+            expect(Math.max(...heard.between.map(peakDb))).toBeLessThan(0);
+        }
+    });
+
+    test('the same measure catches a preamp that returns before the bands fall', () => {
+        const early = { ...allUp.effect, inputGainDb: flat.effect.inputGainDb };
+        expect(excessDb(hear(allUp, [early, flat.effect], -30), kWeightedDb)).toBeGreaterThan(6);
+    });
+
+    test.each([
+        ['Off', null],
+        ['Bass Tuner 12 to 0', hd600],
+    ])('%s rises over a second, in steps of about 1 dB at most', (_, to) => {
+        const states = rampStates(tuner, to);
+        expect(states).toHaveLength(21);
+        for (const noise of [PINK, SPEECH]) {
+            const levelsDb = levelsOf(states, noise);
+            expect(levelsDb[20] - levelsDb[0]).toBeGreaterThan(6);
+            expect(Math.max(...stepsOf(levelsDb))).toBeLessThan(1.25);
+        }
+    });
+
+    test.each<[string, Sound, Sound]>([
+        ['Bass Tuner 12 to 0', tuner, hd600],
+        ['all bands but one +12 to flat', sound({ bands: [0, ...Array(9).fill(12)] }), flat],
+    ])('speech does not dip on %s', (_, from, to) => {
+        const levelsDb = levelsOf(rampStates(from, to), SPEECH);
+        expect(Math.min(levelsDb[0], levelsDb.at(-1)!) - Math.min(...levelsDb)).toBeLessThan(0.25);
+    });
+
+    test('where the level rises more than speech, the ramp starts from the old level', () => {
+        const [beforeDb, firstDb] = levelsOf(rampStates(vocal, flat).slice(0, 2), PINK);
+        expect(Math.abs(firstDb - beforeDb)).toBeLessThan(0.5);
+    });
+
+    test.each([1, 4])('a drag of the Bass Tuner down by %i dB an update does not pump', (stepDb) => {
+        let state = restingAt(tuner, 0);
+        const states = [state.effect];
+        for (let bassTunerDb = 12 - stepDb; bassTunerDb >= 0; bassTunerDb -= stepDb) {
+            state = nextUpdate(state, sound({ filters: CORRECTIONS.hd600, bassTunerDb }), 0).state;
+            states.push(state.effect);
+        }
+        const stepsDb = stepsOf(levelsOf(states, SPEECH));
+        expect(Math.min(...stepsDb)).toBeGreaterThan(0);
+        expect(Math.max(...stepsDb)).toBeLessThan(1.25);
+    });
+
+    test.each<[string, Sound, Sound | null]>([
+        ['the end of Bass Tuner 12', tuner, hd600],
+        ['the end of a correction', earPods, null],
+        ['a change of headphone', hd600, earPods],
+        ['the end of a lift of the mids', vocal, flat],
+        ['the end of a cut of the mids', sound({ bands: [0, 0, 0, -9, -9, -9, -9, -9, 0, 0] }), flat],
+    ])('%s, when held, makes neither noise nor speech louder', (_, from, to) => {
+        const held = updatesBetween(from, to, heldAfter(0, from, to, true));
+        expect(held).toHaveLength(1);
+        for (const noise of [PINK, SPEECH]) {
+            const [beforeDb, afterDb] = levelsOf([from.effect, held[0].state.effect], noise);
+            expect(afterDb - beforeDb).toBeLessThan(0.5);
+        }
+    });
+
+    test('a second effect that glides out behind the first never makes it louder', () => {
+        for (const noise of [PINK, SPEECH]) {
+            const corrected = listener(tuner.effect, noise)(tuner.effect, SETTLING_WINDOWS);
+            const levelsDb = levelsOf(rampStates(tuner, null), corrected);
+            const [aloneDb] = levelsOf([bypassOf(tuner.effect).effect], corrected);
+            expect(Math.max(...levelsDb) - aloneDb).toBeLessThan(TOLERANCE_DB);
+        }
+    });
+
+    test.each([
+        ['strength', { strength: 0.98 }],
+        ['a band', { bands: [0, 0.5, 0, 0, 0, 0, 0, 0, 0, 0] }],
+    ])('a slider step of %s is one update that does not pump', (_, step) => {
+        const next = sound({ filters: CORRECTIONS.hd600, ...step });
+        const { start, between, end } = hear(hd600, statesBetween(hd600, next));
+        const dipDb = Math.min(kWeightedDb(start), kWeightedDb(end)) - Math.min(...between.map(kWeightedDb));
+        expect(updatesBetween(hd600, next)).toHaveLength(1);
+        expect(dipDb).toBeLessThan(0.25);
+    });
+});

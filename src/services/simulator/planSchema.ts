@@ -1,0 +1,120 @@
+// What the service accepts as a plan. PlanCheck.kt is the phone's side of it.
+import { z } from 'zod';
+import {
+    COMPRESSOR_BANDS,
+    MAX_CUTOFF_HZ,
+    MAX_GAIN_DB,
+    MAX_KNEE_DB,
+    MAX_RATIO,
+    MAX_TIME_MS,
+} from '../../dsp/effect/engines';
+import type { PlanProblem } from '../../types/audio';
+import { PLAN_VERSION, type Plan } from '../../types/plan';
+import { DAY_MINUTES } from '../../rules/plan/lookUp';
+import { SCENE_IDS } from '../../types/sound';
+
+const MAX_BANDS = 128;
+
+const sceneId = z.enum(SCENE_IDS);
+const count = z.int().min(0);
+const minute = count.max(DAY_MINUTES - 1);
+const gainDb = z.number().min(-MAX_GAIN_DB).max(MAX_GAIN_DB);
+const timeMs = z.number().min(0).max(MAX_TIME_MS);
+const cutoffHz = z.number().positive().max(MAX_CUTOFF_HZ);
+const cutoffsHz = z
+    .array(cutoffHz)
+    .max(MAX_BANDS)
+    .refine((all) => all.every((hz, index) => index === 0 || hz > all[index - 1]));
+
+const limiter = z.object({
+    attackMs: timeMs,
+    releaseMs: timeMs,
+    ratio: z.number().min(1).max(MAX_RATIO),
+    thresholdDb: gainDb.max(0),
+    postGainDb: gainDb,
+});
+
+const mix = z.object({
+    scene: sceneId,
+    loudnessStep: count,
+    weights: z.array(z.number()),
+    inputGainDb: z.tuple([gainDb, gainDb]),
+    mbc: z
+        .array(limiter.extend({ cutoffHz, kneeDb: z.number().min(0).max(MAX_KNEE_DB), preGainDb: gainDb }))
+        .length(COMPRESSOR_BANDS)
+        .nullable(),
+    limiter: limiter.nullable(),
+    preampDb: z.number(),
+    levelDb: z.number(),
+});
+
+const table = z
+    .object({
+        frameMs: z.number().positive(),
+        preCutoffsHz: cutoffsHz.min(1),
+        postCutoffsHz: cutoffsHz,
+        gainsDb: z.array(gainDb),
+        offsetsDb: z.array(z.array(gainDb)),
+        mixes: z.array(mix).min(1),
+    })
+    .refine(({ preCutoffsHz, postCutoffsHz, gainsDb, offsetsDb }) =>
+        [gainsDb, ...offsetsDb].every(({ length }) => length === preCutoffsHz.length + postCutoffsHz.length),
+    )
+    .refine(({ mixes, offsetsDb }) => mixes.every(({ weights }) => weights.length <= offsetsDb.length));
+
+const output = z.object({
+    headphoneId: z.string(),
+    key: z.string().nullable(),
+    deviceName: z.string().nullable(),
+    label: z.string(),
+    appliedMessage: z.string(),
+    isAuto: z.boolean(),
+    scene: sceneId.nullable(),
+});
+
+const era = z.object({
+    untilMs: z.number().nullable(),
+    toneIndex: count,
+    outputs: z.array(output),
+    night: z.object({ startMinute: minute, endMinute: minute }).nullable(),
+    ownScene: sceneId,
+    hold: z.object({ sinceMs: z.number(), triggerCount: z.int() }).nullable(),
+    pick: z.object({ headphoneId: z.string(), connection: z.int() }).nullable(),
+});
+
+const strings = z.object({
+    scenes: z.record(sceneId, z.string()),
+    unknownOutput: z.string(),
+    speaker: z.string(),
+    notificationTitle: z.string(),
+    discreetText: z.string().nullable(),
+    offAction: z.string(),
+    askTitle: z.string(),
+    askText: z.string(),
+    statusChannel: z.string(),
+    askChannel: z.string(),
+    tileOn: z.string(),
+    tileOff: z.string(),
+    unknownApp: z.string(),
+});
+
+const planSchema: z.ZodType<Plan> = z.object({
+    version: z.literal(PLAN_VERSION),
+    eras: z.array(era).min(1),
+    silentKeys: z.array(z.string()),
+    hasSpeakerEq: z.boolean(),
+    loudnessVolumesDb: z.array(z.number()),
+    strings,
+    sounds: z.record(z.string(), z.array(table).min(1)),
+});
+
+const newerSchema = z.object({ version: z.number().gt(PLAN_VERSION) });
+
+export type PlanReading = { plan: Plan; problem: null } | { plan: null; problem: Exclude<PlanProblem, 'unsaved'> };
+
+/** Takes parsed JSON. */
+export const readPlan = (document: unknown): PlanReading => {
+    if (newerSchema.safeParse(document).success) return { plan: null, problem: 'newer' };
+    const { data } = planSchema.safeParse(document);
+    return data ? { plan: data, problem: null } : { plan: null, problem: 'damaged' };
+};

@@ -1,0 +1,64 @@
+import type { Effect } from '../../../types/sound';
+import { effectAfter } from '../effectAfter';
+import { Handset } from '../PhoneState';
+import type { EffectCommand, TextStorage, WallClock } from '../ports';
+import { SimulatedAudioService } from '../SimulatedAudioService';
+
+export const NOON_MS = Date.UTC(2030, 0, 1, 12);
+
+export const memoryStorage = (): TextStorage & { texts: Map<string, string> } => {
+    const texts = new Map<string, string>();
+    return {
+        texts,
+        getItem: (key) => texts.get(key) ?? null,
+        setItem: (key, text) => void texts.set(key, text),
+        removeItem: (key) => void texts.delete(key),
+    };
+};
+
+/** A simulated phone in UTC whose time moves only with `pass`. A second one on the same storage is a restart. */
+export const phoneRig = (storage: TextStorage = memoryStorage(), startMs = NOON_MS) => {
+    let nowMs = startMs;
+    const timers: { dueMs: number; onDue: () => void }[] = [];
+    const clock: WallClock = {
+        nowMs: () => nowMs,
+        utcOffsetMinutes: () => 0,
+        after: (delayMs, onDue) => {
+            timers.push({ dueMs: nowMs + delayMs, onDue });
+            timers.sort((a, b) => a.dueMs - b.dueMs);
+        },
+    };
+    const commands: (EffectCommand & { atMs: number })[] = [];
+    let effect: Effect | null = null;
+    const handset = new Handset(clock, storage);
+    const service = new SimulatedAudioService(handset, clock, storage, (command) => {
+        commands.push({ ...command, atMs: nowMs });
+        effect = effectAfter(effect, command);
+    });
+
+    /** Runs the timers that fall due, but leaves it to the caller to `tick` the service. */
+    const pass = (ms: number) => {
+        const endMs = nowMs + ms;
+        while (timers.length > 0 && timers[0].dueMs <= endMs) {
+            const { dueMs, onDue } = timers.shift()!;
+            nowMs = dueMs;
+            onDue();
+        }
+        nowMs = endMs;
+    };
+
+    return {
+        handset,
+        service,
+        storage,
+        commands,
+        pass,
+        /** What the audio passes through once any ramp has ended. */
+        settledEffect: (): Effect | null => {
+            pass(3000);
+            return effect;
+        },
+        setPlaying: (isPlaying: boolean) =>
+            handset.set({ playing: isPlaying ? { session_id: 1, package: 'test', app_label: 'Player' } : null }),
+    };
+};

@@ -1,0 +1,114 @@
+import { toneGainDb } from '../../dsp/testing/render';
+import { modelOf } from '../../rules/testing/records';
+import { HOUR_MS } from '../../utils/time';
+import { appRig } from '../testing/appRig';
+
+const BUDS = { kind: 'bluetooth', name: 'Buds' } as const;
+
+/** An HD 600 on the jack, which is playing, and a second headphone on Bluetooth. */
+const listening = async () => {
+    const rig = appRig();
+    const app = await rig.install();
+    rig.handset.connect(BUDS);
+    const buds = app.library().add('Buds', modelOf('wh1000xm4'))!;
+    rig.handset.connect({ kind: 'wired' });
+    const wired = app.library().add('HD 600', modelOf('hd600'))!;
+    rig.phone.setPlaying(true);
+    await rig.pass();
+    const sendPlan = jest.spyOn(rig.service, 'sendPlan');
+    const sent = () => sendPlan.mock.calls.map(([{ sounds }, cause]) => [cause, ...Object.keys(sounds)]);
+    const gainDb = (hz: number) => toneGainDb(rig.phone.settledEffect()!, hz);
+    return { ...rig, app, buds, wired, sendPlan, sent, gainDb };
+};
+
+test('the sound now playing goes first, and the others follow together', async () => {
+    const { app, pass, sent, wired, buds } = await listening();
+    app.eq().setBand(5, 6);
+    await pass();
+    expect(sent()).toEqual([
+        ['user', wired],
+        ['automatic', 'uncorrected', buds],
+    ]);
+});
+
+test('only what changed is fitted and sent again', async () => {
+    const { app, pass, sent, wired, handset } = await listening();
+    handset.set({ volumeDb: -30 });
+    await pass(120_000);
+    expect(sent()).toEqual([]);
+    app.library().setStrength(wired, 0.5);
+    await pass();
+    expect(sent()).toEqual([['user', wired]]);
+});
+
+test('a drag is heard at up to 20 steps a second, with fixed cutoffs and no write to storage', async () => {
+    const { app, pass, sendPlan, wired, disk, gainDb, phone } = await listening();
+    const cutoffs = () => phone.settledEffect()!.preEq.map(([hz]) => hz);
+    const [cutoffsBefore, writesBefore] = [cutoffs(), disk.writeCount];
+    for (let step = 99; step >= 0; step--) {
+        app.library().slideStrength(wired, step / 100);
+        await pass(10);
+    }
+    await pass(50);
+
+    expect(sendPlan.mock.calls.map(([, cause]) => cause)).toEqual(Array(20).fill('slide'));
+    expect(gainDb(40) - gainDb(1000)).toBeCloseTo(0, 1);
+    expect([cutoffs(), disk.writeCount]).toEqual([cutoffsBefore, writesBefore]);
+    app.library().setStrength(wired, 0);
+    await pass();
+    expect(disk.writeCount).toBe(writesBefore + 1);
+});
+
+test('a drag that ends where it began restores the whole table', async () => {
+    const { app, pass, sent, wired } = await listening();
+    app.library().slideStrength(wired, 0.2);
+    await pass();
+    app.library().setStrength(wired, 1);
+    await pass();
+    expect(sent()).toEqual([
+        ['slide', wired],
+        ['user', wired],
+    ]);
+});
+
+test('leaving the front finishes every fit at once', async () => {
+    const { app, kill, handset, gainDb } = await listening();
+    app.eq().setBand(5, -12);
+    app.leaveForeground();
+    kill();
+    handset.connect(BUDS);
+    expect(gainDb(1000) - gainDb(4000)).toBeLessThan(-8);
+});
+
+test.each(['open', 'closed'])(
+    'an unlock that ends with the app %s is no louder until the volume is touched',
+    async (state) => {
+        const { app, pass, kill, handset, gainDb } = await listening();
+        await app.grants().watchVideo('bass');
+        app.eq().change({ bass_tuner_db: 12 });
+        await pass();
+        const [midsDb, tiltDb] = [gainDb(1000), gainDb(40) - gainDb(1000)];
+        if (state === 'closed') kill();
+
+        handset.setClock(handset.nowMs() + HOUR_MS);
+        await pass();
+        expect(tiltDb - (gainDb(40) - gainDb(1000))).toBeGreaterThan(10);
+        expect(gainDb(1000) - midsDb).toBeLessThan(0.5);
+        handset.set({ volumeDb: -20 });
+        expect(gainDb(1000) - midsDb).toBeGreaterThan(10);
+    },
+);
+
+test('a plan that the service refuses is shown and sent again', async () => {
+    jest.spyOn(console, 'warn').mockImplementation();
+    const { app, pass, sendPlan, gainDb } = await listening();
+    sendPlan.mockRejectedValue(new Error('refused'));
+    app.eq().setBand(5, -12);
+    await pass();
+    expect(app.playing().isPlanUnsent).toBe(true);
+
+    sendPlan.mockRestore();
+    await pass(11_000);
+    expect(app.playing().isPlanUnsent).toBe(false);
+    expect(gainDb(1000) - gainDb(250)).toBeLessThan(-8);
+});
