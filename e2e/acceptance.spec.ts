@@ -76,13 +76,13 @@ test('acceptance check 5: a band dragged to +15 stops at +12.0, in steps of 0.5'
     // The thumb's centre stops 10 short of each end.
     const pixelsPerDb = (height - 20) / 24;
     await page.mouse.down();
-    for (const [askedDb, heldDb] of [
+    for (const [askedDb, withheldDb] of [
         [3.4, 3.5],
         [7.1, 7],
         [15, 12],
     ]) {
         await page.mouse.move(x + width / 2, y + height / 2 - askedDb * pixelsPerDb, { steps: 4 });
-        await expect.poll(gainDb).toBe(heldDb);
+        await expect.poll(gainDb).toBe(withheldDb);
     }
     await page.mouse.up();
 

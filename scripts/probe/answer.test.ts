@@ -1,12 +1,12 @@
 import { openCatalogue } from '../../src/catalogue/openCatalogue';
 import starterAsset from '../../src/catalogue/starterAsset';
-import { CORRECTIONS, soundOf, toneOf } from '../../src/dsp/testing/soundSettings';
+import { CORRECTIONS, soundOf, soundSettingsOf } from '../../src/dsp/testing/soundSettings';
 import { answer } from './answer';
 
 const ask = (request: object): Promise<any> => answer(JSON.stringify(request), async () => openCatalogue(starterAsset));
 
 it("plans the app's own sound, with defaults for what is left out and without opening the catalogue", async () => {
-    const { preampDb, effect } = soundOf(toneOf({ filters: CORRECTIONS.hd600, bassTunerDb: 4 }), 'full');
+    const { preampDb, effect } = soundOf(soundSettingsOf({ filters: CORRECTIONS.hd600, bassTunerDb: 4 }), 'full');
     const getCatalogue = jest.fn();
     const line = JSON.stringify({ op: 'plan', filters: CORRECTIONS.hd600, bass_tuner_db: 4 });
     expect(await answer(line, getCatalogue)).toEqual({ preampDb, effect });

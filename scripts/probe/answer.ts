@@ -8,7 +8,7 @@ import { STRENGTH_RANGE } from '../../src/rules/library';
 import { bandsSchema, within } from '../../src/rules/stored/shapes';
 import type { Catalogue } from '../../src/types/catalogue';
 import { ENGINE_IDS, SCENE_IDS } from '../../src/types/sound';
-import type { Moment, Sound, Tone } from '../../src/types/sound';
+import type { SoundVariant, Sound, SoundSettings } from '../../src/types/sound';
 
 const MAX_NAMES = 50;
 
@@ -38,7 +38,7 @@ type CatalogueRequest = Exclude<z.infer<typeof requestSchema>, { op: 'plan' }>;
 /** The probe listens at the reference volume, where Night loudness adds nothing. */
 const plan = (request: z.infer<typeof planSchema>): Pick<Sound, 'preampDb' | 'effect'> => {
     const { filters, strength, bands, scene, balance, engine, sampleRate } = request;
-    const tone: Tone = {
+    const soundSettings: SoundSettings = {
         filters,
         strength,
         bands,
@@ -48,8 +48,8 @@ const plan = (request: z.infer<typeof planSchema>): Pick<Sound, 'preampDb' | 'ef
         hasLimiter: request.limiter,
         hasLoudness: false,
     };
-    const moment: Moment = { scene, loudnessStep: 0 };
-    const { preampDb, effect } = soundAt(buildSoundTable(tone, { engine, sampleRate }, [moment]), moment);
+    const variant: SoundVariant = { scene, loudnessStep: 0 };
+    const { preampDb, effect } = soundAt(buildSoundTable(soundSettings, { engine, sampleRate }, [variant]), variant);
     return { preampDb, effect };
 };
 

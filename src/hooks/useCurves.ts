@@ -4,21 +4,25 @@ import { useShallow } from 'zustand/shallow';
 
 import { graphCurves } from '../dsp/curves/graphCurves';
 import type { GraphCurves } from '../dsp/curves/graphCurves';
-import { draftedEq, draftedHeadphone, toneOf } from '../rules/plan/soundSettings';
+import { draftedEq, draftedHeadphone, soundSettingsOf } from '../rules/plan/soundSettings';
 import { useAccessStore } from '../store/useAccessStore';
 import { useDraftStore } from '../store/useDraftStore';
 import { useEqStore } from '../store/useEqStore';
 import type { Access, Draft, EqState, Headphone } from '../types/records';
-import type { Moment } from '../types/sound';
-import { useMoment } from './useSoundVariant';
+import type { SoundVariant } from '../types/sound';
+import { useSoundVariant } from './useSoundVariant';
 
 /** The graph's curves under a draft, or as settled under null. */
 export type CurveSource = (draft: Draft | null) => GraphCurves;
 
-const sourceOf = (headphone: Headphone | null, eq: EqState, access: Access, moment: Moment): CurveSource => {
+const sourceOf = (headphone: Headphone | null, eq: EqState, access: Access, variant: SoundVariant): CurveSource => {
     const curvesAt: CurveSource = (draft) => {
-        const tone = toneOf(headphone && draftedHeadphone(headphone, draft), draftedEq(eq, draft), access);
-        return graphCurves(headphone?.model ?? null, tone, moment);
+        const soundSettings = soundSettingsOf(
+            headphone && draftedHeadphone(headphone, draft),
+            draftedEq(eq, draft),
+            access,
+        );
+        return graphCurves(headphone?.model ?? null, soundSettings, variant);
     };
     const settled = curvesAt(null);
     // Several parts of the graph ask about each step of a drag.
@@ -33,8 +37,8 @@ const sourceOf = (headphone: Headphone | null, eq: EqState, access: Access, mome
 export const useCurveSource = (headphone: Headphone | null): CurveSource => {
     const eq = useEqStore();
     const access = useAccessStore((store) => store.access);
-    const moment = useMoment();
-    return useMemo(() => sourceOf(headphone, eq, access, moment), [access, eq, headphone, moment]);
+    const variant = useSoundVariant();
+    return useMemo(() => sourceOf(headphone, eq, access, variant), [access, eq, headphone, variant]);
 };
 
 /** One part of the curves. A drag re-renders the caller only if it changes that part, on the screen in front. */

@@ -3,7 +3,7 @@ import { useDeferredValue, useMemo } from 'react';
 import { soundAt } from '../dsp/effect/soundAt';
 import { allowedScenes } from '../rules/scenes';
 import { engineInUse } from '../rules/settings';
-import { toneOf } from '../rules/plan/soundSettings';
+import { soundSettingsOf } from '../rules/plan/soundSettings';
 import { recentTable } from '../store/plan/fittedTables';
 import { useAccessStore } from '../store/useAccessStore';
 import { useAudioStore } from '../store/useAudioStore';
@@ -11,13 +11,13 @@ import { useEqStore } from '../store/useEqStore';
 import { useSettingsStore } from '../store/useSettingsStore';
 import type { HeadphoneModel } from '../types/catalogue';
 import type { Headphone } from '../types/records';
-import type { Moment, Sound, Tone } from '../types/sound';
-import { useMoment } from './useSoundVariant';
+import type { SoundVariant, Sound, SoundSettings } from '../types/sound';
+import { useSoundVariant } from './useSoundVariant';
 
 export interface FittedSound {
     model: HeadphoneModel | null;
-    tone: Tone;
-    moment: Moment;
+    soundSettings: SoundSettings;
+    variant: SoundVariant;
     sound: Sound;
     sampleRate: number;
 }
@@ -29,15 +29,21 @@ export const useFittedSound = (headphone: Headphone | null): FittedSound => {
     const chosenEngine = useSettingsStore((store) => store.engine);
     const engine = useAudioStore((audio) => engineInUse(chosenEngine, audio));
     const sampleRate = useAudioStore((audio) => audio.sampleRate);
-    const moment = useMoment();
+    const variant = useSoundVariant();
 
     const fit = useMemo(
         () => (): FittedSound => {
-            const tone = toneOf(headphone, eq, access);
-            const table = recentTable({ tone, scenes: allowedScenes(access) }, { engine, sampleRate });
-            return { model: headphone?.model ?? null, tone, moment, sound: soundAt(table, moment), sampleRate };
+            const soundSettings = soundSettingsOf(headphone, eq, access);
+            const table = recentTable({ soundSettings, scenes: allowedScenes(access) }, { engine, sampleRate });
+            return {
+                model: headphone?.model ?? null,
+                soundSettings,
+                variant,
+                sound: soundAt(table, variant),
+                sampleRate,
+            };
         },
-        [access, engine, eq, headphone, moment, sampleRate],
+        [access, engine, eq, headphone, variant, sampleRate],
     );
     const deferredFit = useDeferredValue(fit);
     return useMemo(() => deferredFit(), [deferredFit]);

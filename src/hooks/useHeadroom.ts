@@ -11,6 +11,9 @@ export const useHeadroom = (): Headroom => {
     const heard = useHeardHeadphone();
     const shown = useShownHeadphone();
     const isBypassed = usePlayingStore((store) => store.isBypassed);
-    const { tone, moment, sound, sampleRate } = useFittedSound(isBypassed ? shown : heard);
-    return useMemo(() => describeHeadroom(tone, moment, sound, sampleRate), [tone, moment, sound, sampleRate]);
+    const { soundSettings, variant, sound, sampleRate } = useFittedSound(isBypassed ? shown : heard);
+    return useMemo(
+        () => describeHeadroom(soundSettings, variant, sound, sampleRate),
+        [soundSettings, variant, sound, sampleRate],
+    );
 };

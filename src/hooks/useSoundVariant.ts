@@ -1,7 +1,7 @@
 import { useShallow } from 'zustand/shallow';
 
 import { usePlayingStore } from '../store/usePlayingStore';
-import type { Moment } from '../types/sound';
+import type { SoundVariant } from '../types/sound';
 
-export const useMoment = (): Moment =>
+export const useSoundVariant = (): SoundVariant =>
     usePlayingStore(useShallow(({ scene, loudnessStep }) => ({ scene, loudnessStep })));

@@ -1,11 +1,11 @@
 import { describeHeadroom } from '../dsp/levels/headroom';
-import { EVERYDAY, soundOf, toneOf } from '../dsp/testing/soundSettings';
-import type { Tone } from '../types/sound';
+import { EVERYDAY, soundOf, soundSettingsOf } from '../dsp/testing/soundSettings';
+import type { SoundSettings } from '../types/sound';
 import { headroomVerdict } from './headroomVerdict';
 
-const verdictOf = (changes: Partial<Tone>) => {
-    const tone = toneOf({ hasLimiter: true, ...changes });
-    return headroomVerdict(describeHeadroom(tone, EVERYDAY, soundOf(tone, 'full'), 48000));
+const verdictOf = (changes: Partial<SoundSettings>) => {
+    const soundSettings = soundSettingsOf({ hasLimiter: true, ...changes });
+    return headroomVerdict(describeHeadroom(soundSettings, EVERYDAY, soundOf(soundSettings, 'full'), 48000));
 };
 
 test.each([true, false])('a flat sound is at full volume (limiter %s)', (hasLimiter) => {

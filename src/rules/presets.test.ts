@@ -1,5 +1,5 @@
 import { deliveredCurve } from '../dsp/curves/graphCurves';
-import { EVERYDAY, soundOf, toneOf } from '../dsp/testing/soundSettings';
+import { EVERYDAY, soundOf, soundSettingsOf } from '../dsp/testing/soundSettings';
 import { allowedCurve, curveOfPreset, INITIAL_EQ } from './eq';
 import { BUILT_IN_PRESETS, canSavePreset, FLAT_PRESET, isPresetLocked } from './presets';
 import { FREE, onlyAllowing, PRO } from './testing/records';
@@ -32,7 +32,7 @@ describe.each(BUILT_IN_PRESETS)('$name', (preset) => {
     });
 
     test('is delivered as drawn by the basic engine', () => {
-        const tone = toneOf({ bands: preset.bands, isFiveBand: preset.is_five_band });
-        expect(deliveredCurve(null, tone, EVERYDAY, soundOf(tone, 'basic'), 48000)).toBeNull();
+        const soundSettings = soundSettingsOf({ bands: preset.bands, isFiveBand: preset.is_five_band });
+        expect(deliveredCurve(null, soundSettings, EVERYDAY, soundOf(soundSettings, 'basic'), 48000)).toBeNull();
     });
 });

@@ -10,7 +10,7 @@ import { ConfirmDialog } from '../components/layout/ConfirmDialog';
 import { ListRow } from '../components/rows/ListRow';
 import { PageFrame } from '../components/layout/PageFrame';
 import { PermissionRow } from '../components/settings/PermissionRow';
-import { PlanGroup } from '../components/settings/SubscriptionGroup';
+import { SubscriptionGroup } from '../components/settings/SubscriptionGroup';
 import { RowGroup } from '../components/rows/RowGroup';
 import { SoundSettingsGroup } from '../components/settings/SoundSettingsGroup';
 import { deleteAllData } from '../store/lifecycle';
@@ -52,7 +52,7 @@ export const SettingsScreen = (): ReactElement => {
                     />
                 )}
             </RowGroup>
-            <PlanGroup />
+            <SubscriptionGroup />
             <RowGroup label={t('settings.about')}>
                 <ListRow
                     icon="information-circle-outline"

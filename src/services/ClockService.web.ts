@@ -1,10 +1,10 @@
 import type { ClockService } from '../types/services';
-import { handset } from './simulator/browserPhone';
+import { phoneState } from './simulator/browserPhone';
 
 export const clockService: ClockService = {
-    nowMs: () => handset.nowMs(),
+    nowMs: () => phoneState.nowMs(),
     subscribe: (onSet) =>
-        handset.store.subscribe((now, before) => {
+        phoneState.store.subscribe((now, before) => {
             if (now.clockOffsetMs !== before.clockOffsetMs) onSet();
         }),
 };

@@ -1,6 +1,6 @@
 import type { NetworkService } from '../types/services';
-import { handset } from './simulator/browserPhone';
+import { phoneState } from './simulator/browserPhone';
 
 export const networkService: NetworkService = {
-    isOnline: async () => navigator.onLine && !handset.state.isOffline,
+    isOnline: async () => navigator.onLine && !phoneState.state.isOffline,
 };

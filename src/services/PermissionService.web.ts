@@ -1,9 +1,9 @@
 import type { PermissionService } from '../types/services';
-import { handset } from './simulator/browserPhone';
+import { phoneState } from './simulator/browserPhone';
 
 export const permissionService: PermissionService = {
-    check: async (name) => handset.permission(name),
-    request: async (name) => handset.requestPermission(name),
+    check: async (name) => phoneState.permission(name),
+    request: async (name) => phoneState.requestPermission(name),
     // The simulated phone's panel is its system settings.
-    openAppSettings: async () => handset.set({ isPanelOpen: true }),
+    openAppSettings: async () => phoneState.set({ isPanelOpen: true }),
 };

@@ -8,7 +8,7 @@ import { outlinePlan } from '../rules/plan/planOutline';
 import { BUILT_IN_PRESETS } from '../rules/presets';
 import { lookUp } from '../rules/plan/lookUp';
 import { modelOf } from '../rules/testing/records';
-import { toneOf } from '../rules/plan/soundSettings';
+import { soundSettingsOf } from '../rules/plan/soundSettings';
 import type { Device } from '../services/simulator/devices';
 import { SCENE_IDS } from '../types/sound';
 import type { Effect } from '../types/sound';
@@ -31,7 +31,7 @@ test.each([1, 2, 3])(`${STEPS} random actions keep every promise (seed %d)`, asy
     const any = <Item>(items: readonly Item[]): Item => items[Math.floor(random() * items.length)];
     const coin = () => random() < 0.5;
     const rig = appRig();
-    const { handset } = rig;
+    const { phoneState } = rig;
     let app = await rig.install();
     let isOpen = true;
     const seen = new Set<string>();
@@ -45,11 +45,13 @@ test.each([1, 2, 3])(`${STEPS} random actions keep every promise (seed %d)`, asy
         expect(app.library().add('Mine', modelOf(any(MODELS))) === null).toBe(isAtLimit);
     };
     const onThePhone = [
-        ...Array(4).fill(() => handset.connect(any(DEVICES))),
-        () => handset.set({ volumeDb: -Math.floor(random() * 60) }),
+        ...Array(4).fill(() => phoneState.connect(any(DEVICES))),
+        () => phoneState.set({ volumeDb: -Math.floor(random() * 60) }),
         () =>
-            handset.setClock(handset.nowMs() + any([5 * MINUTE_MS, HOUR_MS, 7 * HOUR_MS, 80 * HOUR_MS, -HOUR_MS / 2])),
-        () => handset.set({ isOffline: random() < 0.2 }),
+            phoneState.setClock(
+                phoneState.nowMs() + any([5 * MINUTE_MS, HOUR_MS, 7 * HOUR_MS, 80 * HOUR_MS, -HOUR_MS / 2]),
+            ),
+        () => phoneState.set({ isOffline: random() < 0.2 }),
         () => rig.phone.setPlaying(coin()),
     ];
     const inTheApp = [
@@ -94,7 +96,7 @@ test.each([1, 2, 3])(`${STEPS} random actions keep every promise (seed %d)`, asy
         const snapshot = await rig.service.read();
         const { route, connection } = snapshot;
         const data = app.readUserData();
-        const conditions = { ...handset.conditions(), trigger: snapshot.trigger };
+        const conditions = { ...phoneState.conditions(), trigger: snapshot.trigger };
         const access = accessAt(data.grants, conditions.nowMs);
         const { headphones, active_headphone_id, picked_connection } = data.library;
 
@@ -121,7 +123,7 @@ test.each([1, 2, 3])(`${STEPS} random actions keep every promise (seed %d)`, asy
             return seen.add('bypass');
         }
         const engine = data.settings.engine === 'basic' ? 'basic' : 'full';
-        const wanted = soundOf(toneOf(due ?? null, data.eq, access), engine, { scene, loudnessStep }).effect;
+        const wanted = soundOf(soundSettingsOf(due ?? null, data.eq, access), engine, { scene, loudnessStep }).effect;
         const wantedDb = gainsOf(wanted);
         expect(effectRefusals(effect!, engine)).toEqual([]);
         expect(effect!.preEq.map(([hz]) => hz)).toEqual(wanted.preEq.map(([hz]) => hz));
@@ -137,10 +139,10 @@ test.each([1, 2, 3])(`${STEPS} random actions keep every promise (seed %d)`, asy
             } else app = await rig.open();
             isOpen = !isOpen;
         } else {
-            const wasAtMs = handset.nowMs();
+            const wasAtMs = phoneState.nowMs();
             await any(isOpen ? [...onThePhone, ...inTheApp] : onThePhone)();
             // A plan knows only what lay ahead when it was made, so a clock set back waits for the app.
-            if (!isOpen && handset.nowMs() < wasAtMs) [app, isOpen] = [await rig.open(), true];
+            if (!isOpen && phoneState.nowMs() < wasAtMs) [app, isOpen] = [await rig.open(), true];
         }
         await rig.pass();
         await checkSound();

@@ -35,7 +35,7 @@ const UNREPORTED: AudioSnapshot = {
     isPlayingUntuned: false,
     pendingRoute: null,
     isComparing: false,
-    heldDb: 0,
+    withheldDb: 0,
     planProblem: null,
 };
 

@@ -6,7 +6,7 @@ test('offline, nothing is bought or granted and the last entitlement stays', asy
     const app = await rig.install();
     await app.grants().purchase('monthly');
     await app.billing.lapse();
-    rig.handset.set({ isOffline: true });
+    rig.phoneState.set({ isOffline: true });
 
     const { loadOffers, purchase, restore, watchVideo } = app.grants();
     expect(await Promise.all([loadOffers(), purchase('lifetime'), restore(), watchVideo('bass')])).toEqual([
@@ -17,7 +17,7 @@ test('offline, nothing is bought or granted and the last entitlement stays', asy
     ]);
     expect((await rig.open()).grants()).toMatchObject({ entitlement: { pro: true, kind: 'monthly' }, unlocks: [] });
 
-    rig.handset.set({ isOffline: false });
+    rig.phoneState.set({ isOffline: false });
     expect((await rig.open()).access().isPro).toBe(false);
 });
 

@@ -1,10 +1,10 @@
 import { create } from 'zustand';
 
 import type { SceneCause } from '../types/plan';
-import type { Moment } from '../types/sound';
+import type { SoundVariant } from '../types/sound';
 
 /** The plan's choice for the present output and time, which the service makes the same way. */
-export interface PlayingStore extends Moment {
+export interface PlayingStore extends SoundVariant {
     headphoneId: string | null;
     isBypassed: boolean;
     sceneCause: SceneCause;

@@ -33,7 +33,7 @@ export interface AudioSnapshot {
     pendingRoute: Route | null;
     isComparing: boolean;
     /** Attenuation kept from an earlier sound, so that an automatic change is no louder; 0 or less. */
-    heldDb: number;
+    withheldDb: number;
     planProblem: PlanProblem | null;
 }
 

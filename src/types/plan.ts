@@ -33,8 +33,8 @@ export interface PlanOutput {
 }
 
 /** The rules in force until an unlock or a subscription ends. */
-export interface Era {
-    /** Null on the last era. */
+export interface PlanPeriod {
+    /** Null on the last period. */
     untilMs: number | null;
     /** Which of an owner's tables applies. */
     toneIndex: number;
@@ -72,7 +72,7 @@ export interface PlanWording {
 }
 
 export interface PlanRules {
-    eras: Era[];
+    eras: PlanPeriod[];
     /** Outputs not to ask about: dismissed ones, and those of locked headphones. */
     silentKeys: string[];
     hasSpeakerEq: boolean;

@@ -40,7 +40,7 @@ export interface Sound {
 }
 
 /** Everything that the user set for one output, with locked features already taken out. */
-export interface Tone {
+export interface SoundSettings {
     filters: Filter[];
     strength: number;
     /** Ten gains in dB. */
@@ -54,8 +54,8 @@ export interface Tone {
     hasLoudness: boolean;
 }
 
-/** What changes by itself while a tone plays. */
-export interface Moment {
+/** What changes by itself while the settings stay. */
+export interface SoundVariant {
     scene: SceneId;
     /** 0 at or above the reference volume. */
     loudnessStep: number;
@@ -66,12 +66,13 @@ export interface EngineTarget {
     sampleRate: number;
 }
 
-/** One moment of a tone: how much of each offset to add, and the levels that go with the sum. */
-export interface Mix extends Moment, Pick<Effect, 'inputGainDb' | 'mbc' | 'limiter'>, Omit<Sound, 'effect'> {
+/** One variant of a table: how much of each offset to add, and the levels that go with the sum. */
+export interface FittedVariant
+    extends SoundVariant, Pick<Effect, 'inputGainDb' | 'mbc' | 'limiter'>, Omit<Sound, 'effect'> {
     weights: number[];
 }
 
-/** A tone fitted once. Its sound at any moment is `gainsDb` plus the weighted offsets. */
+/** Sound settings fitted once. The sound of any variant is `gainsDb` plus the weighted offsets. */
 export interface SoundTable {
     frameMs: number;
     preCutoffsHz: number[];
@@ -79,5 +80,5 @@ export interface SoundTable {
     /** Pre-EQ bands, then post-EQ bands; each offset has the same order. */
     gainsDb: number[];
     offsetsDb: number[][];
-    mixes: Mix[];
+    mixes: FittedVariant[];
 }

@@ -8,7 +8,7 @@ import type { PermissionName } from '../../types/services';
 import type { SceneId } from '../../types/sound';
 import type { GlyphName } from './Glyph';
 
-export const SCENE_LOOKS: Record<SceneId, { icon: GlyphName; gradient: Gradient }> = {
+export const SCENE_STYLES: Record<SceneId, { icon: GlyphName; gradient: Gradient }> = {
     everyday: { icon: 'sunny', gradient: GRADIENTS.green },
     commute: { icon: 'train', gradient: GRADIENTS.indigo },
     run: { icon: 'walk', gradient: GRADIENTS.rust },

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { loudnessLiftDb } from '../../dsp/curves/loudness';
-import { useMoment } from '../../hooks/useSoundVariant';
+import { useSoundVariant } from '../../hooks/useSoundVariant';
 import { REFERENCE_VOLUME_RANGE } from '../../rules/eq';
 import { useAccessStore } from '../../store/useAccessStore';
 import { useAudioStore } from '../../store/useAudioStore';
@@ -21,7 +21,7 @@ export const LoudnessCard = (): ReactElement => {
     const isOn = useEqStore((store) => store.night_loudness);
     const change = useEqStore((store) => store.change);
     const volumeDb = useAudioStore((store) => store.volumeDb);
-    const { scene, loudnessStep } = useMoment();
+    const { scene, loudnessStep } = useSoundVariant();
     const row = { icon: 'moon-outline', title: t('eq.loudness'), subtitle: t('eq.loudnessHint') } as const;
     const isHeard = (isAllowed && isOn) || scene === 'night';
     const lift = t('eq.loudnessNow', {

@@ -25,10 +25,10 @@ interface ResponseCardProps {
 export const ResponseCard = ({ title, headphone, graphHeight, children }: ResponseCardProps): ReactElement => {
     const { t } = useTranslation();
     const palette = usePalette();
-    const { model, tone, moment, sound, sampleRate } = useFittedSound(headphone);
+    const { model, soundSettings, variant, sound, sampleRate } = useFittedSound(headphone);
     const deliveredDb = useMemo(
-        () => deliveredCurve(model, tone, moment, sound, sampleRate),
-        [model, tone, moment, sound, sampleRate],
+        () => deliveredCurve(model, soundSettings, variant, sound, sampleRate),
+        [model, soundSettings, variant, sound, sampleRate],
     );
     return (
         <Card kind="feature">

@@ -11,7 +11,7 @@ const NOTICEABLE_HOLD_DB = -0.5;
 /** Whatever keeps the sound from being what the screen shows. */
 export const ServiceNotices = (): ReactElement => {
     const { t } = useTranslation();
-    const { status, planProblem, hasFailed, heldDb, setEnabled, refresh } = useAudioStore();
+    const { status, planProblem, hasFailed, withheldDb, setEnabled, refresh } = useAudioStore();
     const isPlanUnsent = usePlayingStore((store) => store.isPlanUnsent);
     const planKey = (
         { damaged: 'problem.planDamaged', newer: 'problem.planNewer', unsaved: 'problem.planUnsent' } as const
@@ -39,8 +39,8 @@ export const ServiceNotices = (): ReactElement => {
                 />
             )}
             {(planProblem !== null || isPlanUnsent) && <StatusStrip isProblem icon="warning" message={t(planKey)} />}
-            {status === 'on' && heldDb <= NOTICEABLE_HOLD_DB && (
-                <StatusStrip icon="volume-low" message={t('problem.held', { db: formatAmount(heldDb) })} />
+            {status === 'on' && withheldDb <= NOTICEABLE_HOLD_DB && (
+                <StatusStrip icon="volume-low" message={t('problem.held', { db: formatAmount(withheldDb) })} />
             )}
         </>
     );

@@ -9,7 +9,7 @@ import { GRADIENTS, ON_COLOR } from '../../theme/colors';
 import { AppText } from '../controls/AppText';
 import { Glyph } from '../controls/Glyph';
 import { GradientTile } from '../controls/GradientTile';
-import { LINK_ICONS, SCENE_LOOKS } from '../controls/icons';
+import { LINK_ICONS, SCENE_STYLES } from '../controls/icons';
 
 export const StatusTiles = (): ReactElement => {
     const { t } = useTranslation();
@@ -24,7 +24,7 @@ export const StatusTiles = (): ReactElement => {
             caption: t('home.output'),
             value: t(`links.${routeKind}`),
         },
-        { screen: 'Scenes', ...SCENE_LOOKS[scene], caption: t('home.scene'), value: t(`scenes.names.${scene}`) },
+        { screen: 'Scenes', ...SCENE_STYLES[scene], caption: t('home.scene'), value: t(`scenes.names.${scene}`) },
     ] as const;
     return (
         <View style={styles.tiles}>

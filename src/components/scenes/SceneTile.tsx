@@ -12,7 +12,7 @@ import type { SceneId } from '../../types/sound';
 import { AppText } from '../controls/AppText';
 import { Glyph } from '../controls/Glyph';
 import { GradientTile } from '../controls/GradientTile';
-import { SCENE_LOOKS } from '../controls/icons';
+import { SCENE_STYLES } from '../controls/icons';
 
 interface SceneTileProps {
     scene: SceneId;
@@ -24,7 +24,7 @@ export const SceneTile = ({ scene }: SceneTileProps): ReactElement => {
     const chooseScene = useSceneStore((store) => store.chooseScene);
     const isActive = usePlayingStore((store) => store.scene === scene);
     const isLocked = useAccessStore(({ access }) => isSceneLocked(scene, access));
-    const { icon, gradient } = SCENE_LOOKS[scene];
+    const { icon, gradient } = SCENE_STYLES[scene];
     const name = t(`scenes.names.${scene}`);
     const hint = t(`scenes.hints.${scene}`);
     const handlePress = (): void => {

@@ -12,7 +12,7 @@ import { ListRow } from '../rows/ListRow';
 import { RowGroup } from '../rows/RowGroup';
 import { SwitchRow } from '../rows/SwitchRow';
 
-export const PlanGroup = (): ReactElement => {
+export const SubscriptionGroup = (): ReactElement => {
     const { t } = useTranslation();
     const navigation = useNavigation();
     const grants = useGrantStore();

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { handset } from '../../services/simulator/browserPhone';
+import { phoneState } from '../../services/simulator/browserPhone';
 import { nextTimeOfDay } from '../../services/simulator/nextTimeOfDay';
 import { HOUR_MS } from '../../utils/time';
 import { GroupLabel } from '../layout/GroupLabel';
@@ -19,14 +19,14 @@ export const ClockSection = (): ReactElement => {
     const [isInvalid, setIsInvalid] = useState(false);
 
     const handleSet = (): void => {
-        const nowMs = nextTimeOfDay(text, handset.nowMs());
+        const nowMs = nextTimeOfDay(text, phoneState.nowMs());
         setIsInvalid(nowMs === null);
-        if (nowMs !== null) handset.setClock(nowMs);
+        if (nowMs !== null) phoneState.setClock(nowMs);
     };
     const actions = [
         [t('phone.setClock'), handleSet],
-        [t('phone.addHour'), () => handset.setClock(handset.nowMs() + HOUR_MS)],
-        [t('phone.realTime'), () => handset.set({ clockOffsetMs: 0 })],
+        [t('phone.addHour'), () => phoneState.setClock(phoneState.nowMs() + HOUR_MS)],
+        [t('phone.realTime'), () => phoneState.set({ clockOffsetMs: 0 })],
     ] as const;
 
     return (

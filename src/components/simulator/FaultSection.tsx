@@ -1,18 +1,18 @@
 import type { ReactElement } from 'react';
 
-import { handset } from '../../services/simulator/browserPhone';
+import { phoneState } from '../../services/simulator/browserPhone';
 import { Card } from '../layout/Card';
 import { GroupLabel } from '../layout/GroupLabel';
 import { SwitchRow } from '../rows/SwitchRow';
 import { useBrowserText } from './useBrowserText';
-import { useHandset } from './usePhoneState';
+import { usePhoneState } from './usePhoneState';
 
 const PERMISSIONS = ['bluetooth', 'notifications'] as const;
 const QUIRKS = ['refusesGlobalEffect', 'isPlayerUnannounced', 'isOffline'] as const;
 
 export const FaultSection = (): ReactElement => {
     const t = useBrowserText();
-    const phone = useHandset((state) => state);
+    const phone = usePhoneState((state) => state);
     return (
         <>
             <GroupLabel>{t('phone.faults')}</GroupLabel>
@@ -22,7 +22,7 @@ export const FaultSection = (): ReactElement => {
                         key={name}
                         title={t(`phone.refuse.${name}`)}
                         isOn={phone[name] === 'refused'}
-                        onChange={(isRefused) => handset.refusePermission(name, isRefused)}
+                        onChange={(isRefused) => phoneState.refusePermission(name, isRefused)}
                     />
                 ))}
                 {QUIRKS.map((quirk) => (
@@ -30,7 +30,7 @@ export const FaultSection = (): ReactElement => {
                         key={quirk}
                         title={t(`phone.quirk.${quirk}`)}
                         isOn={phone[quirk]}
-                        onChange={(isOn) => handset.set({ [quirk]: isOn })}
+                        onChange={(isOn) => phoneState.set({ [quirk]: isOn })}
                     />
                 ))}
             </Card>

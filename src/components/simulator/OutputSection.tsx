@@ -2,7 +2,7 @@ import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { handset } from '../../services/simulator/browserPhone';
+import { phoneState } from '../../services/simulator/browserPhone';
 import { deviceSchema, MAX_NAME_LENGTH } from '../../services/simulator/devices';
 import type { Device } from '../../services/simulator/devices';
 import { MIN_VOLUME_DB } from '../../services/simulator/PhoneState';
@@ -13,16 +13,16 @@ import { SliderRow } from '../controls/SliderRow';
 import { TextField } from '../controls/TextField';
 import { ButtonRow } from './ButtonRow';
 import { useBrowserText } from './useBrowserText';
-import { useHandset } from './usePhoneState';
+import { usePhoneState } from './usePhoneState';
 
 const KINDS: Device['kind'][] = ['bluetooth', 'usb', 'wired', 'speaker'];
 const VOLUME_RANGE = { min: MIN_VOLUME_DB, max: 0, step: 1 };
 
-const handleVolume = (volumeDb: number): void => handset.set({ volumeDb });
+const handleVolume = (volumeDb: number): void => phoneState.set({ volumeDb });
 
 export const OutputSection = (): ReactElement => {
     const t = useBrowserText();
-    const { device, volumeDb } = useHandset((state) => state);
+    const { device, volumeDb } = usePhoneState((state) => state);
     const deviceName = 'name' in device ? device.name : '';
     const [name, setName] = useState(deviceName);
     const [isNameMissing, setIsNameMissing] = useState(false);
@@ -30,7 +30,7 @@ export const OutputSection = (): ReactElement => {
     const handleConnect = (kind: Device['kind']): void => {
         const next = deviceSchema.safeParse({ kind, name: name.trim() }).data;
         setIsNameMissing(!next);
-        if (next) handset.connect(next);
+        if (next) phoneState.connect(next);
     };
 
     return (

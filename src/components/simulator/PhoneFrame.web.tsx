@@ -6,7 +6,7 @@ import { usePalette } from '../../theme/paperTheme';
 import { PhonePanel } from './PhonePanel';
 import { PhoneStrip } from './PhoneStrip';
 import { PhoneToast } from './PhoneToast';
-import { useHandset } from './usePhoneState';
+import { usePhoneState } from './usePhoneState';
 
 interface PhoneFrameProps {
     children: ReactNode;
@@ -16,7 +16,7 @@ const PHONE_WIDTH = 480;
 
 export const PhoneFrame = ({ children }: PhoneFrameProps): ReactElement => {
     const palette = usePalette();
-    const isPanelOpen = useHandset((state) => state.isPanelOpen);
+    const isPanelOpen = usePhoneState((state) => state.isPanelOpen);
     return (
         <View style={[styles.desk, { backgroundColor: palette.card }]}>
             <View style={[styles.phone, { backgroundColor: palette.page, outlineColor: palette.outline }]}>

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
-import { handset, simulatedAudio } from '../../services/simulator/browserPhone';
+import { phoneState, simulatedAudio } from '../../services/simulator/browserPhone';
 import { BottomSheet } from '../layout/BottomSheet';
 import { ClockSection } from './ClockSection';
 import { FaultSection } from './FaultSection';
@@ -11,7 +11,7 @@ import { ShadeSection } from './ShadeSection';
 import { StandInSection } from './StandInSection';
 import { useBrowserText } from './useBrowserText';
 
-const handleClose = (): void => handset.set({ isPanelOpen: false });
+const handleClose = (): void => phoneState.set({ isPanelOpen: false });
 
 export const PhonePanel = (): ReactElement => {
     const t = useBrowserText();

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { handset } from '../../services/simulator/browserPhone';
+import { phoneState } from '../../services/simulator/browserPhone';
 import type { Device } from '../../services/simulator/devices';
 import { GUTTER } from '../../theme/metrics';
 import { usePalette } from '../../theme/paperTheme';
@@ -10,7 +10,7 @@ import { Glyph } from '../controls/Glyph';
 import type { GlyphName } from '../controls/Glyph';
 import { Touchable } from '../controls/Touchable';
 import { useBrowserText } from './useBrowserText';
-import { useHandset } from './usePhoneState';
+import { usePhoneState } from './usePhoneState';
 import { usePhoneTime } from './usePhoneTime';
 
 const OUTPUT_ICONS: Record<Device['kind'], GlyphName> = {
@@ -25,7 +25,7 @@ export const PhoneStrip = (): ReactElement => {
     const t = useBrowserText();
     const { mutedText } = usePalette();
     const time = usePhoneTime();
-    const { device, isOffline, isPanelOpen } = useHandset((state) => state);
+    const { device, isOffline, isPanelOpen } = usePhoneState((state) => state);
     return (
         <View role="complementary" aria-label={t('phone.title')} style={styles.strip}>
             <AppText type="readout" isMuted>
@@ -37,7 +37,7 @@ export const PhoneStrip = (): ReactElement => {
             <Touchable
                 aria-label={t('phone.title')}
                 aria-expanded={isPanelOpen}
-                onPress={() => handset.set({ isPanelOpen: true })}
+                onPress={() => phoneState.set({ isPanelOpen: true })}
                 style={styles.button}
             >
                 <AppText type="readout" isMuted>

@@ -1,6 +1,7 @@
 import { useStore } from 'zustand';
 
-import { handset } from '../../services/simulator/browserPhone';
-import type { HandsetState } from '../../services/simulator/PhoneState';
+import { phoneState } from '../../services/simulator/browserPhone';
+import type { PhoneStateValues } from '../../services/simulator/PhoneState';
 
-export const useHandset = <Part>(select: (state: HandsetState) => Part): Part => useStore(handset.store, select);
+export const usePhoneState = <Part>(select: (state: PhoneStateValues) => Part): Part =>
+    useStore(phoneState.store, select);

@@ -1,6 +1,6 @@
 import { useSyncExternalStore } from 'react';
 
-import { handset } from '../../services/simulator/browserPhone';
+import { phoneState } from '../../services/simulator/browserPhone';
 
 const REFRESH_MS = 1000;
 const FORMAT = new Intl.DateTimeFormat(undefined, {
@@ -12,7 +12,7 @@ const FORMAT = new Intl.DateTimeFormat(undefined, {
 
 const subscribe = (onChange: () => void): (() => void) => {
     const timer = setInterval(onChange, REFRESH_MS);
-    const unsubscribe = handset.store.subscribe(onChange);
+    const unsubscribe = phoneState.store.subscribe(onChange);
     return () => {
         clearInterval(timer);
         unsubscribe();
@@ -20,4 +20,4 @@ const subscribe = (onChange: () => void): (() => void) => {
 };
 
 /** The simulated phone's day and time, as text. */
-export const usePhoneTime = (): string => useSyncExternalStore(subscribe, () => FORMAT.format(handset.nowMs()));
+export const usePhoneTime = (): string => useSyncExternalStore(subscribe, () => FORMAT.format(phoneState.nowMs()));

@@ -1,11 +1,11 @@
 import type { CurvePoint, HeadphoneModel } from '../../types/catalogue';
-import type { EngineId, Tone } from '../../types/sound';
+import type { EngineId, SoundSettings } from '../../types/sound';
 import { bandCurveDb } from './bands';
 import { filterResponseDb } from './biquad';
 import { GRAPH_HZ, deliveredCurve, graphCurves } from './graphCurves';
 import { toneGainDb } from '../testing/render';
 import { TEST_RATE } from '../testing/signals';
-import { CORRECTIONS, EVERYDAY, soundOf, toneOf } from '../testing/soundSettings';
+import { CORRECTIONS, EVERYDAY, soundOf, soundSettingsOf } from '../testing/soundSettings';
 
 const filters = CORRECTIONS.hd600;
 const TARGET_DB = GRAPH_HZ.map((hz) => -Math.log2(hz / 1000));
@@ -25,7 +25,7 @@ const expectCurve = (actual: ArrayLike<number>, expected: (point: number) => num
 
 describe('graphCurves', () => {
     it('lands on the target at full strength', () => {
-        const { measuredDb, resultDb, distance } = graphCurves(MODEL, toneOf({ filters }), EVERYDAY);
+        const { measuredDb, resultDb, distance } = graphCurves(MODEL, soundSettingsOf({ filters }), EVERYDAY);
         expectCurve(measuredDb!, (point) => MEASURED_DB[point]);
         expectCurve(resultDb, (point) => TARGET_DB[point]);
         expect(distance!.beforeDb).toBeGreaterThan(1);
@@ -35,33 +35,37 @@ describe('graphCurves', () => {
     it("is the measurement plus the user's bands at strength 0", () => {
         const bands = [3, 3, 0, -2, 0, 0, 4, 0, 0, -6];
         const bandsDb = bandCurveDb(bands, false, GRAPH_HZ);
-        const { resultDb } = graphCurves(MODEL, toneOf({ filters, strength: 0, bands }), EVERYDAY);
+        const { resultDb } = graphCurves(MODEL, soundSettingsOf({ filters, strength: 0, bands }), EVERYDAY);
         expectCurve(resultDb, (point) => MEASURED_DB[point] + bandsDb[point]);
     });
 
     it('does not count level as distance', () => {
-        const tone = toneOf({ filters, bands: Array(10).fill(6), balance: 0.4 });
-        expect(graphCurves(MODEL, tone, EVERYDAY).distance!.afterDb).toBeCloseTo(0, 5);
+        const soundSettings = soundSettingsOf({ filters, bands: Array(10).fill(6), balance: 0.4 });
+        expect(graphCurves(MODEL, soundSettings, EVERYDAY).distance!.afterDb).toBeCloseTo(0, 5);
     });
 
     it('gives no distance for an estimated curve', () => {
-        expect(graphCurves({ ...MODEL, estimated: true }, toneOf({ filters }), EVERYDAY).distance).toBeNull();
+        expect(graphCurves({ ...MODEL, estimated: true }, soundSettingsOf({ filters }), EVERYDAY).distance).toBeNull();
     });
 
     it('is the EQ alone without a model, with balance as the mean of both sides', () => {
-        const { resultDb, ...rest } = graphCurves(null, toneOf({ bands: Array(10).fill(2), balance: -1 }), EVERYDAY);
+        const { resultDb, ...rest } = graphCurves(
+            null,
+            soundSettingsOf({ bands: Array(10).fill(2), balance: -1 }),
+            EVERYDAY,
+        );
         expectCurve(resultDb, () => 2 + 20 * Math.log10(0.5));
         expect(rest).toEqual({ measuredDb: null, targetDb: null, distance: null });
     });
 });
 
 describe('deliveredCurve', () => {
-    const narrowBass = toneOf({ bands: [0, 6, 0, 0, 0, 0, 0, 0, 0, 0], hasLimiter: false });
-    const deliveredOf = (tone: Tone, engine: EngineId, model: HeadphoneModel | null = null) =>
-        deliveredCurve(model, tone, EVERYDAY, soundOf(tone, engine), TEST_RATE);
+    const narrowBass = soundSettingsOf({ bands: [0, 6, 0, 0, 0, 0, 0, 0, 0, 0], hasLimiter: false });
+    const deliveredOf = (soundSettings: SoundSettings, engine: EngineId, model: HeadphoneModel | null = null) =>
+        deliveredCurve(model, soundSettings, EVERYDAY, soundOf(soundSettings, engine), TEST_RATE);
 
     it('is null where the engine delivers what is drawn', () => {
-        expect(deliveredOf(toneOf({ filters }), 'basic', MODEL)).toBeNull();
+        expect(deliveredOf(soundSettingsOf({ filters }), 'basic', MODEL)).toBeNull();
         expect(deliveredOf(narrowBass, 'full')).toBeNull();
     });
 
@@ -75,7 +79,7 @@ describe('deliveredCurve', () => {
     });
 
     it('ignores a miss at the edge of hearing', () => {
-        const rumble = toneOf({ filters: [{ kind: 'PK', fc_hz: 20, gain_db: -3, q: 4 }] });
+        const rumble = soundSettingsOf({ filters: [{ kind: 'PK', fc_hz: 20, gain_db: -3, q: 4 }] });
         expect(deliveredOf(rumble, 'basic')).toBeNull();
     });
 });

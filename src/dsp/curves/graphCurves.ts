@@ -1,5 +1,5 @@
 import type { HeadphoneModel } from '../../types/catalogue';
-import type { Moment, Sound, Tone } from '../../types/sound';
+import type { SoundVariant, Sound, SoundSettings } from '../../types/sound';
 import { meanBalanceDb } from './balance';
 import { addCurves, logGrid, resampleCurve } from './curve';
 import { layersDb } from './layers';
@@ -57,18 +57,22 @@ const distanceDb = (curveDb: Float64Array, targetDb: Float64Array): number => {
     return Math.sqrt(Math.max(0, squares / DISTANCE_POINTS - (sum / DISTANCE_POINTS) ** 2));
 };
 
-const eqCurveDb = (tone: Tone, moment: Moment): Float64Array =>
-    addCurves(Object.values(layersDb(tone, moment, GRAPH_HZ)));
+const eqCurveDb = (soundSettings: SoundSettings, variant: SoundVariant): Float64Array =>
+    addCurves(Object.values(layersDb(soundSettings, variant, GRAPH_HZ)));
 
-const resultOf = (model: HeadphoneModel | null, tone: Tone, eqDb: Float64Array): Float64Array =>
+const resultOf = (model: HeadphoneModel | null, soundSettings: SoundSettings, eqDb: Float64Array): Float64Array =>
     addCurves([
         eqDb,
-        new Float64Array(eqDb.length).fill(meanBalanceDb(tone.balance)),
+        new Float64Array(eqDb.length).fill(meanBalanceDb(soundSettings.balance)),
         ...(model ? [curvesOf(model).measuredDb] : []),
     ]);
 
-export const graphCurves = (model: HeadphoneModel | null, tone: Tone, moment: Moment): GraphCurves => {
-    const resultDb = resultOf(model, tone, eqCurveDb(tone, moment));
+export const graphCurves = (
+    model: HeadphoneModel | null,
+    soundSettings: SoundSettings,
+    variant: SoundVariant,
+): GraphCurves => {
+    const resultDb = resultOf(model, soundSettings, eqCurveDb(soundSettings, variant));
     if (!model) return { measuredDb: null, targetDb: null, resultDb, distance: null };
     const { measuredDb, targetDb } = curvesOf(model);
     const distance = model.estimated
@@ -89,11 +93,13 @@ const differsNoticeably = (heardDb: Float64Array, wantedDb: Float64Array): boole
 /** The result curve as this sound really delivers it to a quiet signal, or null where the drawn one is true enough. */
 export const deliveredCurve = (
     model: HeadphoneModel | null,
-    tone: Tone,
-    moment: Moment,
+    soundSettings: SoundSettings,
+    variant: SoundVariant,
     sound: Sound,
     sampleRate: number,
 ): ArrayLike<number> | null => {
     const heardDb = deliveredDb(stepsOfEffect(sound.effect, sampleRate), GRAPH_HZ);
-    return differsNoticeably(heardDb, eqCurveDb(tone, moment)) ? resultOf(model, tone, heardDb) : null;
+    return differsNoticeably(heardDb, eqCurveDb(soundSettings, variant))
+        ? resultOf(model, soundSettings, heardDb)
+        : null;
 };

@@ -1,5 +1,5 @@
 import type { Filter } from '../../types/catalogue';
-import type { Moment, SceneId, Tone } from '../../types/sound';
+import type { SoundVariant, SceneId, SoundSettings } from '../../types/sound';
 import { bandCurveDb } from './bands';
 import { filterResponseDb } from './biquad';
 import { loudnessCurveDb, loudnessLiftDb } from './loudness';
@@ -17,10 +17,11 @@ const SCENE_BANDS_DB: Record<SceneId, number[]> = {
     night: [0, 0, 0, 0, 0, 0, 0, 0, -2, -2],
 };
 
-export const hasLoudnessIn = (tone: Tone, scene: SceneId): boolean => tone.hasLoudness || scene === 'night';
+export const hasLoudnessIn = (soundSettings: SoundSettings, scene: SceneId): boolean =>
+    soundSettings.hasLoudness || scene === 'night';
 
-export const loudnessStepOf = (tone: Tone, { scene, loudnessStep }: Moment): number =>
-    hasLoudnessIn(tone, scene) ? loudnessStep : 0;
+export const loudnessStepOf = (soundSettings: SoundSettings, { scene, loudnessStep }: SoundVariant): number =>
+    hasLoudnessIn(soundSettings, scene) ? loudnessStep : 0;
 
 export const sceneCurveDb = (scene: SceneId, frequenciesHz: ArrayLike<number>): Float64Array =>
     bandCurveDb(SCENE_BANDS_DB[scene], false, frequenciesHz);
@@ -29,8 +30,8 @@ export const filtersAtStrength = (filters: Filter[], strength: number): Filter[]
     filters.map((filter) => ({ ...filter, gain_db: filter.gain_db * strength }));
 
 /** The layers that the user sets. */
-export const toneLayersDb = (
-    { filters, strength, bands, isFiveBand, bassTunerDb }: Tone,
+export const settingLayersDb = (
+    { filters, strength, bands, isFiveBand, bassTunerDb }: SoundSettings,
     frequenciesHz: ArrayLike<number>,
 ): Record<Exclude<Layer, 'scene' | 'loudness'>, Float64Array> => ({
     correction: filterResponseDb(filtersAtStrength(filters, strength), frequenciesHz),
@@ -41,13 +42,13 @@ export const toneLayersDb = (
     ),
 });
 
-/** Every layer of the EQ at one moment. Their sum is the curve that the engine is asked for. */
+/** Every layer of the EQ in one variant. Their sum is the curve that the engine is asked for. */
 export const layersDb = (
-    tone: Tone,
-    moment: Moment,
+    soundSettings: SoundSettings,
+    variant: SoundVariant,
     frequenciesHz: ArrayLike<number>,
 ): Record<Layer, Float64Array> => ({
-    ...toneLayersDb(tone, frequenciesHz),
-    scene: sceneCurveDb(moment.scene, frequenciesHz),
-    loudness: loudnessCurveDb(loudnessLiftDb(loudnessStepOf(tone, moment)), frequenciesHz),
+    ...settingLayersDb(soundSettings, frequenciesHz),
+    scene: sceneCurveDb(variant.scene, frequenciesHz),
+    loudness: loudnessCurveDb(loudnessLiftDb(loudnessStepOf(soundSettings, variant)), frequenciesHz),
 });

@@ -6,7 +6,7 @@ import { deliveredDb } from '../fit/leakage';
 import { stepsOfEffect } from '../fit/staircase';
 import { render, renderChannels, toneGainDb } from '../testing/render';
 import { TEST_RATE, peakDb, pinkNoise, rmsDb, sine } from '../testing/signals';
-import { CORRECTIONS, soundOf, toneOf } from '../testing/soundSettings';
+import { CORRECTIONS, soundOf, soundSettingsOf } from '../testing/soundSettings';
 
 const BIN_HZ = TEST_RATE / 512;
 const FLAT: Effect = { frameMs: 10, inputGainDb: [0, 0], preEq: [[24000, 0]], postEq: [], mbc: null, limiter: null };
@@ -28,7 +28,7 @@ it.each([
 });
 
 it('gives the same output whatever the length of its chunks, and through an update to the same settings', () => {
-    const { effect } = soundOf(toneOf({ filters: CORRECTIONS.hd600, bassTunerDb: 12 }), 'basic');
+    const { effect } = soundOf(soundSettingsOf({ filters: CORRECTIONS.hd600, bassTunerDb: 12 }), 'basic');
     const input = pinkNoise(2, -3, 8000);
     const whole = new Float32Array(input.length);
     new EffectProcessor(effect, TEST_RATE, 1).process([input], [whole]);
@@ -65,7 +65,7 @@ it('leaks 9% of a tone into each neighbouring bin', () => {
 });
 
 it.each(ENGINE_IDS)('renders on the %s engine what the fit predicts', (engine) => {
-    const { effect, preampDb } = soundOf(toneOf({ filters: CORRECTIONS.dt770, hasLimiter: false }), engine);
+    const { effect, preampDb } = soundOf(soundSettingsOf({ filters: CORRECTIONS.dt770, hasLimiter: false }), engine);
     const tonesHz = [24, 44, 92, 136, 212, 500, 1468, 3684, 6400, 16000];
     deliveredDb(stepsOfEffect(effect, TEST_RATE), tonesHz).forEach((db, index) =>
         expect(toneGainDb(effect, tonesHz[index]) - preampDb).toBeCloseTo(db, 1),
@@ -95,7 +95,7 @@ it('compresses each band by its own level, with a pre-gain that only the detecto
 });
 
 it('names what a phone would refuse', () => {
-    const { effect } = soundOf(toneOf({ bassTunerDb: 3 }), 'basic');
+    const { effect } = soundOf(soundSettingsOf({ bassTunerDb: 3 }), 'basic');
     const refusalsOf = (changes: Partial<Effect>) => effectRefusals({ ...effect, ...changes }, 'basic').join();
     expect(refusalsOf({})).toBe('');
     expect(refusalsOf({ frameMs: 40 })).toMatch('frame');

@@ -1,15 +1,15 @@
-import type { EqBand, Mix, Moment, Sound, SoundTable } from '../../types/sound';
+import type { EqBand, FittedVariant, SoundVariant, Sound, SoundTable } from '../../types/sound';
 
-/** The scene's nearest mix at or below the step. A table fitted for another scene only gives its first mix. */
-const mixAt = ({ mixes }: SoundTable, { scene, loudnessStep }: Moment): Mix => {
-    const ofScene = mixes.filter((mix) => mix.scene === scene);
-    const reached = ofScene.filter((mix) => mix.loudnessStep <= loudnessStep);
+/** The scene's nearest variant at or below the step. A table fitted for another scene only gives its first. */
+const fittedVariantAt = ({ mixes }: SoundTable, { scene, loudnessStep }: SoundVariant): FittedVariant => {
+    const ofScene = mixes.filter((fittedVariant) => fittedVariant.scene === scene);
+    const reached = ofScene.filter((fittedVariant) => fittedVariant.loudnessStep <= loudnessStep);
     return reached[reached.length - 1] ?? ofScene[0] ?? mixes[0];
 };
 
-/** Adds a moment's offsets to the fitted gains. Mixes of a scene are in rising order of step. */
-export const soundAt = (table: SoundTable, moment: Moment): Sound => {
-    const { weights, inputGainDb, mbc, limiter, preampDb, levelDb } = mixAt(table, moment);
+/** Adds a variant's offsets to the fitted gains. A scene's variants are in rising order of step. */
+export const soundAt = (table: SoundTable, variant: SoundVariant): Sound => {
+    const { weights, inputGainDb, mbc, limiter, preampDb, levelDb } = fittedVariantAt(table, variant);
     const stage = (cutoffsHz: number[], first: number): EqBand[] =>
         cutoffsHz.map((cutoffHz, band) => [
             cutoffHz,

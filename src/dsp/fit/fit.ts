@@ -1,7 +1,7 @@
 import { solveBanded } from './bandedSystem';
 import { DB_PER_NEPER } from '../curves/decibels';
 import { MAX_SHARES, deliveredGains, toLinearGains } from './leakage';
-import type { Samples } from './fitPoints';
+import type { FitPoints } from './fitPoints';
 
 /**
  * How firmly each step is tied to the plain mean of the curve over it, and the swing at which that tie doubles. Undoing
@@ -38,7 +38,7 @@ const SETTLED_DB = 0.1;
 const MAX_PASSES = 10;
 
 interface Problem {
-    samples: Samples;
+    points: FitPoints;
     wantedDb: Float64Array;
     /** By step: the plain mean of the curve, and the firmness of the tie to it. */
     meansDb: Float64Array;
@@ -47,8 +47,8 @@ interface Problem {
     topDb: number;
 }
 
-const problemOf = (samples: Samples, wantedDb: Float64Array): Problem => {
-    const { staircase, steps, octaves } = samples;
+const problemOf = (points: FitPoints, wantedDb: Float64Array): Problem => {
+    const { staircase, steps, octaves } = points;
     const stepCount = staircase.lastBins.length;
     const meansDb = new Float64Array(stepCount);
     const ties = new Float64Array(stepCount);
@@ -65,7 +65,7 @@ const problemOf = (samples: Samples, wantedDb: Float64Array): Problem => {
         meansDb[step] = sumDb / (row - firstRow);
         ties[step] = RIDGE * (width || INAUDIBLE_STEP_OCTAVES);
     }
-    return { samples, wantedDb, meansDb, ties, topDb };
+    return { points, wantedDb, meansDb, ties, topDb };
 };
 
 /** By sample: the first and second derivative of its cost with respect to its gain in dB, downhill positive. */
@@ -75,8 +75,8 @@ interface Forces {
 }
 
 const forcesOn = (problem: Problem, delivered: Float64Array, isFirstPass: boolean): Forces => {
-    const { samples, wantedDb, topDb } = problem;
-    const { octaves } = samples;
+    const { points, wantedDb, topDb } = problem;
+    const { octaves } = points;
     const rowCount = delivered.length;
     const errorsDb = new Float64Array(rowCount);
     let worstSquare = 0;
@@ -106,8 +106,8 @@ const forcesOn = (problem: Problem, delivered: Float64Array, isFirstPass: boolea
 
 /** One Gauss-Newton pass: how far the lowest `freeCount` steps should move. A tone feels few steps, so it is banded. */
 const movesDb = (problem: Problem, stepsDb: Float64Array, freeCount: number, isFirstPass: boolean): Float64Array => {
-    const { samples, meansDb, ties } = problem;
-    const { leakage } = samples;
+    const { points, meansDb, ties } = problem;
+    const { leakage } = points;
     const stepCount = stepsDb.length;
     const { firstSteps, counts, shares } = leakage;
     const gains = toLinearGains(stepsDb);
@@ -144,8 +144,8 @@ const movesDb = (problem: Problem, stepsDb: Float64Array, freeCount: number, isF
 };
 
 /** The steps whose delivered curve, leakage included, comes closest in dB on a log frequency axis. */
-export const fitSteps = (samples: Samples, wantedDb: Float64Array): Float64Array => {
-    const problem = problemOf(samples, wantedDb);
+export const fitSteps = (points: FitPoints, wantedDb: Float64Array): Float64Array => {
+    const problem = problemOf(points, wantedDb);
     const stepsDb = problem.meansDb.slice();
     let freeCount = stepsDb.length;
     for (let pass = 0; pass < MAX_PASSES && freeCount > 0; pass++) {

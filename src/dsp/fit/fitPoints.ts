@@ -5,14 +5,14 @@ import type { Leakage } from './leakage';
 import type { Staircase } from './staircase';
 
 /** An odd count puts one on the step's centre, where a narrow step peaks. */
-const SAMPLES_PER_STEP = 3;
-const SAMPLES_PER_OCTAVE = 12;
+const POINTS_PER_STEP = 3;
+const POINTS_PER_OCTAVE = 12;
 
 /** Rumble is inaudible but can still clip, so the preamp watches from here. */
 export const RUMBLE_HZ = 10;
 
 /** The frequencies at which a staircase is fitted and measured: a few on each step, however narrow. */
-export interface Samples {
+export interface FitPoints {
     staircase: Staircase;
     /** Held within 20 Hz to 20 kHz, so that a curve read here is flat outside. */
     hz: Float64Array;
@@ -23,7 +23,7 @@ export interface Samples {
     leakage: Leakage;
 }
 
-export const samplesOf = (staircase: Staircase): Samples => {
+export const fitPointsOf = (staircase: Staircase): FitPoints => {
     const { binHz, lastBins } = staircase;
     const frequenciesHz: number[] = [];
     const octaves: number[] = [];
@@ -41,7 +41,7 @@ export const samplesOf = (staircase: Staircase): Samples => {
         }
         const fromHz = Math.max(startHz, LOWEST_HZ);
         const width = Math.log2(Math.min(endHz, HIGHEST_HZ) / fromHz);
-        const count = width > 0 ? Math.max(SAMPLES_PER_STEP, Math.ceil(width * SAMPLES_PER_OCTAVE)) : 0;
+        const count = width > 0 ? Math.max(POINTS_PER_STEP, Math.ceil(width * POINTS_PER_OCTAVE)) : 0;
         const ratio = 2 ** (width / count);
         for (let index = 0, hz = fromHz * Math.sqrt(ratio); index < count; index++, hz *= ratio) {
             add(step, hz, width / count);

@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 
 import { ENGINE_IDS, SCENE_IDS } from '../../types/sound';
-import type { Moment, Sound } from '../../types/sound';
+import type { SoundVariant, Sound } from '../../types/sound';
 import { BAND_CENTRES_HZ } from '../curves/bands';
 import { filterResponseDb } from '../curves/biquad';
 import { addCurves, logGrid } from '../curves/curve';
@@ -9,15 +9,15 @@ import { fitSteps } from './fit';
 import { layersDb } from '../curves/layers';
 import { deliveredDb } from './leakage';
 import { loudnessLiftDb } from '../curves/loudness';
-import { samplesOf } from './fitPoints';
+import { fitPointsOf } from './fitPoints';
 import { soundAt } from '../effect/soundAt';
-import { buildSoundTable, momentsOf } from './soundTable';
+import { buildSoundTable, variantsOf } from './soundTable';
 import { staircaseOfTable, stepsOfEffect } from './staircase';
-import { anyMoment, anyTarget, anyTone } from '../testing/arbitraries';
+import { anyVariant, anyTarget, anySoundSettings } from '../testing/arbitraries';
 import { toneGainDb } from '../testing/render';
 import { TEST_RATE } from '../testing/signals';
 import { highestGainDb, soundFaults } from '../testing/soundFaults';
-import { CORRECTIONS, EVERYDAY, soundOf, toneOf } from '../testing/soundSettings';
+import { CORRECTIONS, EVERYDAY, soundOf, soundSettingsOf } from '../testing/soundSettings';
 
 const GRID_HZ = logGrid(300);
 
@@ -36,8 +36,8 @@ const expectWithin = (actual: number, expected: number, tolerance: number) =>
 describe('any tone', () => {
     it('gives settings that a phone takes, with no gain above 0 dB and no headroom wasted', () => {
         fc.assert(
-            fc.property(anyTone, anyTarget, anyMoment, (tone, { engine, sampleRate }, moment) => {
-                const sound = soundOf(tone, engine, moment, sampleRate);
+            fc.property(anySoundSettings, anyTarget, anyVariant, (soundSettings, { engine, sampleRate }, variant) => {
+                const sound = soundOf(soundSettings, engine, variant, sampleRate);
                 expect(soundFaults(sound, engine, sampleRate)).toEqual([]);
                 if (sound.preampDb < 0) expect(highestGainDb(sound, sampleRate)).toBeGreaterThan(-0.1);
             }),
@@ -45,14 +45,26 @@ describe('any tone', () => {
         );
     });
 
-    it('sounds the same at a moment, whether fitted alone, with all others or from a previous table', () => {
+    it('sounds the same in a variant, whether fitted alone, with all others or from a previous table', () => {
         fc.assert(
-            fc.property(anyTone, anyTone, anyTarget, anyMoment, (tone, earlier, target, moment) => {
-                const previous = buildSoundTable({ ...earlier, filters: tone.filters }, target, [EVERYDAY]);
-                const alone = soundAt(buildSoundTable(tone, target, [moment]), moment);
-                expect(soundAt(buildSoundTable(tone, target, momentsOf(tone, SCENE_IDS)), moment)).toEqual(alone);
-                expect(soundAt(buildSoundTable(tone, target, [moment], previous), moment)).toEqual(alone);
-            }),
+            fc.property(
+                anySoundSettings,
+                anySoundSettings,
+                anyTarget,
+                anyVariant,
+                (soundSettings, earlier, target, variant) => {
+                    const previous = buildSoundTable({ ...earlier, filters: soundSettings.filters }, target, [
+                        EVERYDAY,
+                    ]);
+                    const alone = soundAt(buildSoundTable(soundSettings, target, [variant]), variant);
+                    expect(
+                        soundAt(buildSoundTable(soundSettings, target, variantsOf(soundSettings, SCENE_IDS)), variant),
+                    ).toEqual(alone);
+                    expect(soundAt(buildSoundTable(soundSettings, target, [variant], previous), variant)).toEqual(
+                        alone,
+                    );
+                },
+            ),
             { seed: 2, numRuns: 40 },
         );
     });
@@ -63,7 +75,7 @@ describe.each(ENGINE_IDS)('on the %s engine', (engine) => {
     const target = { engine, sampleRate: TEST_RATE };
 
     it('leaves a flat tone flat', () => {
-        const { effect, preampDb, levelDb } = soundOf(toneOf({ hasLimiter: false }), engine);
+        const { effect, preampDb, levelDb } = soundOf(soundSettingsOf({ hasLimiter: false }), engine);
         expect([preampDb, levelDb, ...effect.inputGainDb, effect.mbc, effect.limiter]).toEqual([
             0,
             0,
@@ -76,13 +88,13 @@ describe.each(ENGINE_IDS)('on the %s engine', (engine) => {
     });
 
     it('reads −12 dB with every band at +12', () => {
-        expect(soundOf(toneOf({ bands: Array(10).fill(12) }), engine).preampDb).toBe(-12);
+        expect(soundOf(soundSettingsOf({ bands: Array(10).fill(12) }), engine).preampDb).toBe(-12);
     });
 
     it.each([44100, 48000, 96000])('delivers published corrections at %d Hz', (sampleRate) => {
         const gapsDb = Object.values(CORRECTIONS).map((filters) =>
             rmsGapDb(
-                curveOf(soundOf(toneOf({ filters }), engine, EVERYDAY, sampleRate), sampleRate),
+                curveOf(soundOf(soundSettingsOf({ filters }), engine, EVERYDAY, sampleRate), sampleRate),
                 filterResponseDb(filters, GRID_HZ),
             ),
         );
@@ -90,7 +102,10 @@ describe.each(ENGINE_IDS)('on the %s engine', (engine) => {
     });
 
     it('scales the correction by its strength, in rendered audio', () => {
-        const sound = soundOf(toneOf({ filters: CORRECTIONS.hd600, strength: 0.5, hasLimiter: false }), engine);
+        const sound = soundOf(
+            soundSettingsOf({ filters: CORRECTIONS.hd600, strength: 0.5, hasLimiter: false }),
+            engine,
+        );
         const halved = CORRECTIONS.hd600.map((filter) => ({ ...filter, gain_db: filter.gain_db / 2 }));
         for (const hz of [40, 150, 1300, 3200, 6600, 12000]) {
             expectWithin(liftDb(sound, hz), filterResponseDb(halved, [hz])[0], isFull ? 0.1 : 0.5);
@@ -99,7 +114,7 @@ describe.each(ENGINE_IDS)('on the %s engine', (engine) => {
 
     it("has room for the user's bands on cutoffs that were placed for a correction", () => {
         const bands = [0, 0, 0, 3, -4, 5, -3, 4, -5, 2];
-        const sound = soundOf(toneOf({ filters: CORRECTIONS.wh1000xm4, bands, hasLimiter: false }), engine);
+        const sound = soundOf(soundSettingsOf({ filters: CORRECTIONS.wh1000xm4, bands, hasLimiter: false }), engine);
         const correctionDb = filterResponseDb(CORRECTIONS.wh1000xm4, BAND_CENTRES_HZ);
         for (let band = 4; band < bands.length; band++) {
             expectWithin(liftDb(sound, BAND_CENTRES_HZ[band]), correctionDb[band] + bands[band], isFull ? 0.25 : 1.5);
@@ -109,7 +124,7 @@ describe.each(ENGINE_IDS)('on the %s engine', (engine) => {
     it('gives up little volume to the ripple beside a cut', () => {
         BAND_CENTRES_HZ.forEach((_, cut) => {
             const bands = BAND_CENTRES_HZ.map((_hz, band) => (band === cut ? -12 : 0));
-            expect(soundOf(toneOf({ bands }), engine).preampDb).toBeGreaterThan(isFull ? -0.4 : -1);
+            expect(soundOf(soundSettingsOf({ bands }), engine).preampDb).toBeGreaterThan(isFull ? -0.4 : -1);
         });
     });
 
@@ -117,7 +132,7 @@ describe.each(ENGINE_IDS)('on the %s engine', (engine) => {
         const curves = Array.from({ length: 49 }, (_, index) =>
             curveOf(
                 soundOf(
-                    toneOf({ filters: CORRECTIONS.dt770, bands: [0, index / 2 - 12, ...Array(8).fill(0)] }),
+                    soundSettingsOf({ filters: CORRECTIONS.dt770, bands: [0, index / 2 - 12, ...Array(8).fill(0)] }),
                     engine,
                 ),
             ),
@@ -129,22 +144,22 @@ describe.each(ENGINE_IDS)('on the %s engine', (engine) => {
     });
 
     it('adds scenes and loudness about as well as a fit of their sum could', () => {
-        const tone = toneOf({ filters: CORRECTIONS.hd600, bassTunerDb: 3, hasLoudness: true });
-        const moments = momentsOf(tone, SCENE_IDS);
-        const table = buildSoundTable(tone, target, moments);
+        const soundSettings = soundSettingsOf({ filters: CORRECTIONS.hd600, bassTunerDb: 3, hasLoudness: true });
+        const variants = variantsOf(soundSettings, SCENE_IDS);
+        const table = buildSoundTable(soundSettings, target, variants);
         const staircase = staircaseOfTable(table, target)!;
-        const samples = samplesOf(staircase);
-        for (const moment of moments) {
-            const wantedAt = (hz: ArrayLike<number>) => addCurves(Object.values(layersDb(tone, moment, hz)));
+        const samples = fitPointsOf(staircase);
+        for (const variant of variants) {
+            const wantedAt = (hz: ArrayLike<number>) => addCurves(Object.values(layersDb(soundSettings, variant, hz)));
             const stepsDb = [...fitSteps(samples, wantedAt(samples.hz))];
             const directDb = rmsGapDb(deliveredDb({ staircase, stepsDb }, GRID_HZ), wantedAt(GRID_HZ));
-            expect(rmsGapDb(curveOf(soundAt(table, moment)), wantedAt(GRID_HZ))).toBeLessThan(directDb + 0.05);
+            expect(rmsGapDb(curveOf(soundAt(table, variant)), wantedAt(GRID_HZ))).toBeLessThan(directDb + 0.05);
         }
     });
 
     it('lifts the bass at low volume in the Night scene, and elsewhere only when asked to', () => {
-        const lift = (hasLoudness: boolean, moment: Moment) =>
-            liftDb(soundOf(toneOf({ hasLoudness, hasLimiter: false }), engine, moment), 50);
+        const lift = (hasLoudness: boolean, variant: SoundVariant) =>
+            liftDb(soundOf(soundSettingsOf({ hasLoudness, hasLimiter: false }), engine, variant), 50);
         const { bassDb } = loudnessLiftDb(3);
         expectWithin(lift(false, { scene: 'night', loudnessStep: 3 }), bassDb, 0.2);
         expectWithin(lift(true, { scene: 'everyday', loudnessStep: 3 }), bassDb, 0.2);
@@ -152,14 +167,14 @@ describe.each(ENGINE_IDS)('on the %s engine', (engine) => {
     });
 
     it.each([4, 12])('gives quiet bass all of a %d dB Bass Tuner and full-scale bass half', (bassTunerDb) => {
-        const sound = soundOf(toneOf({ bassTunerDb, hasLimiter: false }), engine);
+        const sound = soundOf(soundSettingsOf({ bassTunerDb, hasLimiter: false }), engine);
         expectWithin(liftDb(sound, 40), bassTunerDb, 0.4);
         expectWithin(liftDb(sound, 40, 0), bassTunerDb / 2, isFull ? 0.4 : 1);
         expectWithin(liftDb(sound, 2000, 0), 0, 0.05);
     });
 
     it('only ever turns one side down for balance', () => {
-        const gainsAt = (balance: number) => soundOf(toneOf({ balance }), engine).effect.inputGainDb;
+        const gainsAt = (balance: number) => soundOf(soundSettingsOf({ balance }), engine).effect.inputGainDb;
         expect([0.5, -0.5, 1].map(gainsAt)).toEqual([
             [-6.02, 0],
             [0, -6.02],
@@ -168,17 +183,17 @@ describe.each(ENGINE_IDS)('on the %s engine', (engine) => {
     });
 
     it("keeps a previous table's cutoffs, unless it was made for another target", () => {
-        const previous = buildSoundTable(toneOf({ filters: CORRECTIONS.earPods }), target, [EVERYDAY]);
-        const tone = toneOf({ filters: CORRECTIONS.hd600 });
-        const { preCutoffsHz, postCutoffsHz } = buildSoundTable(tone, target, [EVERYDAY], previous);
+        const previous = buildSoundTable(soundSettingsOf({ filters: CORRECTIONS.earPods }), target, [EVERYDAY]);
+        const soundSettings = soundSettingsOf({ filters: CORRECTIONS.hd600 });
+        const { preCutoffsHz, postCutoffsHz } = buildSoundTable(soundSettings, target, [EVERYDAY], previous);
         expect([preCutoffsHz, postCutoffsHz]).toEqual([previous.preCutoffsHz, previous.postCutoffsHz]);
 
         for (const other of [
             { engine, sampleRate: 44100 },
             { engine: isFull ? 'basic' : 'full', sampleRate: TEST_RATE } as const,
         ]) {
-            expect(buildSoundTable(tone, other, [EVERYDAY], previous)).toEqual(
-                buildSoundTable(tone, other, [EVERYDAY]),
+            expect(buildSoundTable(soundSettings, other, [EVERYDAY], previous)).toEqual(
+                buildSoundTable(soundSettings, other, [EVERYDAY]),
             );
         }
     });
@@ -186,7 +201,7 @@ describe.each(ENGINE_IDS)('on the %s engine', (engine) => {
 
 it('lists every loudness step only where loudness applies', () => {
     const stepsOf = (hasLoudness: boolean) =>
-        momentsOf(toneOf({ hasLoudness }), ['run', 'night']).map(({ loudnessStep }) => loudnessStep);
+        variantsOf(soundSettingsOf({ hasLoudness }), ['run', 'night']).map(({ loudnessStep }) => loudnessStep);
     expect(stepsOf(false)).toEqual([0, 0, 1, 2, 3, 4, 5, 6]);
     expect(stepsOf(true)).toHaveLength(14);
 });

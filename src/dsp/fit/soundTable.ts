@@ -1,43 +1,43 @@
-import type { EngineTarget, Mix, Moment, SceneId, SoundTable, Tone } from '../../types/sound';
+import type { EngineTarget, FittedVariant, SoundVariant, SceneId, SoundTable, SoundSettings } from '../../types/sound';
 import { balanceDb } from '../curves/balance';
 import { addCurves } from '../curves/curve';
 import { roundDb } from '../curves/decibels';
 import { bassCompressorOf, limiterOf, preampDbOf } from '../levels/dynamics';
 import { ENGINES } from '../effect/engines';
 import { fitSteps } from './fit';
-import { hasLoudnessIn, loudnessStepOf, sceneCurveDb, toneLayersDb } from '../curves/layers';
+import { hasLoudnessIn, loudnessStepOf, sceneCurveDb, settingLayersDb } from '../curves/layers';
 import { levelMeterOf } from '../levels/levels';
 import { LOUDNESS_STEP_COUNT, loudnessCurveDb, loudnessLiftDb } from '../curves/loudness';
 import { placeSteps } from './placeSteps';
-import { samplesOf } from './fitPoints';
+import { fitPointsOf } from './fitPoints';
 import { staircaseOfTable, toBandGains, toCutoffs } from './staircase';
 
-/** A layer that moments switch or scale, stored once as what it adds to each band. */
+/** A layer that variants switch or scale, stored once as what it adds to each band. */
 interface Offset {
     curveDb: (frequenciesHz: Float64Array) => Float64Array;
-    weightAt: (moment: Moment) => number;
+    weightAt: (variant: SoundVariant) => number;
 }
 
 const sceneOffset = (scene: SceneId): Offset => ({
     curveDb: (frequenciesHz) => sceneCurveDb(scene, frequenciesHz),
-    weightAt: (moment) => (moment.scene === scene ? 1 : 0),
+    weightAt: (variant) => (variant.scene === scene ? 1 : 0),
 });
 
 /** The lift all but keeps its shape as it grows, so one offset, scaled by the bass, serves every step. */
-const loudnessOffset = (tone: Tone): Offset => {
+const loudnessOffset = (soundSettings: SoundSettings): Offset => {
     const fullLift = loudnessLiftDb(LOUDNESS_STEP_COUNT);
     return {
         curveDb: (frequenciesHz) => loudnessCurveDb(fullLift, frequenciesHz),
-        weightAt: (moment) => roundDb(loudnessLiftDb(loudnessStepOf(tone, moment)).bassDb / fullLift.bassDb),
+        weightAt: (variant) => roundDb(loudnessLiftDb(loudnessStepOf(soundSettings, variant)).bassDb / fullLift.bassDb),
     };
 };
 
-const offsetsFor = (tone: Tone, moments: Moment[]): Offset[] =>
-    [sceneOffset('commute'), sceneOffset('run'), sceneOffset('night'), loudnessOffset(tone)].filter(({ weightAt }) =>
-        moments.some((moment) => weightAt(moment) !== 0),
+const offsetsFor = (soundSettings: SoundSettings, variants: SoundVariant[]): Offset[] =>
+    [sceneOffset('commute'), sceneOffset('run'), sceneOffset('night'), loudnessOffset(soundSettings)].filter(
+        ({ weightAt }) => variants.some((variant) => weightAt(variant) !== 0),
     );
 
-const mixSteps = (baseDb: number[], offsetsDb: number[][], weights: number[]): number[] => {
+const addOffsets = (baseDb: number[], offsetsDb: number[][], weights: number[]): number[] => {
     const stepsDb = [...baseDb];
     offsetsDb.forEach((offsetDb, layer) => {
         const weight = weights[layer];
@@ -47,53 +47,56 @@ const mixSteps = (baseDb: number[], offsetsDb: number[][], weights: number[]): n
     return stepsDb;
 };
 
-/** Every moment that a tone can meet in these scenes, in the order that `soundAt` expects. */
-export const momentsOf = (tone: Tone, scenes: readonly SceneId[]): Moment[] =>
+/** Every variant that these settings can meet in these scenes, in the order that `soundAt` expects. */
+export const variantsOf = (soundSettings: SoundSettings, scenes: readonly SceneId[]): SoundVariant[] =>
     scenes.flatMap((scene) =>
-        Array.from({ length: hasLoudnessIn(tone, scene) ? LOUDNESS_STEP_COUNT + 1 : 1 }, (_, loudnessStep) => ({
-            scene,
-            loudnessStep,
-        })),
+        Array.from(
+            { length: hasLoudnessIn(soundSettings, scene) ? LOUDNESS_STEP_COUNT + 1 : 1 },
+            (_, loudnessStep) => ({
+                scene,
+                loudnessStep,
+            }),
+        ),
     );
 
 /**
- * Fits a tone to the engine, with a mix for each moment. A moment's sound does not depend on the others asked for.
+ * Fits the settings to the engine, with levels for each variant. A variant's sound does not depend on the others asked for.
  * A `previous` table's cutoffs are kept, unless it was made for another target. Cutoffs depend only on the filters and
  * the target, so with the same filters that changes nothing but the time taken.
  */
 export const buildSoundTable = (
-    tone: Tone,
+    soundSettings: SoundSettings,
     target: EngineTarget,
-    moments: Moment[],
+    variants: SoundVariant[],
     previous?: SoundTable,
 ): SoundTable => {
     const engine = ENGINES[target.engine];
-    const staircase = (previous && staircaseOfTable(previous, target)) ?? placeSteps(tone.filters, target);
-    const samples = samplesOf(staircase);
+    const staircase = (previous && staircaseOfTable(previous, target)) ?? placeSteps(soundSettings.filters, target);
+    const points = fitPointsOf(staircase);
 
-    const wantedDb = addCurves(Object.values(toneLayersDb(tone, samples.hz)));
-    const baseDb = Array.from(fitSteps(samples, wantedDb), roundDb);
-    const offsets = offsetsFor(tone, moments);
+    const wantedDb = addCurves(Object.values(settingLayersDb(soundSettings, points.hz)));
+    const baseDb = Array.from(fitSteps(points, wantedDb), roundDb);
+    const offsets = offsetsFor(soundSettings, variants);
     const offsetsDb = offsets.map(({ curveDb }) =>
-        Array.from(fitSteps(samples, addCurves([wantedDb, curveDb(samples.hz)])), (db, step) =>
+        Array.from(fitSteps(points, addCurves([wantedDb, curveDb(points.hz)])), (db, step) =>
             roundDb(db - baseDb[step]),
         ),
     );
 
-    const measure = levelMeterOf(samples);
-    const [leftDb, rightDb] = balanceDb(tone.balance);
-    const mixOf = (moment: Moment): Mix => {
-        const weights = offsets.map(({ weightAt }) => weightAt(moment));
-        const stepsDb = mixSteps(baseDb, offsetsDb, weights);
+    const measure = levelMeterOf(points);
+    const [leftDb, rightDb] = balanceDb(soundSettings.balance);
+    const fitVariant = (variant: SoundVariant): FittedVariant => {
+        const weights = offsets.map(({ weightAt }) => weightAt(variant));
+        const stepsDb = addOffsets(baseDb, offsetsDb, weights);
         const levels = measure(stepsDb);
         const preampDb = preampDbOf(levels.topDb);
-        const limiter = tone.hasLimiter ? limiterOf(moment.scene, levels) : null;
+        const limiter = soundSettings.hasLimiter ? limiterOf(variant.scene, levels) : null;
         return {
-            scene: moment.scene,
-            loudnessStep: moment.loudnessStep,
+            scene: variant.scene,
+            loudnessStep: variant.loudnessStep,
             weights,
             inputGainDb: [roundDb(preampDb + leftDb), roundDb(preampDb + rightDb)],
-            mbc: bassCompressorOf(tone.bassTunerDb, { staircase, stepsDb }, preampDb),
+            mbc: bassCompressorOf(soundSettings.bassTunerDb, { staircase, stepsDb }, preampDb),
             limiter,
             preampDb,
             levelDb: roundDb(levels.loudnessDb + preampDb + (limiter?.postGainDb ?? 0)),
@@ -105,6 +108,6 @@ export const buildSoundTable = (
         ...toCutoffs(staircase, engine),
         gainsDb: toBandGains(baseDb, engine),
         offsetsDb: offsetsDb.map((offsetDb) => toBandGains(offsetDb, engine)),
-        mixes: moments.map(mixOf),
+        mixes: variants.map(fitVariant),
     };
 };

@@ -1,5 +1,5 @@
 import { ENGINE_IDS } from '../../types/sound';
-import type { SceneId, Tone } from '../../types/sound';
+import type { SceneId, SoundSettings } from '../../types/sound';
 import { comparisonSound } from './compare';
 import { logGrid } from '../curves/curve';
 import { effectRefusals } from '../effect/engines';
@@ -9,14 +9,14 @@ import { stepsOfEffect } from '../fit/staircase';
 import { loudProgramme } from '../testing/loudMaster';
 import { render, toneGainDb } from '../testing/render';
 import { TEST_RATE, fadeEnds, kWeightedDb, peakDb, pinkNoise, rmsDb, sine } from '../testing/signals';
-import { CORRECTIONS, EVERYDAY, soundOf, toneOf } from '../testing/soundSettings';
+import { CORRECTIONS, EVERYDAY, soundOf, soundSettingsOf } from '../testing/soundSettings';
 
 const PROGRAMME = loudProgramme(7);
 const GRID_HZ = logGrid(400);
 
 const oneBand = (band: number, db: number) => Array.from({ length: 10 }, (_, index) => (index === band ? db : 0));
 
-const CASES: [name: string, changes: Partial<Tone>, scene: SceneId][] = [
+const CASES: [name: string, changes: Partial<SoundSettings>, scene: SceneId][] = [
     ['flat', {}, 'everyday'],
     ['every band +12', { bands: Array(10).fill(12) }, 'everyday'],
     ['a cut at 31 Hz', { bands: oneBand(0, -12) }, 'everyday'],
@@ -34,8 +34,8 @@ const CASES: [name: string, changes: Partial<Tone>, scene: SceneId][] = [
 
 describe.each(ENGINE_IDS)('on the %s engine', (engine) => {
     describe.each(CASES)('%s', (_, changes, scene) => {
-        const moment = { scene, loudnessStep: 0 };
-        const sound = soundOf(toneOf(changes), engine, moment);
+        const variant = { scene, loudnessStep: 0 };
+        const sound = soundOf(soundSettingsOf(changes), engine, variant);
         const ceilingDb = scene === 'run' ? -1 : -0.1;
 
         it('keeps loud masters and a full-scale tone at its highest gain under the ceiling', () => {
@@ -59,26 +59,26 @@ describe.each(ENGINE_IDS)('on the %s engine', (engine) => {
     });
 
     it('needs the limiter for a cut, which the preamp alone lets clip', () => {
-        const tone = toneOf({ bands: oneBand(4, -12), hasLimiter: false });
-        const sound = soundOf(tone, engine);
+        const soundSettings = soundSettingsOf({ bands: oneBand(4, -12), hasLimiter: false });
+        const sound = soundOf(soundSettings, engine);
         const highestDb = Math.max(...PROGRAMME.map((clip) => peakDb(render(sound.effect, clip))));
         expect(highestDb).toBeGreaterThan(0);
-        expect(describeHeadroom(tone, EVERYDAY, sound, TEST_RATE).loudPeakDb).toBeGreaterThan(highestDb);
+        expect(describeHeadroom(soundSettings, EVERYDAY, sound, TEST_RATE).loudPeakDb).toBeGreaterThan(highestDb);
     });
 
     it('leaves a flat setting practically untouched', () => {
-        const { effect } = soundOf(toneOf(), engine);
+        const { effect } = soundOf(soundSettingsOf(), engine);
         for (const clip of PROGRAMME) expect(rmsDb(clip) - rmsDb(render(effect, clip))).toBeLessThan(0.2);
     });
 
     it('lets go faster in Run', () => {
         const releaseMs = (scene: SceneId) =>
-            soundOf(toneOf(), engine, { scene, loudnessStep: 0 }).effect.limiter!.releaseMs;
+            soundOf(soundSettingsOf(), engine, { scene, loudnessStep: 0 }).effect.limiter!.releaseMs;
         expect(releaseMs('run')).toBeLessThan(releaseMs('everyday'));
     });
 
     it('keeps cutoffs and balance in the comparison', () => {
-        const sound = soundOf(toneOf({ filters: CORRECTIONS.hd600, balance: -0.5 }), engine);
+        const sound = soundOf(soundSettingsOf({ filters: CORRECTIONS.hd600, balance: -0.5 }), engine);
         const { effect } = comparisonSound(sound);
         expect(stepsOfEffect(effect, TEST_RATE).staircase).toEqual(stepsOfEffect(sound.effect, TEST_RATE).staircase);
         expect(effect.inputGainDb[1] - effect.inputGainDb[0]).toBeCloseTo(-6.02, 6);

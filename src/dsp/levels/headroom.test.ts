@@ -1,13 +1,13 @@
 import { ENGINE_IDS } from '../../types/sound';
-import type { Moment, Tone } from '../../types/sound';
+import type { SoundVariant, SoundSettings } from '../../types/sound';
 import { describeHeadroom } from './headroom';
 import { TEST_RATE } from '../testing/signals';
-import { CORRECTIONS, EVERYDAY, soundOf, toneOf } from '../testing/soundSettings';
+import { CORRECTIONS, EVERYDAY, soundOf, soundSettingsOf } from '../testing/soundSettings';
 
 describe.each(ENGINE_IDS)('on the %s engine', (engine) => {
-    const headroomOf = (changes: Partial<Tone>, moment = EVERYDAY) => {
-        const tone = toneOf(changes);
-        return describeHeadroom(tone, moment, soundOf(tone, engine, moment), TEST_RATE);
+    const headroomOf = (changes: Partial<SoundSettings>, variant = EVERYDAY) => {
+        const soundSettings = soundSettingsOf(changes);
+        return describeHeadroom(soundSettings, variant, soundOf(soundSettings, engine, variant), TEST_RATE);
     };
 
     it('holds back only the ceiling on a flat sound', () => {
@@ -24,14 +24,14 @@ describe.each(ENGINE_IDS)('on the %s engine', (engine) => {
         });
     });
 
-    it.each<[string, Partial<Tone>, Moment, number, number]>([
+    it.each<[string, Partial<SoundSettings>, SoundVariant, number, number]>([
         ['correction', { filters: CORRECTIONS.wh1000xm4, bassTunerDb: 1 }, EVERYDAY, 2000, 2600],
         ['bands', { filters: CORRECTIONS.hd600, bands: [0, 0, 0, 0, 0, 10, 0, 0, 0, 0] }, EVERYDAY, 850, 1100],
         ['scene', { bands: [-6, -6, -6, 0, 0, 0, 0, 0, 0, 0] }, { scene: 'commute', loudnessStep: 0 }, 1700, 4000],
         ['bassTuner', { bassTunerDb: 8 }, EVERYDAY, 20, 70],
         ['loudness', {}, { scene: 'night', loudnessStep: 5 }, 20, 100],
-    ])('finds a peak caused by the %s', (layer, changes, moment, lowHz, highHz) => {
-        const { peak } = headroomOf(changes, moment);
+    ])('finds a peak caused by the %s', (layer, changes, variant, lowHz, highHz) => {
+        const { peak } = headroomOf(changes, variant);
         expect(peak?.layer).toBe(layer);
         expect(peak?.hz).toBeGreaterThanOrEqual(lowHz);
         expect(peak?.hz).toBeLessThanOrEqual(highHz);

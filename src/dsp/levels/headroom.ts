@@ -1,12 +1,12 @@
-import type { Moment, Sound, Tone } from '../../types/sound';
+import type { SoundVariant, Sound, SoundSettings } from '../../types/sound';
 import { dbToGain, roundDb } from '../curves/decibels';
 import { ceilingDbOf } from './dynamics';
 import { layersDb } from '../curves/layers';
 import type { Layer } from '../curves/layers';
 import { deliveredGains, toLinearGains } from '../fit/leakage';
 import { levelMeterOf } from './levels';
-import { samplesOf } from '../fit/fitPoints';
-import type { Samples } from '../fit/fitPoints';
+import { fitPointsOf } from '../fit/fitPoints';
+import type { FitPoints } from '../fit/fitPoints';
 import { stepsOfEffect } from '../fit/staircase';
 
 export interface Headroom {
@@ -26,7 +26,7 @@ const PLATEAU_DB = 0.05;
 const MIDDLE_HZ = 1000;
 
 /** On a plateau, the point nearest to the middle of hearing says more than one at its inaudible end. */
-const peakHzOf = ({ hz, leakage }: Samples, stepsDb: number[]): number => {
+const peakHzOf = ({ hz, leakage }: FitPoints, stepsDb: number[]): number => {
     const delivered = deliveredGains(leakage, toLinearGains(stepsDb));
     const plateauGain = Math.max(...delivered) * dbToGain(-PLATEAU_DB);
     const distance = (at: number): number => Math.abs(Math.log(at / MIDDLE_HZ));
@@ -36,23 +36,28 @@ const peakHzOf = ({ hz, leakage }: Samples, stepsDb: number[]): number => {
 };
 
 /** Null when no layer boosts here: then the preamp only covers the engine's ripple beside a cut. */
-const peakAt = (tone: Tone, moment: Moment, hz: number): Headroom['peak'] => {
-    const layers = Object.entries(layersDb(tone, moment, [hz])) as [Layer, Float64Array][];
+const peakAt = (soundSettings: SoundSettings, variant: SoundVariant, hz: number): Headroom['peak'] => {
+    const layers = Object.entries(layersDb(soundSettings, variant, [hz])) as [Layer, Float64Array][];
     const [layer, [db]] = layers.reduce((best, other) => (other[1][0] > best[1][0] ? other : best));
     return db > 0 ? { hz: Math.round(hz), layer } : null;
 };
 
-export const describeHeadroom = (tone: Tone, moment: Moment, sound: Sound, sampleRate: number): Headroom => {
+export const describeHeadroom = (
+    soundSettings: SoundSettings,
+    variant: SoundVariant,
+    sound: Sound,
+    sampleRate: number,
+): Headroom => {
     const { effect, preampDb } = sound;
     const { staircase, stepsDb } = stepsOfEffect(effect, sampleRate);
-    const samples = samplesOf(staircase);
-    const { loudPeakDb } = levelMeterOf(samples)(stepsDb);
+    const points = fitPointsOf(staircase);
+    const { loudPeakDb } = levelMeterOf(points)(stepsDb);
     const reserveDb = roundDb(-(effect.limiter?.postGainDb ?? 0));
     return {
         preampDb,
-        peak: preampDb < 0 ? peakAt(tone, moment, peakHzOf(samples, stepsDb)) : null,
+        peak: preampDb < 0 ? peakAt(soundSettings, variant, peakHzOf(points, stepsDb)) : null,
         reserveDb,
-        ceilingDb: effect.limiter ? ceilingDbOf(moment.scene) : null,
+        ceilingDb: effect.limiter ? ceilingDbOf(variant.scene) : null,
         loudPeakDb: roundDb(loudPeakDb + preampDb - reserveDb),
     };
 };

@@ -1,6 +1,6 @@
 import { deliveredGains, leakageAt } from '../fit/leakage';
 import { RUMBLE_HZ } from '../fit/fitPoints';
-import type { Samples } from '../fit/fitPoints';
+import type { FitPoints } from '../fit/fitPoints';
 
 /** Where a crest is searched, in bins from the sample that hints at it. */
 const SEARCH_OFFSETS = Array.from({ length: 17 }, (_, index) => (index - 8) / 16);
@@ -12,7 +12,7 @@ const NEGLIGIBLE = 1.0005;
  * The highest linear gain that any tone gets. A sharp crest can lie between two samples, so wherever the samples bend
  * enough to hide a new top, the neighbourhood is searched closely.
  */
-export const highestGain = ({ staircase, hz }: Samples, stepGains: Float64Array, delivered: Float64Array): number => {
+export const highestGain = ({ staircase, hz }: FitPoints, stepGains: Float64Array, delivered: Float64Array): number => {
     const lastRow = delivered.length - 1;
     let top = 0;
     for (let row = 0; row <= lastRow; row++) if (delivered[row] > top) top = delivered[row];

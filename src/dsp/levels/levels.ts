@@ -4,7 +4,7 @@ import { highestGain } from './highestGain';
 import { deliveredGains, toLinearGains } from '../fit/leakage';
 import { ZONE_COUNT, ZONE_HZ, loudPeakGain, zoneOf } from './loudPeak';
 import type { ZoneGains } from './loudPeak';
-import type { Samples } from '../fit/fitPoints';
+import type { FitPoints } from '../fit/fitPoints';
 
 /** What a fitted curve does to level, before any preamp. */
 export interface Levels {
@@ -32,8 +32,8 @@ const loudnessDbOf = (zonePowers: Float64Array): number =>
 const squared = (gains: Float64Array): Float64Array => gains.map((gain) => gain * gain);
 
 /** Prepares to measure many sets of gains on one staircase. */
-export const levelMeterOf = (samples: Samples): ((stepsDb: ArrayLike<number>) => Levels) => {
-    const { hz, octaves, leakage } = samples;
+export const levelMeterOf = (points: FitPoints): ((stepsDb: ArrayLike<number>) => Levels) => {
+    const { hz, octaves, leakage } = points;
     const zones = hz.map(zoneOf);
     const zoneOctaves = new Float64Array(ZONE_COUNT);
     for (let row = 0; row < zones.length; row++) zoneOctaves[zones[row]] += octaves[row];
@@ -52,7 +52,7 @@ export const levelMeterOf = (samples: Samples): ((stepsDb: ArrayLike<number>) =>
     return (stepsDb) => {
         const stepGains = toLinearGains(stepsDb);
         const delivered = deliveredGains(leakage, stepGains);
-        const top = highestGain(samples, stepGains, delivered);
+        const top = highestGain(points, stepGains, delivered);
         // Squaring before the leakage counts each block's artefacts. They make peaks, but add little loudness.
         const powers = deliveredGains(leakage, squared(stepGains));
         const gains: ZoneGains = { means: zoneMeans(delivered), squares: zoneMeans(powers) };

@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 
 import type { Filter } from '../../types/catalogue';
 import { ENGINE_IDS, SCENE_IDS } from '../../types/sound';
-import type { EngineTarget, Moment, Tone } from '../../types/sound';
+import type { EngineTarget, SoundVariant, SoundSettings } from '../../types/sound';
 import { LOUDNESS_STEP_COUNT } from '../curves/loudness';
 
 const stepped = (min: number, max: number, step: number): fc.Arbitrary<number> =>
@@ -18,7 +18,7 @@ const anyFilter: fc.Arbitrary<Filter> = fc.record({
 });
 
 /** Harsher than any published correction: ten filters of up to 20 dB may pile up anywhere. */
-export const anyTone: fc.Arbitrary<Tone> = fc.record({
+export const anySoundSettings: fc.Arbitrary<SoundSettings> = fc.record({
     filters: fc.array(anyFilter, { maxLength: 10 }),
     strength: stepped(0, 1, 0.05),
     bands: anyBands,
@@ -29,7 +29,7 @@ export const anyTone: fc.Arbitrary<Tone> = fc.record({
     hasLoudness: fc.boolean(),
 });
 
-export const anyMoment: fc.Arbitrary<Moment> = fc.record({
+export const anyVariant: fc.Arbitrary<SoundVariant> = fc.record({
     scene: fc.constantFrom(...SCENE_IDS),
     loudnessStep: stepped(0, LOUDNESS_STEP_COUNT, 1),
 });

@@ -1,10 +1,10 @@
 import type { Filter } from '../../types/catalogue';
-import type { EngineId, Moment, Sound, Tone } from '../../types/sound';
+import type { EngineId, SoundVariant, Sound, SoundSettings } from '../../types/sound';
 import { soundAt } from '../effect/soundAt';
 import { buildSoundTable } from '../fit/soundTable';
 import { TEST_RATE } from './signals';
 
-export const EVERYDAY: Moment = { scene: 'everyday', loudnessStep: 0 };
+export const EVERYDAY: SoundVariant = { scene: 'everyday', loudnessStep: 0 };
 
 const filtersOf = (...rows: [Filter['kind'], number, number, number][]): Filter[] =>
     rows.map(([kind, fc_hz, gain_db, q]) => ({ kind, fc_hz, gain_db, q }));
@@ -73,8 +73,8 @@ export const CORRECTIONS = {
     ),
 };
 
-/** A flat tone with the limiter on, and whatever is given. */
-export const toneOf = (changes: Partial<Tone> = {}): Tone => ({
+/** Flat settings with the limiter on, and whatever is given. */
+export const soundSettingsOf = (changes: Partial<SoundSettings> = {}): SoundSettings => ({
     filters: [],
     strength: 1,
     bands: Array(10).fill(0),
@@ -86,5 +86,9 @@ export const toneOf = (changes: Partial<Tone> = {}): Tone => ({
     ...changes,
 });
 
-export const soundOf = (tone: Tone, engine: EngineId, moment = EVERYDAY, sampleRate = TEST_RATE): Sound =>
-    soundAt(buildSoundTable(tone, { engine, sampleRate }, [moment]), moment);
+export const soundOf = (
+    soundSettings: SoundSettings,
+    engine: EngineId,
+    variant = EVERYDAY,
+    sampleRate = TEST_RATE,
+): Sound => soundAt(buildSoundTable(soundSettings, { engine, sampleRate }, [variant]), variant);

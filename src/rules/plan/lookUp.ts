@@ -1,13 +1,13 @@
 // The service's side of the plan. LookUp.kt does the same, and the shared vectors hold both to it.
 import { UNCORRECTED } from '../../types/plan';
-import type { Choice, Conditions, Era, PlanOutput, PlanRules, Route, SceneCause } from '../../types/plan';
+import type { Choice, Conditions, PlanPeriod, PlanOutput, PlanRules, Route, SceneCause } from '../../types/plan';
 import type { SceneId } from '../../types/sound';
 import { DAY_MS, MINUTE_MS } from '../../utils/time';
 import { isHeadphoneRoute, isLinkedByName } from '../routes';
 
 export const DAY_MINUTES = DAY_MS / MINUTE_MS;
 
-const linkedOutput = ({ outputs }: Era, route: Route): PlanOutput | undefined =>
+const linkedOutput = ({ outputs }: PlanPeriod, route: Route): PlanOutput | undefined =>
     outputs.find(({ key }) => key !== null && key === route.key) ??
     outputs.find((output) => isLinkedByName(output, route));
 
@@ -17,12 +17,12 @@ const localMinute = (ms: number, { utcOffsetMinutes }: Conditions): number =>
 const minutesAfter = (minute: number, mark: number): number =>
     (((minute - mark) % DAY_MINUTES) + DAY_MINUTES) % DAY_MINUTES;
 
-const isNight = ({ night }: Era, conditions: Conditions): boolean =>
+const isNight = ({ night }: PlanPeriod, conditions: Conditions): boolean =>
     night !== null &&
     minutesAfter(localMinute(conditions.nowMs, conditions), night.startMinute) <
         minutesAfter(night.endMinute, night.startMinute);
 
-const isHeld = ({ hold, night }: Era, conditions: Conditions, triggerCount: number): boolean => {
+const isManualSceneInForce = ({ hold, night }: PlanPeriod, conditions: Conditions, triggerCount: number): boolean => {
     if (hold === null || hold.triggerCount !== triggerCount) return false;
     // The clock can be set back, so the span may run either way.
     const first = localMinute(Math.min(hold.sinceMs, conditions.nowMs), conditions);
@@ -32,39 +32,39 @@ const isHeld = ({ hold, night }: Era, conditions: Conditions, triggerCount: numb
 };
 
 const chooseScene = (
-    era: Era,
+    period: PlanPeriod,
     conditions: Conditions,
     output: PlanOutput | null,
     triggerCount: number,
 ): [SceneId, SceneCause] => {
-    if (isHeld(era, conditions, triggerCount)) return [era.ownScene, 'own'];
+    if (isManualSceneInForce(period, conditions, triggerCount)) return [period.ownScene, 'own'];
     if (output?.scene) return [output.scene, 'output'];
-    return isNight(era, conditions) ? ['night', 'schedule'] : [era.ownScene, 'own'];
+    return isNight(period, conditions) ? ['night', 'schedule'] : [period.ownScene, 'own'];
 };
 
 /** Which sound the plan calls for under these conditions. */
 export const lookUp = (rules: PlanRules, conditions: Conditions): Choice => {
     const { route, nowMs, connection, volumeDb } = conditions;
     const { eras, strings } = rules;
-    const era = eras.find(({ untilMs }) => untilMs === null || nowMs < untilMs) ?? eras[eras.length - 1];
+    const period = eras.find(({ untilMs }) => untilMs === null || nowMs < untilMs) ?? eras[eras.length - 1];
     const isHeadphone = isHeadphoneRoute(route);
 
-    const pickedId = era.pick?.connection === connection ? era.pick.headphoneId : null;
-    const picked = era.outputs.find(({ headphoneId }) => headphoneId === pickedId);
-    const linked = linkedOutput(era, route);
+    const pickedId = period.pick?.connection === connection ? period.pick.headphoneId : null;
+    const picked = period.outputs.find(({ headphoneId }) => headphoneId === pickedId);
+    const linked = linkedOutput(period, route);
     const output = isHeadphone ? (picked ?? (linked?.isAuto ? linked : null)) : null;
 
     const triggerKey = output?.scene ? `${output.headphoneId}/${output.scene}` : null;
     const { key: lastKey, count } = conditions.trigger;
     const trigger = { key: triggerKey, count: triggerKey === lastKey ? count : count + 1 };
-    const [scene, sceneCause] = chooseScene(era, conditions, output, trigger.count);
+    const [scene, sceneCause] = chooseScene(period, conditions, output, trigger.count);
 
     const hasEq = isHeadphone || (route.kind === 'speaker' && rules.hasSpeakerEq);
     const profile = output?.label ?? (route.kind === 'speaker' ? strings.speaker : strings.unknownOutput);
     const isUnknown = isHeadphone && !picked && !linked;
     return {
         owner: output?.headphoneId ?? (hasEq ? UNCORRECTED : null),
-        toneIndex: era.toneIndex,
+        toneIndex: period.toneIndex,
         output,
         scene,
         sceneCause,

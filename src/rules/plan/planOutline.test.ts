@@ -55,7 +55,7 @@ describe('outputs', () => {
         expect(choose({}, SPEAKER).owner).toBeNull();
         const settings = { ...INITIAL_SETTINGS, speaker_eq: true };
         expect(choose({ settings }, SPEAKER).owner).toBe(UNCORRECTED);
-        expect(outline({ library, settings }).recipes.get(UNCORRECTED)![0].tone.filters).toEqual([]);
+        expect(outline({ library, settings }).recipes.get(UNCORRECTED)![0].soundSettings.filters).toEqual([]);
     });
 
     test('without the Bluetooth permission nothing is asked, and a pick by hand holds', () => {
@@ -128,8 +128,8 @@ describe('expiries', () => {
     test('the plan carries the sound that follows each unlock', () => {
         const { rules, recipes } = outline({ library, eq, grants: unlocked });
         expect(rules.eras.map(({ untilMs }) => untilMs)).toEqual([at(13) - 1000, at(13), null]);
-        const tones = rules.eras.map(({ toneIndex }) => recipes.get('buds')![toneIndex].tone);
-        expect(tones.map(({ bassTunerDb, hasLoudness }) => [bassTunerDb, hasLoudness])).toEqual([
+        const soundSettingsList = rules.eras.map(({ toneIndex }) => recipes.get('buds')![toneIndex].soundSettings);
+        expect(soundSettingsList.map(({ bassTunerDb, hasLoudness }) => [bassTunerDb, hasLoudness])).toEqual([
             [9, true],
             [0, true],
             [0, false],

@@ -1,17 +1,17 @@
 import { loudnessVolumesDb } from '../../dsp/curves/loudness';
 import { UNCORRECTED } from '../../types/plan';
-import type { Era, PlanOutput, PlanRules, PlanWording } from '../../types/plan';
+import type { PlanPeriod, PlanOutput, PlanRules, PlanWording } from '../../types/plan';
 import type { Access, Headphone, UserData } from '../../types/records';
-import type { SceneId, Tone } from '../../types/sound';
+import type { SceneId, SoundSettings } from '../../types/sound';
 import { accessAt, expiriesMs } from '../access';
 import { unlockedHeadphones } from '../library';
 import { allowedScenes, isSceneLocked } from '../scenes';
 import { minuteOfDay } from '../schedule';
-import { toneOf } from './soundSettings';
+import { soundSettingsOf } from './soundSettings';
 
 /** One table to fit. */
 export interface Recipe {
-    tone: Tone;
+    soundSettings: SoundSettings;
     scenes: SceneId[];
 }
 
@@ -34,11 +34,11 @@ const outputOf = (headphone: Headphone, access: Access, wording: PlanWording): P
     };
 };
 
-const eraOf = (
+const periodOf = (
     { library, scenes }: UserData,
     access: Access,
     wording: PlanWording,
-): Omit<Era, 'untilMs' | 'toneIndex'> => {
+): Omit<PlanPeriod, 'untilMs' | 'toneIndex'> => {
     const { active_headphone_id: headphoneId, picked_connection: connection } = library;
     const pick = headphoneId !== null && connection !== null ? { headphoneId, connection } : null;
     const { schedule, hold } = scenes;
@@ -62,23 +62,23 @@ export const outlinePlan = (data: UserData, nowMs: number, wording: PlanWording)
     const headphones = new Map(library.headphones.map((headphone) => [headphone.id, headphone]));
     const recipes = new Map<string, Recipe[]>();
     let toneIndex = -1;
-    let lastToneKey = '';
+    let lastSettingsKey = '';
 
-    const eras = [nowMs, ...endsMs].map((startMs, index): Era => {
+    const eras = [nowMs, ...endsMs].map((startMs, index): PlanPeriod => {
         const access = accessAt(grants, startMs);
-        const era = eraOf(data, access, wording);
-        // Access only shrinks from era to era, so a table serves until the tone itself changes.
-        const toneKey = JSON.stringify(toneOf(null, eq, access));
-        if (toneKey !== lastToneKey) {
-            lastToneKey = toneKey;
+        const period = periodOf(data, access, wording);
+        // Access only shrinks from period to period, so a table serves until the settings change.
+        const settingsKey = JSON.stringify(soundSettingsOf(null, eq, access));
+        if (settingsKey !== lastSettingsKey) {
+            lastSettingsKey = settingsKey;
             toneIndex += 1;
             const scenes = allowedScenes(access);
-            for (const owner of [UNCORRECTED, ...era.outputs.map(({ headphoneId }) => headphoneId)]) {
-                const tone = toneOf(headphones.get(owner) ?? null, eq, access);
-                recipes.set(owner, [...(recipes.get(owner) ?? []), { tone, scenes }]);
+            for (const owner of [UNCORRECTED, ...period.outputs.map(({ headphoneId }) => headphoneId)]) {
+                const soundSettings = soundSettingsOf(headphones.get(owner) ?? null, eq, access);
+                recipes.set(owner, [...(recipes.get(owner) ?? []), { soundSettings, scenes }]);
             }
         }
-        return { ...era, untilMs: endsMs[index] ?? null, toneIndex };
+        return { ...period, untilMs: endsMs[index] ?? null, toneIndex };
     });
 
     const knownKeys = [...library.dismissed, ...library.headphones].map(({ link_key }) => link_key);

@@ -1,9 +1,9 @@
 import type { Access, Draft, EqState, Headphone } from '../../types/records';
-import type { Tone } from '../../types/sound';
+import type { SoundSettings } from '../../types/sound';
 import { allowedCurve } from '../eq';
 
 /** What a headphone, or an output with none, sounds like with this much access. */
-export const toneOf = (headphone: Headphone | null, eq: EqState, access: Access): Tone => {
+export const soundSettingsOf = (headphone: Headphone | null, eq: EqState, access: Access): SoundSettings => {
     const { bands, is_five_band } = allowedCurve(eq, access);
     return {
         filters: headphone?.model?.filters ?? [],

@@ -14,7 +14,7 @@ import { ENGINE_IDS, SCENE_IDS } from '../../types/sound';
 export const within = ({ min, max }: SteppedRange): z.ZodNumber => z.number().min(min).max(max);
 
 const text = z.string().min(1);
-const moment = z.iso.datetime();
+const timestamp = z.iso.datetime();
 const scene = z.enum(SCENE_IDS);
 const time = z.string().refine((value) => parseTime(value) === value);
 export const bandsSchema = z.array(within(BAND_RANGE)).length(BAND_CENTRES_HZ.length);
@@ -45,13 +45,13 @@ const headphone = z.object({
     auto: z.boolean(),
     run_trigger: z.boolean(),
     scene_on_connect: scene.nullable(),
-    created_at: moment,
-    last_used_at: moment,
+    created_at: timestamp,
+    last_used_at: timestamp,
 });
 
 export const LIBRARY_SHAPE: Shape<Library> = {
     headphones: { each: headphone },
-    dismissed: { each: z.object({ link_key: text, device_name: z.string().nullable(), dismissed_at: moment }) },
+    dismissed: { each: z.object({ link_key: text, device_name: z.string().nullable(), dismissed_at: timestamp }) },
     active_headphone_id: text.nullable(),
     picked_connection: z.int().nullable(),
 };
@@ -68,7 +68,7 @@ export const EQ_SHAPE: Shape<EqState> = {
             pro: z.boolean(),
             bands: bandsSchema,
             is_five_band: z.boolean(),
-            created_at: moment,
+            created_at: timestamp,
         }),
     },
     limiter: z.boolean(),
@@ -80,7 +80,7 @@ export const EQ_SHAPE: Shape<EqState> = {
 
 export const SCENES_SHAPE: Shape<SceneState> = {
     scene_id: scene,
-    hold: z.object({ since: moment, trigger_count: z.int() }).nullable(),
+    hold: z.object({ since: timestamp, trigger_count: z.int() }).nullable(),
     schedule: z
         .object({ night_start: time, night_end: time, enabled: z.boolean() })
         .refine(({ night_start, night_end }) => night_start !== night_end),
@@ -90,10 +90,10 @@ export const GRANTS_SHAPE: Shape<Grants> = {
     entitlement: z.object({
         pro: z.boolean(),
         kind: z.enum(['lifetime', 'yearly', 'monthly']).nullable(),
-        expires_at: moment.nullable(),
+        expires_at: timestamp.nullable(),
         trial: z.boolean(),
     }),
-    unlocks: { each: z.object({ feature: z.enum(FEATURES), until: moment }) },
+    unlocks: { each: z.object({ feature: z.enum(FEATURES), until: timestamp }) },
 };
 
 export const SETTINGS_SHAPE: Shape<Settings> = {

@@ -3,15 +3,15 @@ import type { RampState } from './gain/ramp';
 import type { Sound } from '../../types/sound';
 import type { EffectSink, WallClock } from './ports';
 
-export interface Wish {
+export interface EffectRequest {
     /** Null is bypass. */
     sound: Sound | null;
-    heldDb: number;
+    withheldDb: number;
 }
 
-/** Moves the live effect toward the latest wish, at the pace of the ramps. */
+/** Moves the live effect toward the latest request, at the pace of the ramps. */
 export class EffectDriver {
-    private wish: Wish | null = null;
+    private request: EffectRequest | null = null;
     private live: RampState | null = null;
     private isWaiting = false;
 
@@ -21,26 +21,26 @@ export class EffectDriver {
     ) {}
 
     /** Null glides to bypass and then releases the effect. */
-    want(wish: Wish | null): void {
-        this.wish = wish;
+    want(request: EffectRequest | null): void {
+        this.request = request;
         if (!this.isWaiting) this.step();
     }
 
     private step(): void {
-        const { sound, heldDb } = this.wish ?? { sound: null, heldDb: 0 };
+        const { sound, withheldDb } = this.request ?? { sound: null, withheldDb: 0 };
         if (!this.live) {
-            if (sound) this.create(restingAt(sound, heldDb));
+            if (sound) this.create(restingAt(sound, withheldDb));
             return;
         }
         // As on a phone, an effect for another engine has to glide out first.
-        const isLeaving = !this.wish || (sound !== null && !isSameEngine(this.live.effect, sound.effect));
-        const update = isLeaving ? nextUpdate(this.live, null, 0) : nextUpdate(this.live, sound, heldDb);
+        const isLeaving = !this.request || (sound !== null && !isSameEngine(this.live.effect, sound.effect));
+        const update = isLeaving ? nextUpdate(this.live, null, 0) : nextUpdate(this.live, sound, withheldDb);
         this.live = update.state;
         if (update.writes.length > 0) {
             this.sink({ kind: 'write', writes: update.writes });
             this.wait(update.waitMs);
         } else if (sound && isLeaving) {
-            this.create(restingAt(sound, heldDb));
+            this.create(restingAt(sound, withheldDb));
         } else if (isLeaving) {
             this.live = null;
             this.sink({ kind: 'release' });

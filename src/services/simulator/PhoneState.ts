@@ -31,9 +31,9 @@ const settingsSchema = z.object({
     isOffline: flag,
 });
 
-type HandsetSettings = z.infer<typeof settingsSchema>;
+type PhoneSettings = z.infer<typeof settingsSchema>;
 
-export interface HandsetState extends HandsetSettings {
+export interface PhoneStateValues extends PhoneSettings {
     /** The player, while it plays. */
     playing: AudioSession | null;
     /** The phone's own controls cover the app. */
@@ -41,8 +41,8 @@ export interface HandsetState extends HandsetSettings {
 }
 
 /** The simulated phone around the app: its output, volume, clock, permissions and quirks. */
-export class Handset {
-    readonly store: StoreApi<HandsetState>;
+export class PhoneState {
+    readonly store: StoreApi<PhoneStateValues>;
 
     constructor(
         private readonly clock: WallClock,
@@ -50,15 +50,15 @@ export class Handset {
     ) {
         const stored = new StoredJson(storage, 'simulated-phone/handset');
         const settings = settingsSchema.safeParse(stored.read()).data ?? settingsSchema.parse({});
-        this.store = createStore<HandsetState>(() => ({ ...settings, playing: null, isPanelOpen: false }));
+        this.store = createStore<PhoneStateValues>(() => ({ ...settings, playing: null, isPanelOpen: false }));
         this.store.subscribe((state) => stored.write(settingsSchema.parse(state)));
     }
 
-    get state(): HandsetState {
+    get state(): PhoneStateValues {
         return this.store.getState();
     }
 
-    set(change: Partial<HandsetState>): void {
+    set(change: Partial<PhoneStateValues>): void {
         this.store.setState(change);
     }
 
@@ -98,7 +98,7 @@ export class Handset {
     }
 
     /** An address that appears or is hidden makes the same headphone a new route, as it does on Android. */
-    private setPermission(name: PermissionName, answer: HandsetSettings[PermissionName]): void {
+    private setPermission(name: PermissionName, answer: PhoneSettings[PermissionName]): void {
         const { device, connection } = this.state;
         const next = { ...this.state, [name]: answer };
         const hasMoved = routeOf(device, next.bluetooth === 'granted').key !== this.conditions().route.key;

@@ -3,14 +3,14 @@ import { speechGainDb } from './gain/gains';
 import type { Plan } from '../../types/plan';
 import { HOUR_MS } from '../../utils/time';
 import { memoryStorage, NOON_MS, phoneRig } from './testing/phoneRig';
-import { CORRECTED, eraOf, FLAT, HALF_CORRECTED, planOf, soundIn, tableOf } from './testing/plans';
+import { CORRECTED, periodOf, FLAT, HALF_CORRECTED, planOf, soundIn, tableOf } from './testing/plans';
 
 const BUDS = { kind: 'bluetooth', name: 'Buds' } as const;
 
 const playingPhone = async (plan = planOf(), storage = memoryStorage()) => {
     const phone = phoneRig(storage);
-    phone.handset.requestPermission('bluetooth');
-    phone.handset.requestPermission('notifications');
+    phone.phoneState.requestPermission('bluetooth');
+    phone.phoneState.requestPermission('notifications');
     await phone.service.sendPlan(plan, 'user');
     await phone.service.setEnabled(true);
     phone.setPlaying(true);
@@ -27,7 +27,7 @@ afterEach(() => jest.restoreAllMocks());
 describe('on and off', () => {
     test('starts Off on a wired output, with no effect and no question', async () => {
         const { service, commands } = phoneRig();
-        await service.sendPlan(planOf({ eras: [eraOf({ outputs: [] })] }), 'user');
+        await service.sendPlan(planOf({ eras: [periodOf({ outputs: [] })] }), 'user');
         expect(await service.read()).toMatchObject({
             status: 'off',
             route: { kind: 'wired', key: 'wired' },
@@ -70,9 +70,9 @@ describe('on and off', () => {
     });
 
     test('without the notification permission it runs and shows nothing', async () => {
-        const { service, handset, settledEffect } = await playingPhone();
+        const { service, phoneState, settledEffect } = await playingPhone();
         expect(service.surfaces.getState().status?.text).toBe('HD 600 · Everyday');
-        handset.refusePermission('notifications', true);
+        phoneState.refusePermission('notifications', true);
         expect(service.surfaces.getState().status).toBeNull();
         expect(settledEffect()).toEqual(soundIn(CORRECTED).effect);
     });
@@ -81,13 +81,13 @@ describe('on and off', () => {
 describe('routes', () => {
     test('an unknown output loses the correction and is asked about until it leaves', async () => {
         const phone = await playingPhone();
-        const { service, handset } = phone;
-        handset.connect(BUDS);
+        const { service, phoneState } = phone;
+        phoneState.connect(BUDS);
         expectUncorrected(phone);
         expect(await service.read()).toMatchObject({ connection: 1, pendingRoute: { name: 'Buds' } });
         expect(service.surfaces.getState().question).not.toBeNull();
 
-        handset.connect({ kind: 'wired' });
+        phoneState.connect({ kind: 'wired' });
         expect((await service.read()).pendingRoute).toBeNull();
         expect(service.surfaces.getState()).toMatchObject({ question: null, toast: 'Applied HD 600' });
         phone.pass(4000);
@@ -95,13 +95,13 @@ describe('routes', () => {
     });
 
     test('a closed or answered question comes back only with a new connection', async () => {
-        const { service, handset } = await playingPhone();
+        const { service, phoneState } = await playingPhone();
         const pending = async () => (await service.read()).pendingRoute;
-        handset.connect(BUDS);
+        phoneState.connect(BUDS);
         await service.clearPendingRoute();
         expect(await pending()).toBeNull();
 
-        handset.connect(BUDS);
+        phoneState.connect(BUDS);
         await service.sendPlan(planOf({ silentKeys: [(await pending())!.key!] }), 'user');
         expect(await pending()).toBeNull();
         await service.sendPlan(planOf(), 'user');
@@ -109,47 +109,47 @@ describe('routes', () => {
     });
 
     test('the question waits in the notification while the panel covers the app', async () => {
-        const { service, handset } = await playingPhone();
-        handset.set({ isPanelOpen: true });
-        handset.connect(BUDS);
+        const { service, phoneState } = await playingPhone();
+        phoneState.set({ isPanelOpen: true });
+        phoneState.connect(BUDS);
         expect((await service.read()).pendingRoute).toBeNull();
-        handset.set({ isPanelOpen: false });
+        phoneState.set({ isPanelOpen: false });
         expect((await service.read()).pendingRoute).toMatchObject(BUDS);
     });
 
     test('without the Bluetooth permission the address is hidden and nothing is asked', async () => {
-        const { service, handset } = await playingPhone();
-        handset.refusePermission('bluetooth', true);
-        expect(handset.requestPermission('bluetooth')).toBe('denied');
-        handset.connect(BUDS);
+        const { service, phoneState } = await playingPhone();
+        phoneState.refusePermission('bluetooth', true);
+        expect(phoneState.requestPermission('bluetooth')).toBe('denied');
+        phoneState.connect(BUDS);
         expect(await service.read()).toMatchObject({ route: { key: 'name:Buds', mayAsk: false }, pendingRoute: null });
 
-        handset.refusePermission('bluetooth', false);
-        expect(handset.requestPermission('bluetooth')).toBe('granted');
+        phoneState.refusePermission('bluetooth', false);
+        expect(phoneState.requestPermission('bluetooth')).toBe('granted');
         expect((await service.read()).pendingRoute?.key).toMatch(/^bluetooth:/);
     });
 
     test('no toast shows while Off', async () => {
-        const { service, handset } = await playingPhone();
+        const { service, phoneState } = await playingPhone();
         await service.setEnabled(false);
-        handset.connect({ kind: 'wired' });
+        phoneState.connect({ kind: 'wired' });
         expect(service.surfaces.getState().toast).toBeNull();
     });
 
     test('a change of route ends a comparison', async () => {
-        const { service, handset, settledEffect } = await playingPhone();
+        const { service, phoneState, settledEffect } = await playingPhone();
         await service.compare(soundIn(HALF_CORRECTED));
         expect(settledEffect()).toEqual(soundIn(HALF_CORRECTED).effect);
-        handset.connect({ kind: 'wired' });
+        phoneState.connect({ kind: 'wired' });
         expect(settledEffect()).toEqual(soundIn(CORRECTED).effect);
     });
 });
 
 describe('sessions', () => {
     test('a player that announces no session is reached only in Compatibility mode', async () => {
-        const { service, handset, settledEffect } = await playingPhone();
+        const { service, phoneState, settledEffect } = await playingPhone();
         expect((await service.read()).sessions).toHaveLength(1);
-        handset.set({ isPlayerUnannounced: true });
+        phoneState.set({ isPlayerUnannounced: true });
         expect(await service.read()).toMatchObject({ sessions: [], isPlayingUntuned: true });
         expect(settledEffect()).toBeNull();
 
@@ -159,8 +159,8 @@ describe('sessions', () => {
     });
 
     test('a refused global effect leaves Compatibility mode off and the session tuned', async () => {
-        const { service, handset, settledEffect } = await playingPhone();
-        handset.set({ refusesGlobalEffect: true });
+        const { service, phoneState, settledEffect } = await playingPhone();
+        phoneState.set({ refusesGlobalEffect: true });
         await service.setCompatMode(true);
         expect(await service.read()).toMatchObject({ isCompatMode: false, isCompatRefused: true });
         expect(settledEffect()).toEqual(soundIn(CORRECTED).effect);
@@ -169,15 +169,15 @@ describe('sessions', () => {
 
 describe('automatic changes', () => {
     const expiring = planOf({
-        eras: [eraOf({ untilMs: NOON_MS + HOUR_MS }), eraOf({ toneIndex: 1 })],
+        eras: [periodOf({ untilMs: NOON_MS + HOUR_MS }), periodOf({ toneIndex: 1 })],
         sounds: { hd600: [CORRECTED, FLAT] },
     });
     const riseDb = speechGainDb(soundIn(FLAT).effect) - speechGainDb(soundIn(CORRECTED).effect);
 
     test.each<[string, (phone: Phone) => void]>([
         ['a pause', ({ setPlaying }) => setPlaying(false)],
-        ['a volume touch', ({ handset }) => handset.set({ volumeDb: -30 })],
-        ['a change of route', ({ handset }) => handset.connect({ kind: 'wired' })],
+        ['a volume touch', ({ phoneState }) => phoneState.set({ volumeDb: -30 })],
+        ['a change of route', ({ phoneState }) => phoneState.connect({ kind: 'wired' })],
     ])('an expiry keeps speech at its old level until %s', async (_, release) => {
         const phone = await playingPhone(expiring);
         phone.pass(HOUR_MS);
@@ -192,25 +192,25 @@ describe('automatic changes', () => {
         const { service, pass } = await playingPhone(expiring);
         pass(HOUR_MS);
         await service.sendPlan(planOf({ sounds: { hd600: [FLAT] } }), 'user');
-        expect((await service.read()).heldDb).toBeCloseTo(-riseDb);
+        expect((await service.read()).withheldDb).toBeCloseTo(-riseDb);
     });
 
     test('setting the clock starts the schedule', async () => {
         const night = { startMinute: 22 * 60, endMinute: 6 * 60 };
-        const { service, handset } = await playingPhone(planOf({ eras: [eraOf({ night })] }));
-        handset.setClock(NOON_MS + 11 * HOUR_MS);
+        const { service, phoneState } = await playingPhone(planOf({ eras: [periodOf({ night })] }));
+        phoneState.setClock(NOON_MS + 11 * HOUR_MS);
         expect(service.surfaces.getState().status?.text).toBe('HD 600 · Night');
     });
 });
 
 describe('storage', () => {
     test('a restart brings back the state and the last saved plan, but not a slide', async () => {
-        const { service, handset, storage } = await playingPhone();
+        const { service, phoneState, storage } = await playingPhone();
         await service.setCompatMode(true);
         await service.sendPlan(planOf({ sounds: { hd600: [HALF_CORRECTED] } }), 'slide');
         expect(phoneRig(storage).settledEffect()).toEqual(soundIn(CORRECTED).effect);
 
-        handset.connect(BUDS);
+        phoneState.connect(BUDS);
         expect(await phoneRig(storage).service.read()).toEqual({ ...(await service.read()), sessions: [] });
     });
 

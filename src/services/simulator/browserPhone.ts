@@ -2,7 +2,7 @@
 import { BROWSER_STRINGS } from '../../i18n/browser';
 import type { AudioSession } from '../../types/audio';
 import { utcOffsetMinutes } from '../../utils/time';
-import { Handset } from './PhoneState';
+import { PhoneState } from './PhoneState';
 import { LocalPlayer } from './player/LocalPlayer';
 import type { TextStorage, WallClock } from './ports';
 import { SimulatedAudioService } from './SimulatedAudioService';
@@ -24,18 +24,18 @@ const storage: TextStorage = {
     removeItem: (key) => localStorage.removeItem(key),
 };
 
-export const handset = new Handset(clock, storage);
-export const localPlayer = new LocalPlayer(handset.state.volumeDb);
-export const simulatedAudio = new SimulatedAudioService(handset, clock, storage, (command) =>
+export const phoneState = new PhoneState(clock, storage);
+export const localPlayer = new LocalPlayer(phoneState.state.volumeDb);
+export const simulatedAudio = new SimulatedAudioService(phoneState, clock, storage, (command) =>
     localPlayer.applyEffect(command),
 );
 
-handset.store.subscribe(({ volumeDb, isPanelOpen }, before) => {
+phoneState.store.subscribe(({ volumeDb, isPanelOpen }, before) => {
     localPlayer.setVolume(volumeDb);
     // Closing the panel is coming back to the app, which then reads permissions and purchases again.
     if (before.isPanelOpen && !isPanelOpen) document.dispatchEvent(new Event('visibilitychange'));
 });
-localPlayer.store.subscribe(({ isPlaying }) => handset.set({ playing: isPlaying ? PLAYER_SESSION : null }));
+localPlayer.store.subscribe(({ isPlaying }) => phoneState.set({ playing: isPlaying ? PLAYER_SESSION : null }));
 document.addEventListener('visibilitychange', () => {
     if (document.hidden) void simulatedAudio.compare(null);
 });

@@ -1,5 +1,5 @@
-import { buildSoundTable, momentsOf } from '../../dsp/fit/soundTable';
-import { CORRECTIONS, toneOf } from '../../dsp/testing/soundSettings';
+import { buildSoundTable, variantsOf } from '../../dsp/fit/soundTable';
+import { CORRECTIONS, soundSettingsOf } from '../../dsp/testing/soundSettings';
 import { readPlan } from './planSchema';
 import { planWith, readShared } from '../../rules/testing/vectors';
 import { ENGINE_IDS } from '../../types/sound';
@@ -20,8 +20,16 @@ test.each([[null], ['plan'], [[]], [{}]])('%j is damaged', (document) => {
 
 test.each(ENGINE_IDS)('takes what the fit makes of extreme settings on the %s engine', (engine) => {
     const bands = [12, -12, 12, -12, 12, -12, 12, -12, 12, -12];
-    const tone = toneOf({ filters: CORRECTIONS.earPods, bands, bassTunerDb: 12, balance: -1, hasLoudness: true });
-    const moments = momentsOf(tone, ['everyday', 'commute', 'run', 'night']);
-    const tables = [44100, 48000, 96000].map((sampleRate) => buildSoundTable(tone, { engine, sampleRate }, moments));
+    const soundSettings = soundSettingsOf({
+        filters: CORRECTIONS.earPods,
+        bands,
+        bassTunerDb: 12,
+        balance: -1,
+        hasLoudness: true,
+    });
+    const variants = variantsOf(soundSettings, ['everyday', 'commute', 'run', 'night']);
+    const tables = [44100, 48000, 96000].map((sampleRate) =>
+        buildSoundTable(soundSettings, { engine, sampleRate }, variants),
+    );
     expect(readPlan(JSON.parse(JSON.stringify(planWith({ 'sounds.xm4': tables })))).problem).toBeNull();
 });

@@ -34,7 +34,7 @@ const limiter = z.object({
     postGainDb: gainDb,
 });
 
-const mix = z.object({
+const fittedVariant = z.object({
     scene: sceneId,
     loudnessStep: count,
     weights: z.array(z.number()),
@@ -55,7 +55,7 @@ const table = z
         postCutoffsHz: cutoffsHz,
         gainsDb: z.array(gainDb),
         offsetsDb: z.array(z.array(gainDb)),
-        mixes: z.array(mix).min(1),
+        mixes: z.array(fittedVariant).min(1),
     })
     .refine(({ preCutoffsHz, postCutoffsHz, gainsDb, offsetsDb }) =>
         [gainsDb, ...offsetsDb].every(({ length }) => length === preCutoffsHz.length + postCutoffsHz.length),
@@ -72,7 +72,7 @@ const output = z.object({
     scene: sceneId.nullable(),
 });
 
-const era = z.object({
+const period = z.object({
     untilMs: z.number().nullable(),
     toneIndex: count,
     outputs: z.array(output),
@@ -100,7 +100,7 @@ const strings = z.object({
 
 const planSchema: z.ZodType<Plan> = z.object({
     version: z.literal(PLAN_VERSION),
-    eras: z.array(era).min(1),
+    eras: z.array(period).min(1),
     silentKeys: z.array(z.string()),
     hasSpeakerEq: z.boolean(),
     loudnessVolumesDb: z.array(z.number()),

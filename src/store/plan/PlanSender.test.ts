@@ -9,9 +9,9 @@ const BUDS = { kind: 'bluetooth', name: 'Buds' } as const;
 const listening = async () => {
     const rig = appRig();
     const app = await rig.install();
-    rig.handset.connect(BUDS);
+    rig.phoneState.connect(BUDS);
     const buds = app.library().add('Buds', modelOf('wh1000xm4'))!;
-    rig.handset.connect({ kind: 'wired' });
+    rig.phoneState.connect({ kind: 'wired' });
     const wired = app.library().add('HD 600', modelOf('hd600'))!;
     rig.phone.setPlaying(true);
     await rig.pass();
@@ -32,8 +32,8 @@ test('the sound now playing goes first, and the others follow together', async (
 });
 
 test('only what changed is fitted and sent again', async () => {
-    const { app, pass, sent, wired, handset } = await listening();
-    handset.set({ volumeDb: -30 });
+    const { app, pass, sent, wired, phoneState } = await listening();
+    phoneState.set({ volumeDb: -30 });
     await pass(120_000);
     expect(sent()).toEqual([]);
     app.library().setStrength(wired, 0.5);
@@ -72,29 +72,29 @@ test('a drag that ends where it began restores the whole table', async () => {
 });
 
 test('leaving the front finishes every fit at once', async () => {
-    const { app, kill, handset, gainDb } = await listening();
+    const { app, kill, phoneState, gainDb } = await listening();
     app.eq().setBand(5, -12);
     app.leaveForeground();
     kill();
-    handset.connect(BUDS);
+    phoneState.connect(BUDS);
     expect(gainDb(1000) - gainDb(4000)).toBeLessThan(-8);
 });
 
 test.each(['open', 'closed'])(
     'an unlock that ends with the app %s is no louder until the volume is touched',
     async (state) => {
-        const { app, pass, kill, handset, gainDb } = await listening();
+        const { app, pass, kill, phoneState, gainDb } = await listening();
         await app.grants().watchVideo('bass');
         app.eq().change({ bass_tuner_db: 12 });
         await pass();
         const [midsDb, tiltDb] = [gainDb(1000), gainDb(40) - gainDb(1000)];
         if (state === 'closed') kill();
 
-        handset.setClock(handset.nowMs() + HOUR_MS);
+        phoneState.setClock(phoneState.nowMs() + HOUR_MS);
         await pass();
         expect(tiltDb - (gainDb(40) - gainDb(1000))).toBeGreaterThan(10);
         expect(gainDb(1000) - midsDb).toBeLessThan(0.5);
-        handset.set({ volumeDb: -20 });
+        phoneState.set({ volumeDb: -20 });
         expect(gainDb(1000) - midsDb).toBeGreaterThan(10);
     },
 );

@@ -1,7 +1,7 @@
 import { buildSoundTable } from '../../dsp/fit/soundTable';
 import type { Recipe } from '../../rules/plan/planOutline';
 import { UPDATE_MS } from '../../dsp/effect/engines';
-import { draftedEq, draftedHeadphone, toneOf } from '../../rules/plan/soundSettings';
+import { draftedEq, draftedHeadphone, soundSettingsOf } from '../../rules/plan/soundSettings';
 import { audioService } from '../../services/AudioService';
 import type { PlanCause } from '../../types/audio';
 import { PLAN_VERSION } from '../../types/plan';
@@ -88,13 +88,13 @@ class PlanSender {
         if (owner === null) return;
         const { library, eq } = readUserData();
         const headphone = library.headphones.find(({ id }) => id === owner);
-        const tone = toneOf(
+        const soundSettings = soundSettingsOf(
             headphone ? draftedHeadphone(headphone, this.draft) : null,
             draftedEq(eq, this.draft),
             currentAccess(),
         );
         const settled = recentTable(recipesOf(plan, owner)[0], target);
-        const table = buildSoundTable(tone, target, [{ scene, loudnessStep }], settled);
+        const table = buildSoundTable(soundSettings, target, [{ scene, loudnessStep }], settled);
         this.sentKeys.delete(owner);
         void this.post(rules, { [owner]: [table] }, 'slide');
         this.slideWaitMs = clamp(SLIDE_REST_PER_WORK * (performance.now() - startMs), UPDATE_MS, SLOWEST_SLIDE_MS);

@@ -1,4 +1,4 @@
-import { buildSoundTable, momentsOf } from '../../dsp/fit/soundTable';
+import { buildSoundTable, variantsOf } from '../../dsp/fit/soundTable';
 import type { Recipe } from '../../rules/plan/planOutline';
 import type { EngineTarget, SoundTable } from '../../types/sound';
 
@@ -8,8 +8,8 @@ const recent = new Map<string, SoundTable>();
 
 export const fitKey = (recipes: Recipe | Recipe[], target: EngineTarget): string => JSON.stringify([recipes, target]);
 
-export const fitTable = ({ tone, scenes }: Recipe, target: EngineTarget): SoundTable =>
-    buildSoundTable(tone, target, momentsOf(tone, scenes));
+export const fitTable = ({ soundSettings, scenes }: Recipe, target: EngineTarget): SoundTable =>
+    buildSoundTable(soundSettings, target, variantsOf(soundSettings, scenes));
 
 /** The screens and the service share this fit, so the readouts describe the very sound that plays. */
 export const recentTable = (recipe: Recipe, target: EngineTarget): SoundTable => {

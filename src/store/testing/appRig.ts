@@ -52,7 +52,7 @@ export const appRig = (stored: Record<string, string> = {}) => {
     jest.useFakeTimers();
     const disk = memoryDisk(new Map(Object.entries(stored)));
     const phone = phoneRig();
-    const { handset, service } = phone;
+    const { phoneState, service } = phone;
     let subscriptions: (() => void)[] = [];
     const whileOpen = (unsubscribe: () => void) => {
         subscriptions.push(unsubscribe);
@@ -73,11 +73,11 @@ export const appRig = (stored: Record<string, string> = {}) => {
         kill();
         jest.resetModules();
         jest.doMock('@react-native-async-storage/async-storage', () => disk);
-        jest.doMock('../../services/simulator/browserPhone', () => ({ handset, simulatedAudio: service }));
+        jest.doMock('../../services/simulator/browserPhone', () => ({ phoneState, simulatedAudio: service }));
         jest.doMock('../../services/AudioService', () => require('../../services/AudioService.web'));
         jest.doMock('../../services/PermissionService', () => require('../../services/PermissionService.web'));
         jest.doMock('../../services/NetworkService', () => ({
-            networkService: { isOnline: async () => !handset.state.isOffline },
+            networkService: { isOnline: async () => !phoneState.state.isOffline },
         }));
         jest.doMock('../../services/ClockService', () => {
             const { clockService } = require('../../services/ClockService.web');
@@ -116,5 +116,5 @@ export const appRig = (stored: Record<string, string> = {}) => {
         return app;
     };
 
-    return { disk, phone, handset, service, launch, open, install, kill, pass };
+    return { disk, phone, phoneState, service, launch, open, install, kill, pass };
 };

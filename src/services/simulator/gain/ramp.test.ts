@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 import type { Effect, EqBand, Sound } from '../../../types/sound';
-import { heldAfter } from './withheldGain';
+import { withheldAfter } from './withheldGain';
 import { UPDATE_MS } from '../../../dsp/effect/engines';
 import { nextUpdate, restingAt } from './ramp';
 import { updatesBetween } from '../testing/drive';
@@ -9,8 +9,14 @@ import { applyWrite, type Write } from './writes';
 
 interface Vectors {
     sounds: Record<string, Sound>;
-    cases: { from: string; wishes: { sound: string | null; heldDb: number; updates: string[] }[] }[];
-    holds: { heldDb: number; before: string | null; after: string | null; isAutomatic: boolean; expectDb: number }[];
+    cases: { from: string; requests: { sound: string | null; withheldDb: number; updates: string[] }[] }[];
+    holds: {
+        withheldDb: number;
+        before: string | null;
+        after: string | null;
+        isAutomatic: boolean;
+        expectDb: number;
+    }[];
 }
 
 const { sounds, cases, holds }: Vectors = readShared('vectors/ramps.json');
@@ -32,11 +38,11 @@ const textOf = (write: Write): string => {
     }
 };
 
-test.each(cases)('$name', ({ from, wishes }) => {
+test.each(cases)('$name', ({ from, requests }) => {
     let state = restingAt(sounds[from], 0);
-    for (const { sound, heldDb, updates } of wishes) {
+    for (const { sound, withheldDb, updates } of requests) {
         for (const expected of updates) {
-            const update = nextUpdate(state, soundNamed(sound), heldDb);
+            const update = nextUpdate(state, soundNamed(sound), withheldDb);
             expect(update.writes.map(textOf).join('; ')).toBe(expected);
             expect(update.writes.reduce(applyWrite, state.effect)).toEqual(update.state.effect);
             expect(update.waitMs).toBe(update.writes.length > 0 ? UPDATE_MS : 0);
@@ -45,8 +51,8 @@ test.each(cases)('$name', ({ from, wishes }) => {
     }
 });
 
-test.each(holds)('$name', ({ heldDb, before, after, isAutomatic, expectDb }) => {
-    expect(heldAfter(heldDb, soundNamed(before), soundNamed(after), isAutomatic)).toBeCloseTo(expectDb);
+test.each(holds)('$name', ({ withheldDb, before, after, isAutomatic, expectDb }) => {
+    expect(withheldAfter(withheldDb, soundNamed(before), soundNamed(after), isAutomatic)).toBeCloseTo(expectDb);
 });
 
 describe('between any two sounds', () => {

@@ -2,10 +2,10 @@
 import { comparisonSound } from '../../../dsp/levels/compare';
 import { EffectProcessor } from '../../../dsp/effect/EffectProcessor';
 import { kWeightedDb, peakDb, pinkNoise, rmsDb, shapedNoise, TEST_RATE } from '../../../dsp/testing/signals';
-import { CORRECTIONS, soundOf, toneOf } from '../../../dsp/testing/soundSettings';
+import { CORRECTIONS, soundOf, soundSettingsOf } from '../../../dsp/testing/soundSettings';
 import { ENGINE_IDS } from '../../../types/sound';
-import type { Effect, Sound, Tone } from '../../../types/sound';
-import { heldAfter } from './withheldGain';
+import type { Effect, Sound, SoundSettings } from '../../../types/sound';
+import { withheldAfter } from './withheldGain';
 import { bypassOf, nextUpdate, restingAt } from './ramp';
 import { updatesBetween } from '../testing/drive';
 import { applyWrite } from './writes';
@@ -60,7 +60,7 @@ const excessDb = ({ start, between, end }: ReturnType<typeof hear>, measure: (sa
     Math.max(...between.map(measure)) - Math.max(measure(start), measure(end));
 
 describe.each(ENGINE_IDS)('on the %s engine', (engine) => {
-    const sound = (changes: Partial<Tone>) => soundOf(toneOf(changes), engine);
+    const sound = (changes: Partial<SoundSettings>) => soundOf(soundSettingsOf(changes), engine);
     const flat = sound({});
     const hd600 = sound({ filters: CORRECTIONS.hd600 });
     const earPods = sound({ filters: CORRECTIONS.earPods });
@@ -141,7 +141,7 @@ describe.each(ENGINE_IDS)('on the %s engine', (engine) => {
         ['the end of a lift of the mids', vocal, flat],
         ['the end of a cut of the mids', sound({ bands: [0, 0, 0, -9, -9, -9, -9, -9, 0, 0] }), flat],
     ])('%s, when held, makes neither noise nor speech louder', (_, from, to) => {
-        const held = updatesBetween(from, to, heldAfter(0, from, to, true));
+        const held = updatesBetween(from, to, withheldAfter(0, from, to, true));
         expect(held).toHaveLength(1);
         for (const noise of [PINK, SPEECH]) {
             const [beforeDb, afterDb] = levelsOf([from.effect, held[0].state.effect], noise);

@@ -1,4 +1,4 @@
-// HeldLevel.kt does the same, and the shared vectors hold both to it.
+// WithheldGain.kt does the same, and the shared vectors hold both to it.
 import type { Sound } from '../../../types/sound';
 import { broadbandGainDb, largestRiseDb, speechGainDb } from './gains';
 import { bypassOf, type Goal } from './ramp';
@@ -22,10 +22,15 @@ const riseDb = (from: Goal, to: Goal): number => {
  * less the attenuation that the new sound brings by itself. The driver resets the hold to 0 when playback pauses, the
  * volume is touched, the route changes or the effect is switched off.
  */
-export const heldAfter = (heldDb: number, before: Sound | null, after: Sound | null, isAutomatic: boolean): number => {
+export const withheldAfter = (
+    withheldDb: number,
+    before: Sound | null,
+    after: Sound | null,
+    isAutomatic: boolean,
+): number => {
     const either = before ?? after;
-    if (either === null || (heldDb === 0 && !isAutomatic)) return heldDb;
+    if (either === null || (withheldDb === 0 && !isAutomatic)) return withheldDb;
     const from = before ?? bypassOf(either.effect);
     const to = after ?? bypassOf(either.effect);
-    return Math.min(0, isAutomatic ? heldDb - riseDb(from, to) : heldDb + Math.max(0, riseDb(to, from)));
+    return Math.min(0, isAutomatic ? withheldDb - riseDb(from, to) : withheldDb + Math.max(0, riseDb(to, from)));
 };

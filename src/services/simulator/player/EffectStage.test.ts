@@ -1,5 +1,5 @@
 import { peakDb, sine } from '../../../dsp/testing/signals';
-import { soundOf, toneOf } from '../../../dsp/testing/soundSettings';
+import { soundOf, soundSettingsOf } from '../../../dsp/testing/soundSettings';
 import type { EffectCommand } from '../ports';
 import { EffectStage } from './EffectStage';
 
@@ -8,7 +8,7 @@ const STRETCH = 100 * QUANTUM;
 const TONE = sine(110, -20, 5 * STRETCH);
 
 const quieter = (engine: 'basic' | 'full') => ({
-    ...soundOf(toneOf({ hasLimiter: false }), engine).effect,
+    ...soundOf(soundSettingsOf({ hasLimiter: false }), engine).effect,
     inputGainDb: [-6, -6] as [number, number],
 });
 

@@ -1,6 +1,6 @@
 import { render } from '../../../dsp/testing/render';
 import { peakDb, rmsDb } from '../../../dsp/testing/signals';
-import { CORRECTIONS, soundOf, toneOf } from '../../../dsp/testing/soundSettings';
+import { CORRECTIONS, soundOf, soundSettingsOf } from '../../../dsp/testing/soundSettings';
 import { renderSampleLoop } from './sampleLoop';
 
 const channels = renderSampleLoop();
@@ -17,5 +17,5 @@ test('loops without a click', () => {
 });
 
 test.each(Object.entries(CORRECTIONS))('stays under the ceiling with the %s correction', (_, filters) => {
-    expect(peakDb(render(soundOf(toneOf({ filters }), 'full').effect, channels[0]))).toBeLessThanOrEqual(-0.1);
+    expect(peakDb(render(soundOf(soundSettingsOf({ filters }), 'full').effect, channels[0]))).toBeLessThanOrEqual(-0.1);
 });

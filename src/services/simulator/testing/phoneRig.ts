@@ -1,6 +1,6 @@
 import type { Effect } from '../../../types/sound';
 import { effectAfter } from '../effectAfter';
-import { Handset } from '../PhoneState';
+import { PhoneState } from '../PhoneState';
 import type { EffectCommand, TextStorage, WallClock } from '../ports';
 import { SimulatedAudioService } from '../SimulatedAudioService';
 
@@ -30,8 +30,8 @@ export const phoneRig = (storage: TextStorage = memoryStorage(), startMs = NOON_
     };
     const commands: (EffectCommand & { atMs: number })[] = [];
     let effect: Effect | null = null;
-    const handset = new Handset(clock, storage);
-    const service = new SimulatedAudioService(handset, clock, storage, (command) => {
+    const phoneState = new PhoneState(clock, storage);
+    const service = new SimulatedAudioService(phoneState, clock, storage, (command) => {
         commands.push({ ...command, atMs: nowMs });
         effect = effectAfter(effect, command);
     });
@@ -48,7 +48,7 @@ export const phoneRig = (storage: TextStorage = memoryStorage(), startMs = NOON_
     };
 
     return {
-        handset,
+        phoneState,
         service,
         storage,
         commands,
@@ -59,6 +59,6 @@ export const phoneRig = (storage: TextStorage = memoryStorage(), startMs = NOON_
             return effect;
         },
         setPlaying: (isPlaying: boolean) =>
-            handset.set({ playing: isPlaying ? { session_id: 1, package: 'test', app_label: 'Player' } : null }),
+            phoneState.set({ playing: isPlaying ? { session_id: 1, package: 'test', app_label: 'Player' } : null }),
     };
 };

@@ -1,11 +1,11 @@
 import { soundAt } from '../../../dsp/effect/soundAt';
 import { buildSoundTable } from '../../../dsp/fit/soundTable';
-import { CORRECTIONS, EVERYDAY, toneOf } from '../../../dsp/testing/soundSettings';
-import { PLAN_VERSION, UNCORRECTED, type Era, type Plan, type PlanOutput } from '../../../types/plan';
-import type { EngineId, Tone } from '../../../types/sound';
+import { CORRECTIONS, EVERYDAY, soundSettingsOf } from '../../../dsp/testing/soundSettings';
+import { PLAN_VERSION, UNCORRECTED, type PlanPeriod, type Plan, type PlanOutput } from '../../../types/plan';
+import type { EngineId, SoundSettings } from '../../../types/sound';
 
-export const tableOf = (tone: Partial<Tone>, engine: EngineId = 'basic') =>
-    buildSoundTable(toneOf(tone), { engine, sampleRate: 48000 }, [EVERYDAY]);
+export const tableOf = (soundSettings: Partial<SoundSettings>, engine: EngineId = 'basic') =>
+    buildSoundTable(soundSettingsOf(soundSettings), { engine, sampleRate: 48000 }, [EVERYDAY]);
 
 export const FLAT = tableOf({});
 export const CORRECTED = tableOf({ filters: CORRECTIONS.hd600 });
@@ -23,7 +23,7 @@ const WIRED: PlanOutput = {
     scene: null,
 };
 
-export const eraOf = (changes: Partial<Era> = {}): Era => ({
+export const periodOf = (changes: Partial<PlanPeriod> = {}): PlanPeriod => ({
     untilMs: null,
     toneIndex: 0,
     outputs: [WIRED],
@@ -37,7 +37,7 @@ export const eraOf = (changes: Partial<Era> = {}): Era => ({
 /** An HD 600 on the headphone jack. */
 export const planOf = (changes: Partial<Plan> = {}): Plan => ({
     version: PLAN_VERSION,
-    eras: [eraOf()],
+    eras: [periodOf()],
     silentKeys: [],
     hasSpeakerEq: false,
     loudnessVolumesDb: [],
