@@ -3,7 +3,7 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { BROWSER_STRINGS } from '../src/i18n/browser';
-import { APP_STRINGS } from '../src/i18n/en/app';
+import { HOME_STRINGS } from '../src/i18n/en/home';
 import { loadCatalogue } from './catalogue/loadCatalogue';
 import { exportWithExpo } from './web/exportWithExpo';
 import { runScript } from './web/runScript';
@@ -16,7 +16,7 @@ runScript(async () => {
     exportWithExpo('android', FOLDER);
     const bundle = Buffer.concat(readdirSync(SCRIPTS).map((name) => readFileSync(join(SCRIPTS, name))));
 
-    const wanted = [APP_STRINGS.onboarding.title, 'SystemAudio', ...catalogue.sources];
+    const wanted = [HOME_STRINGS.onboarding.title, 'SystemAudio', ...catalogue.sources];
     const unwanted = [BROWSER_STRINGS.phone.title, BROWSER_STRINGS.player.appName, 'simulated-phone', 'effectWorklet'];
     const faults = [
         ...wanted.filter((text) => !bundle.includes(text)).map((text) => `lacks "${text}"`),

@@ -8,7 +8,10 @@ import { draftedEq, draftedHeadphone, soundSettingsOf } from '../rules/plan/soun
 import { useAccessStore } from '../store/useAccessStore';
 import { useDraftStore } from '../store/useDraftStore';
 import { useEqStore } from '../store/useEqStore';
-import type { Access, Draft, EqState, Headphone } from '../types/records';
+import type { EqState } from '../types/eq';
+import type { Access } from '../types/grants';
+import type { Headphone } from '../types/library';
+import type { Draft } from '../types/userData';
 import type { SoundVariant } from '../types/sound';
 import { useSoundVariant } from './useSoundVariant';
 

@@ -10,7 +10,7 @@ import { useAudioStore } from '../store/useAudioStore';
 import { useEqStore } from '../store/useEqStore';
 import { useSettingsStore } from '../store/useSettingsStore';
 import type { HeadphoneModel } from '../types/catalogue';
-import type { Headphone } from '../types/records';
+import type { Headphone } from '../types/library';
 import type { SoundVariant, Sound, SoundSettings } from '../types/sound';
 import { useSoundVariant } from './useSoundVariant';
 

@@ -6,7 +6,7 @@ import { useAccessStore } from '../store/useAccessStore';
 import { useAudioStore } from '../store/useAudioStore';
 import { useHeadphoneStore } from '../store/useHeadphoneStore';
 import { usePlayingStore } from '../store/usePlayingStore';
-import type { Headphone } from '../types/records';
+import type { Headphone } from '../types/library';
 
 export const useHeadphone = (id: string | null): Headphone | null =>
     useHeadphoneStore(({ headphones }) => headphones.find((headphone) => headphone.id === id) ?? null);

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
 
-import type { Feature } from '../types/records';
+import type { Feature } from '../types/grants';
 
 export const usePaywall = (): ((feature: Feature) => void) => {
     const navigation = useNavigation();

@@ -3,10 +3,30 @@ import { initReactI18next } from 'react-i18next';
 
 import type { BROWSER_STRINGS } from './browser';
 import { APP_STRINGS } from './en/app';
+import { EQ_STRINGS } from './en/eq';
+import { GRAPH_STRINGS } from './en/graph';
 import { HEADPHONE_STRINGS } from './en/headphones';
-import { SOUND_STRINGS } from './en/sound';
+import { HEADROOM_STRINGS } from './en/headroom';
+import { HOME_STRINGS } from './en/home';
+import { PRO_STRINGS } from './en/pro';
+import { SCENE_STRINGS } from './en/scenes';
+import { SEARCH_STRINGS } from './en/search';
+import { SERVICE_STRINGS } from './en/service';
+import { SETTINGS_STRINGS } from './en/settings';
 
-const ENGLISH = { ...APP_STRINGS, ...HEADPHONE_STRINGS, ...SOUND_STRINGS };
+const ENGLISH = {
+    ...APP_STRINGS,
+    ...EQ_STRINGS,
+    ...GRAPH_STRINGS,
+    ...HEADPHONE_STRINGS,
+    ...HEADROOM_STRINGS,
+    ...HOME_STRINGS,
+    ...PRO_STRINGS,
+    ...SCENE_STRINGS,
+    ...SEARCH_STRINGS,
+    ...SERVICE_STRINGS,
+    ...SETTINGS_STRINGS,
+};
 
 declare module 'i18next' {
     interface CustomTypeOptions {

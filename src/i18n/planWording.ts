@@ -1,5 +1,5 @@
 import type { PlanWording } from '../types/plan';
-import type { Settings } from '../types/records';
+import type { Settings } from '../types/settings';
 import { i18n } from './i18n';
 
 /** The service speaks while no JavaScript runs, so the plan carries its words. */

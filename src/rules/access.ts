@@ -1,4 +1,4 @@
-import type { Access, Entitlement, Feature, Grants } from '../types/records';
+import type { Access, Entitlement, Feature, Grants } from '../types/grants';
 import { HOUR_MS, isoOf } from '../utils/time';
 
 export const FEATURES: Feature[] = ['headphones', 'bands10', 'presets', 'bass', 'night', 'scenes'];

@@ -1,5 +1,5 @@
 import { BAND_CENTRES_HZ } from '../dsp/curves/bands';
-import type { EqState } from '../types/records';
+import type { EqState } from '../types/eq';
 import {
     allowedCurve,
     curveOfPreset,

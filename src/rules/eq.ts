@@ -5,7 +5,8 @@ import {
     snapBandGain,
     spreadFiveBands,
 } from '../dsp/curves/bands';
-import type { Access, BandCurve, EqState, Preset } from '../types/records';
+import type { BandCurve, EqState, Preset } from '../types/eq';
+import type { Access } from '../types/grants';
 import type { SteppedRange } from '../utils/numbers';
 import { findPreset, FLAT_PRESET, isPresetLocked } from './presets';
 

@@ -1,5 +1,5 @@
 import type { Route } from '../types/plan';
-import type { Library } from '../types/records';
+import type { Library } from '../types/library';
 import {
     canAddHeadphone,
     movableHeadphones,

@@ -1,6 +1,7 @@
 import type { HeadphoneModel } from '../types/catalogue';
 import type { Conditions, Route } from '../types/plan';
-import type { Access, Headphone, Library } from '../types/records';
+import type { Access } from '../types/grants';
+import type { Headphone, Library } from '../types/library';
 import type { SteppedRange } from '../utils/numbers';
 import { isoOf } from '../utils/time';
 import { cutName } from './names';

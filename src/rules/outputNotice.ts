@@ -1,5 +1,6 @@
 import type { Route } from '../types/plan';
-import type { Access, Headphone } from '../types/records';
+import type { Access } from '../types/grants';
+import type { Headphone } from '../types/library';
 import { isLinkedTo, unlockedHeadphones } from './library';
 
 export type OutputNotice =

@@ -1,5 +1,6 @@
 import { FIVE_BAND_INDICES, spreadFiveBands } from '../dsp/curves/bands';
-import type { Access, Preset } from '../types/records';
+import type { Preset } from '../types/eq';
+import type { Access } from '../types/grants';
 
 const FREE_PRESET_LIMIT = 3;
 export const PRESET_NAME_LIMIT = 30;

@@ -1,4 +1,5 @@
-import type { Access, SceneState } from '../types/records';
+import type { Access } from '../types/grants';
+import type { SceneState } from '../types/scenes';
 import { SCENE_IDS } from '../types/sound';
 import type { SceneId } from '../types/sound';
 

@@ -1,4 +1,4 @@
-import type { Schedule } from '../types/records';
+import type { Schedule } from '../types/scenes';
 
 /** "HH:mm" for a time as people type it: 22:00, 7.30, 0730 or 7. Null when there is no such time. */
 export const parseTime = (text: string): string | null => {

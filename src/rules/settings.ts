@@ -1,5 +1,5 @@
 import type { AudioSnapshot } from '../types/audio';
-import type { Settings } from '../types/records';
+import type { Settings } from '../types/settings';
 import type { EngineId } from '../types/sound';
 
 export const INITIAL_SETTINGS: Settings = {

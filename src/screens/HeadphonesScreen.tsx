@@ -15,7 +15,7 @@ import { useUnlockedHeadphones } from '../hooks/useHeadphones';
 import { useHeadphoneSearch } from '../hooks/useHeadphoneSearch';
 import { useHeadphoneStore } from '../store/useHeadphoneStore';
 import { usePlayingStore } from '../store/usePlayingStore';
-import type { Headphone } from '../types/records';
+import type { Headphone } from '../types/library';
 
 const FIRST_ROWS = 8;
 

@@ -19,7 +19,7 @@ import { useLoaded } from '../hooks/useLoaded';
 import { FEATURES } from '../rules/access';
 import { useGrantStore } from '../store/useGrantStore';
 import type { RootRoutes } from '../types/navigation';
-import type { Feature, PurchaseKind } from '../types/records';
+import type { Feature, PurchaseKind } from '../types/grants';
 import type { Offer } from '../types/services';
 
 const OFFER_ICONS: Record<PurchaseKind, GlyphName> = {

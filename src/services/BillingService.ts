@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { NO_ENTITLEMENT } from '../rules/access';
-import type { Entitlement, PurchaseKind } from '../types/records';
+import type { Entitlement, PurchaseKind } from '../types/grants';
 import type { BillingService, Offer } from '../types/services';
 import { DAY_MS, isoOf } from '../utils/time';
 import { clockService } from './ClockService';

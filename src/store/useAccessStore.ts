@@ -3,7 +3,7 @@ import { shallow } from 'zustand/shallow';
 
 import { accessAt, expiriesMs, isPro } from '../rules/access';
 import { clockService } from '../services/ClockService';
-import type { Access } from '../types/records';
+import type { Access } from '../types/grants';
 import { MINUTE_MS } from '../utils/time';
 import { useGrantStore } from './useGrantStore';
 

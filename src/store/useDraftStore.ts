@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 
-import type { Draft } from '../types/records';
+import type { Draft } from '../types/userData';
 
 /** A slider in mid-drag lives here, where only the graph and the sound see it and nothing is stored. */
 interface DraftStore {

@@ -2,12 +2,12 @@ import { create } from 'zustand';
 import { persist } from 'zustand/middleware';
 
 import { NO_ENTITLEMENT, withUnlock } from '../rules/access';
-import { GRANTS_SHAPE } from '../rules/stored/shapes';
+import { GRANTS_SHAPE } from '../rules/stored/grantsShape';
 import { adService } from '../services/AdService';
 import { billingService } from '../services/BillingService';
 import { clockService } from '../services/ClockService';
 import { networkService } from '../services/NetworkService';
-import type { Entitlement, Feature, Grants, PurchaseKind } from '../types/records';
+import type { Entitlement, Feature, Grants, PurchaseKind } from '../types/grants';
 import type { Offer, RewardResult } from '../types/services';
 import { storedAs } from './persistence/storage';
 

@@ -17,11 +17,11 @@ import {
     withRunTrigger,
 } from '../rules/library';
 import { tidyName } from '../rules/names';
-import { LIBRARY_SHAPE } from '../rules/stored/shapes';
+import { LIBRARY_SHAPE } from '../rules/stored/libraryShape';
 import { clockService } from '../services/ClockService';
 import type { HeadphoneModel } from '../types/catalogue';
 import type { Route } from '../types/plan';
-import type { Library } from '../types/records';
+import type { Library } from '../types/library';
 import type { SceneId } from '../types/sound';
 import { storedAs } from './persistence/storage';
 import { currentAccess } from './useAccessStore';

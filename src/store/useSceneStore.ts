@@ -3,9 +3,9 @@ import { persist } from 'zustand/middleware';
 import { shallow } from 'zustand/shallow';
 
 import { INITIAL_SCENES, isSceneLocked } from '../rules/scenes';
-import { SCENES_SHAPE } from '../rules/stored/shapes';
+import { SCENES_SHAPE } from '../rules/stored/scenesShape';
 import { clockService } from '../services/ClockService';
-import type { SceneState, Schedule } from '../types/records';
+import type { SceneState, Schedule } from '../types/scenes';
 import type { SceneId } from '../types/sound';
 import { isoOf } from '../utils/time';
 import { storedAs } from './persistence/storage';

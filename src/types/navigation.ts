@@ -1,6 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 
-import type { Feature } from './records';
+import type { Feature } from './grants';
 
 export type TabRoutes = {
     Home: undefined;

@@ -1,5 +1,5 @@
 import type { MeterReading } from './audio';
-import type { Entitlement, Feature, PurchaseKind } from './records';
+import type { Entitlement, Feature, PurchaseKind } from './grants';
 
 export type PermissionName = 'bluetooth' | 'notifications';
 

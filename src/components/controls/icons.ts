@@ -3,7 +3,7 @@ import { GRADIENTS } from '../../theme/colors';
 import type { Gradient } from '../../theme/colors';
 import type { HeadphoneType } from '../../types/catalogue';
 import type { RouteKind } from '../../types/plan';
-import type { LinkKind } from '../../types/records';
+import type { LinkKind } from '../../types/library';
 import type { PermissionName } from '../../types/services';
 import type { SceneId } from '../../types/sound';
 import type { GlyphName } from './Glyph';

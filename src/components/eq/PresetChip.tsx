@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { usePaywall } from '../../hooks/usePaywall';
 import { useEqStore } from '../../store/useEqStore';
 import { usePalette } from '../../theme/paperTheme';
-import type { Preset } from '../../types/records';
+import type { Preset } from '../../types/eq';
 import { Chip } from '../controls/Chip';
 import { GlyphButton } from '../controls/GlyphButton';
 

@@ -7,7 +7,7 @@ import { allowedCurve } from '../../rules/eq';
 import { BUILT_IN_PRESETS, canSavePreset, isPresetLocked } from '../../rules/presets';
 import { useAccessStore } from '../../store/useAccessStore';
 import { useEqStore } from '../../store/useEqStore';
-import type { Preset } from '../../types/records';
+import type { Preset } from '../../types/eq';
 import { ChipGroup } from '../controls/ChipGroup';
 import { ConfirmDialog } from '../layout/ConfirmDialog';
 import { GroupLabel } from '../layout/GroupLabel';

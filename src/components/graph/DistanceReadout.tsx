@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useCurveSource, useLiveCurves } from '../../hooks/useCurves';
 import { usePalette } from '../../theme/paperTheme';
-import type { Headphone } from '../../types/records';
+import type { Headphone } from '../../types/library';
 import { formatAmount } from '../../utils/format';
 import { AppText } from '../controls/AppText';
 import { Glyph } from '../controls/Glyph';

@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { deliveredCurve } from '../../dsp/curves/graphCurves';
 import { useFittedSound } from '../../hooks/useFittedSound';
 import { usePalette } from '../../theme/paperTheme';
-import type { Headphone } from '../../types/records';
+import type { Headphone } from '../../types/library';
 import { AppText } from '../controls/AppText';
 import { Card } from '../layout/Card';
 import { deliveredPen } from './curveLines';

@@ -11,7 +11,7 @@ import { usePlot } from '../../hooks/usePlot';
 import { dbRangeOf, pointAtX, regionMeans } from '../../rules/graphScale';
 import { useDraftStore } from '../../store/useDraftStore';
 import { usePalette } from '../../theme/paperTheme';
-import type { Headphone } from '../../types/records';
+import type { Headphone } from '../../types/library';
 import { formatGain } from '../../utils/format';
 import { curveLines, deliveredPen } from './curveLines';
 import { GraphCurve, LiveResultCurve } from './GraphCurve';

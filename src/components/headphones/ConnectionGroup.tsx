@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useAccessStore } from '../../store/useAccessStore';
 import { useHeadphoneStore } from '../../store/useHeadphoneStore';
-import type { Headphone } from '../../types/records';
+import type { Headphone } from '../../types/library';
 import { joinFacts } from '../../utils/format';
 import { ChoiceRow } from '../rows/ChoiceRow';
 import { ListRow } from '../rows/ListRow';

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { STRENGTH_RANGE } from '../../rules/library';
 import { useHeadphoneStore } from '../../store/useHeadphoneStore';
-import type { Headphone } from '../../types/records';
+import type { Headphone } from '../../types/library';
 import { formatShare } from '../../utils/format';
 import { AppText } from '../controls/AppText';
 import { DistanceReadout } from '../graph/DistanceReadout';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useHeadphoneStore } from '../../store/useHeadphoneStore';
-import type { Headphone } from '../../types/records';
+import type { Headphone } from '../../types/library';
 import { ConfirmDialog } from '../layout/ConfirmDialog';
 
 interface HeadphoneDeleteDialogProps {

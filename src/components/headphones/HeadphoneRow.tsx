@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { Headphone } from '../../types/records';
+import type { Headphone } from '../../types/library';
 import { joinFacts } from '../../utils/format';
 import { Badge } from '../controls/Badge';
 import { ListRow } from '../rows/ListRow';

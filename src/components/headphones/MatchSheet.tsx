@@ -8,7 +8,7 @@ import { useHeadphoneSearch } from '../../hooks/useHeadphoneSearch';
 import { usePaywall } from '../../hooks/usePaywall';
 import { useHeadphoneStore } from '../../store/useHeadphoneStore';
 import type { Route } from '../../types/plan';
-import type { Headphone } from '../../types/records';
+import type { Headphone } from '../../types/library';
 import { joinFacts } from '../../utils/format';
 import { AppText } from '../controls/AppText';
 import { BottomSheet } from '../layout/BottomSheet';

@@ -6,7 +6,7 @@ import { useStableCallback } from '../../hooks/useStableCallback';
 import { HEADPHONE_NAME_LIMIT } from '../../rules/library';
 import { nameProblem } from '../../rules/names';
 import { useHeadphoneStore } from '../../store/useHeadphoneStore';
-import type { Headphone } from '../../types/records';
+import type { Headphone } from '../../types/library';
 import { TextField } from '../controls/TextField';
 
 interface RenameFieldProps {

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { usePaywall } from '../../hooks/usePaywall';
 import { usePalette } from '../../theme/paperTheme';
-import type { Feature } from '../../types/records';
+import type { Feature } from '../../types/grants';
 import { Glyph } from '../controls/Glyph';
 import type { GlyphName } from '../controls/Glyph';
 import { ListRow } from './ListRow';

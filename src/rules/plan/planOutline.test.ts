@@ -1,7 +1,7 @@
 import { planWording } from '../../i18n/planWording';
 import { UNCORRECTED } from '../../types/plan';
 import type { Conditions, Route } from '../../types/plan';
-import type { UserData } from '../../types/records';
+import type { UserData } from '../../types/userData';
 import { HOUR_MS, isoOf } from '../../utils/time';
 import { withUnlock } from '../access';
 import { INITIAL_EQ } from '../eq';

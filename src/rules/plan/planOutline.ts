@@ -1,7 +1,9 @@
 import { loudnessVolumesDb } from '../../dsp/curves/loudness';
 import { UNCORRECTED } from '../../types/plan';
 import type { PlanPeriod, PlanOutput, PlanRules, PlanWording } from '../../types/plan';
-import type { Access, Headphone, UserData } from '../../types/records';
+import type { Access } from '../../types/grants';
+import type { Headphone } from '../../types/library';
+import type { UserData } from '../../types/userData';
 import type { SceneId, SoundSettings } from '../../types/sound';
 import { accessAt, expiriesMs } from '../access';
 import { unlockedHeadphones } from '../library';

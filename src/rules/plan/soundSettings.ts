@@ -1,4 +1,7 @@
-import type { Access, Draft, EqState, Headphone } from '../../types/records';
+import type { EqState } from '../../types/eq';
+import type { Access } from '../../types/grants';
+import type { Headphone } from '../../types/library';
+import type { Draft } from '../../types/userData';
 import type { SoundSettings } from '../../types/sound';
 import { allowedCurve } from '../eq';
 

@@ -3,7 +3,7 @@ import starterAsset from '../../catalogue/starterAsset';
 import { INITIAL_LIBRARY, withNewHeadphone } from '../library';
 import { NOON_MS, WIRED } from '../testing/records';
 import { readStored } from './readStored';
-import { LIBRARY_SHAPE } from './shapes';
+import { LIBRARY_SHAPE } from './libraryShape';
 
 test('whatever the catalogue offers can be stored and read back whole', () => {
     const catalogue = openCatalogue(starterAsset);

@@ -1,7 +1,9 @@
 import { CORRECTIONS } from '../../dsp/testing/soundSettings';
 import type { HeadphoneModel } from '../../types/catalogue';
 import type { Route } from '../../types/plan';
-import type { Access, Entitlement, Feature, Library, UserData } from '../../types/records';
+import type { Access, Entitlement, Feature } from '../../types/grants';
+import type { Library } from '../../types/library';
+import type { UserData } from '../../types/userData';
 import { accessAt, NO_ENTITLEMENT } from '../access';
 import { INITIAL_EQ } from '../eq';
 import { INITIAL_LIBRARY, withNewHeadphone } from '../library';

@@ -2,7 +2,7 @@ import { INITIAL_EQ } from '../../rules/eq';
 import { INITIAL_LIBRARY } from '../../rules/library';
 import { INITIAL_SCENES } from '../../rules/scenes';
 import { INITIAL_SETTINGS } from '../../rules/settings';
-import type { UserData } from '../../types/records';
+import type { UserData } from '../../types/userData';
 import { removeSetAside } from './storage';
 import { useEqStore } from '../useEqStore';
 import { useGrantStore } from '../useGrantStore';

@@ -6,7 +6,7 @@ import { audioService } from '../../services/AudioService';
 import type { PlanCause } from '../../types/audio';
 import { PLAN_VERSION } from '../../types/plan';
 import type { Plan, PlanRules } from '../../types/plan';
-import type { Draft } from '../../types/records';
+import type { Draft } from '../../types/userData';
 import type { SoundTable } from '../../types/sound';
 import { clamp } from '../../utils/numbers';
 import { currentPlan } from './currentPlan';
