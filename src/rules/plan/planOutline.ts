@@ -1,14 +1,13 @@
 import { loudnessVolumesDb } from '../../dsp/curves/loudness';
 import { UNCORRECTED } from '../../types/plan';
-import type { PlanPeriod, PlanOutput, PlanRules, PlanWording } from '../../types/plan';
+import type { PlanPeriod, PlanRules, PlanWording } from '../../types/plan';
 import type { Access } from '../../types/grants';
-import type { Headphone } from '../../types/library';
 import type { UserData } from '../../types/userData';
 import type { SceneId, SoundSettings } from '../../types/sound';
 import { accessAt, expiriesMs } from '../access';
-import { unlockedHeadphones } from '../library';
 import { allowedScenes, isSceneLocked } from '../scenes';
 import { minuteOfDay } from '../schedule';
+import { planOutputsOf, silentKeysOf } from './planOutputs';
 import { soundSettingsOf } from './soundSettings';
 
 /** One table to fit. */
@@ -23,38 +22,20 @@ export interface PlanOutline {
     recipes: Map<string, Recipe[]>;
 }
 
-const outputOf = (headphone: Headphone, access: Access, wording: PlanWording): PlanOutput => {
-    const scene = headphone.run_trigger ? 'run' : headphone.scene_on_connect;
-    return {
-        headphoneId: headphone.id,
-        key: headphone.link_key,
-        deviceName: headphone.device_name,
-        label: headphone.label,
-        appliedMessage: wording.applied(headphone.label),
-        isAuto: headphone.auto,
-        scene: access.scenes ? scene : null,
-    };
-};
-
 const periodOf = (
     { library, scenes }: UserData,
     access: Access,
     wording: PlanWording,
 ): Omit<PlanPeriod, 'untilMs' | 'toneIndex'> => {
-    const { active_headphone_id: headphoneId, picked_connection: connection } = library;
-    const pick = headphoneId !== null && connection !== null ? { headphoneId, connection } : null;
     const { schedule, hold } = scenes;
     return {
-        outputs: unlockedHeadphones(library.headphones, access)
-            .filter(({ id, link_key }) => link_key !== null || id === pick?.headphoneId)
-            .map((headphone) => outputOf(headphone, access, wording)),
+        ...planOutputsOf(library, access, wording),
         night:
             access.scenes && schedule.enabled
                 ? { startMinute: minuteOfDay(schedule.night_start), endMinute: minuteOfDay(schedule.night_end) }
                 : null,
         ownScene: isSceneLocked(scenes.scene_id, access) ? 'everyday' : scenes.scene_id,
         hold: hold && { sinceMs: Date.parse(hold.since), triggerCount: hold.trigger_count },
-        pick,
     };
 };
 
@@ -83,10 +64,9 @@ export const outlinePlan = (data: UserData, nowMs: number, wording: PlanWording)
         return { ...period, untilMs: endsMs[index] ?? null, toneIndex };
     });
 
-    const knownKeys = [...library.dismissed, ...library.headphones].map(({ link_key }) => link_key);
     const rules: PlanRules = {
         eras,
-        silentKeys: knownKeys.filter((key) => key !== null),
+        silentKeys: silentKeysOf(library),
         hasSpeakerEq: settings.speaker_eq,
         loudnessVolumesDb: loudnessVolumesDb(eq.reference_volume_db),
         strings: wording.strings,
