@@ -1,5 +1,6 @@
 import { audioService } from '../services/AudioService';
 import { clockService } from '../services/ClockService';
+import { currentCause } from './plan/cause';
 import { currentPlan } from './plan/currentPlan';
 import { planSender } from './plan/PlanSender';
 import { useAccessStore } from './useAccessStore';
@@ -13,7 +14,7 @@ import { CHOICE_STORES, clearUserData, loadUserData } from './persistence/userDa
 
 let isStarted = false;
 
-const follow = (cause: 'user' | 'automatic'): void => {
+const follow = (): void => {
     const { output, owner, scene, sceneCause, loudnessStep, trigger } = currentPlan().choice;
     const headphoneId = output?.headphoneId ?? null;
     usePlayingStore.setState({
@@ -24,7 +25,7 @@ const follow = (cause: 'user' | 'automatic'): void => {
         loudnessStep,
         triggerCount: trigger.count,
     });
-    planSender.update(cause);
+    planSender.update(currentCause());
     if (headphoneId !== null) useHeadphoneStore.getState().noteHeard(headphoneId);
 };
 
@@ -51,12 +52,11 @@ export const startUp = async (): Promise<boolean> => {
     const { keepTime } = useAccessStore.getState();
     clockService.subscribe(keepTime);
     useGrantStore.subscribe(keepTime);
-    for (const store of CHOICE_STORES) store.subscribe(() => follow('user'));
-    for (const store of [useAccessStore, useAudioStore]) store.subscribe(() => follow('automatic'));
+    for (const store of [...CHOICE_STORES, useAccessStore, useAudioStore]) store.subscribe(follow);
     useDraftStore.subscribe(({ draft }, before) => {
         if (draft !== before.draft) planSender.slide(draft);
     });
-    follow('automatic');
+    follow();
     isStarted = true;
     return true;
 };

@@ -10,6 +10,7 @@ import { clockService } from '../services/ClockService';
 import type { EqState, Preset } from '../types/eq';
 import { isoOf } from '../utils/time';
 import { storedAs } from './persistence/storage';
+import { byUser } from './plan/cause';
 import { currentAccess } from './useAccessStore';
 import { setDraft } from './useDraftStore';
 
@@ -26,28 +27,31 @@ interface EqStore extends EqState {
 
 export const useEqStore = create<EqStore>()(
     persist(
-        (set, get) => ({
-            ...INITIAL_EQ,
-            slide: (change) => setDraft({ eq: change }),
-            change: (change) => {
-                set(change);
-                setDraft(null);
-            },
-            slideBand: (band, gainDb) => get().slide(curveWithBand(get(), currentAccess(), band, gainDb)),
-            setBand: (band, gainDb) => get().change(curveWithBand(get(), currentAccess(), band, gainDb)),
-            choosePreset: (preset) => {
-                if (isPresetLocked(preset, get().presets, currentAccess())) return false;
-                set(curveOfPreset(preset));
-                return true;
-            },
-            savePreset: (name) => {
-                if (!canSavePreset(get().presets, currentAccess())) return false;
-                const saved = { id: nanoid(), name: tidyName(name), created_at: isoOf(clockService.nowMs()) };
-                set(withSavedPreset(get(), currentAccess(), saved));
-                return true;
-            },
-            deletePreset: (id) => set(withoutPreset(get(), currentAccess(), id)),
-        }),
+        (set, get) => {
+            const edit = byUser<Partial<EqStore>>(set);
+            return {
+                ...INITIAL_EQ,
+                slide: (change) => setDraft({ eq: change }),
+                change: (change) => {
+                    edit(change);
+                    setDraft(null);
+                },
+                slideBand: (band, gainDb) => get().slide(curveWithBand(get(), currentAccess(), band, gainDb)),
+                setBand: (band, gainDb) => get().change(curveWithBand(get(), currentAccess(), band, gainDb)),
+                choosePreset: (preset) => {
+                    if (isPresetLocked(preset, get().presets, currentAccess())) return false;
+                    edit(curveOfPreset(preset));
+                    return true;
+                },
+                savePreset: (name) => {
+                    if (!canSavePreset(get().presets, currentAccess())) return false;
+                    const saved = { id: nanoid(), name: tidyName(name), created_at: isoOf(clockService.nowMs()) };
+                    edit(withSavedPreset(get(), currentAccess(), saved));
+                    return true;
+                },
+                deletePreset: (id) => edit(withoutPreset(get(), currentAccess(), id)),
+            };
+        },
         storedAs<EqState, EqStore>('eq', EQ_SHAPE),
     ),
 );

@@ -24,6 +24,7 @@ import type { Route } from '../types/plan';
 import type { Library } from '../types/library';
 import type { SceneId } from '../types/sound';
 import { storedAs } from './persistence/storage';
+import { byUser } from './plan/cause';
 import { currentAccess } from './useAccessStore';
 import { currentConditions } from './useAudioStore';
 import { setDraft } from './useDraftStore';
@@ -48,38 +49,43 @@ interface HeadphoneStore extends Library {
 
 export const useHeadphoneStore = create<HeadphoneStore>()(
     persist(
-        (set, get) => ({
-            ...INITIAL_LIBRARY,
-            add: (label, model) => {
-                if (!canAddHeadphone(get(), currentAccess())) return null;
-                const id = nanoid();
-                set(withNewHeadphone(get(), { id, label, model }, currentConditions()));
-                return id;
-            },
-            pick: (id) => {
-                const isUnlocked = unlockedHeadphones(get().headphones, currentAccess()).some((each) => each.id === id);
-                if (isUnlocked) set(withPickedHeadphone(get(), id, currentConditions()));
-            },
-            noteHeard: (id) => {
-                if (get().active_headphone_id !== id) set(withHeardHeadphone(get(), id, clockService.nowMs()));
-            },
-            rename: (id, name) => set(withHeadphoneChange(get(), id, { label: tidyName(name) })),
-            slideStrength: (id, strength) => setDraft({ headphoneId: id, strength }),
-            setStrength: (id, strength) => {
-                set(withHeadphoneChange(get(), id, { strength }));
-                setDraft(null);
-            },
-            setAutoSwitch: (id, isAuto) => {
-                const isHeard = usePlayingStore.getState().headphoneId === id;
-                set(withAutoSwitch(get(), id, isAuto, isHeard ? currentConditions().connection : null));
-            },
-            setSceneOnConnect: (id, scene) => set(withHeadphoneChange(get(), id, { scene_on_connect: scene })),
-            setRunTrigger: (id) => set(withRunTrigger(get(), id)),
-            unlink: (id) => set(withoutLink(get(), id)),
-            remove: (id) => set(withoutHeadphone(get(), id)),
-            dismissRoute: (route) => set(withDismissal(get(), route, clockService.nowMs())),
-            clearDismissed: () => set({ dismissed: [] }),
-        }),
+        (set, get) => {
+            const edit = byUser<Partial<HeadphoneStore>>(set);
+            return {
+                ...INITIAL_LIBRARY,
+                add: (label, model) => {
+                    if (!canAddHeadphone(get(), currentAccess())) return null;
+                    const id = nanoid();
+                    edit(withNewHeadphone(get(), { id, label, model }, currentConditions()));
+                    return id;
+                },
+                pick: (id) => {
+                    const isUnlocked = unlockedHeadphones(get().headphones, currentAccess()).some(
+                        (each) => each.id === id,
+                    );
+                    if (isUnlocked) edit(withPickedHeadphone(get(), id, currentConditions()));
+                },
+                noteHeard: (id) => {
+                    if (get().active_headphone_id !== id) set(withHeardHeadphone(get(), id, clockService.nowMs()));
+                },
+                rename: (id, name) => edit(withHeadphoneChange(get(), id, { label: tidyName(name) })),
+                slideStrength: (id, strength) => setDraft({ headphoneId: id, strength }),
+                setStrength: (id, strength) => {
+                    edit(withHeadphoneChange(get(), id, { strength }));
+                    setDraft(null);
+                },
+                setAutoSwitch: (id, isAuto) => {
+                    const isHeard = usePlayingStore.getState().headphoneId === id;
+                    edit(withAutoSwitch(get(), id, isAuto, isHeard ? currentConditions().connection : null));
+                },
+                setSceneOnConnect: (id, scene) => edit(withHeadphoneChange(get(), id, { scene_on_connect: scene })),
+                setRunTrigger: (id) => edit(withRunTrigger(get(), id)),
+                unlink: (id) => edit(withoutLink(get(), id)),
+                remove: (id) => edit(withoutHeadphone(get(), id)),
+                dismissRoute: (route) => edit(withDismissal(get(), route, clockService.nowMs())),
+                clearDismissed: () => edit({ dismissed: [] }),
+            };
+        },
         storedAs<Library, HeadphoneStore>('headphones', LIBRARY_SHAPE),
     ),
 );

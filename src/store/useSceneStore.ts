@@ -9,6 +9,7 @@ import type { SceneState, Schedule } from '../types/scenes';
 import type { SceneId } from '../types/sound';
 import { isoOf } from '../utils/time';
 import { storedAs } from './persistence/storage';
+import { byUser } from './plan/cause';
 import { currentAccess } from './useAccessStore';
 import { usePlayingStore } from './usePlayingStore';
 
@@ -20,23 +21,26 @@ interface SceneStore extends SceneState {
 
 export const useSceneStore = create<SceneStore>()(
     persist(
-        (set, get) => ({
-            ...INITIAL_SCENES,
-            chooseScene: (scene) => {
-                if (isSceneLocked(scene, currentAccess())) return false;
-                const hold = {
-                    since: isoOf(clockService.nowMs()),
-                    trigger_count: usePlayingStore.getState().triggerCount,
-                };
-                set({ scene_id: scene, hold });
-                return true;
-            },
-            changeSchedule: (change) => {
-                const schedule = { ...get().schedule, ...change };
-                // A new schedule is a trigger starting, so it ends an earlier choice's hold.
-                if (!shallow(schedule, get().schedule)) set({ schedule, hold: null });
-            },
-        }),
+        (set, get) => {
+            const edit = byUser<Partial<SceneStore>>(set);
+            return {
+                ...INITIAL_SCENES,
+                chooseScene: (scene) => {
+                    if (isSceneLocked(scene, currentAccess())) return false;
+                    const hold = {
+                        since: isoOf(clockService.nowMs()),
+                        trigger_count: usePlayingStore.getState().triggerCount,
+                    };
+                    edit({ scene_id: scene, hold });
+                    return true;
+                },
+                changeSchedule: (change) => {
+                    const schedule = { ...get().schedule, ...change };
+                    // A new schedule is a trigger starting, so it ends an earlier choice's hold.
+                    if (!shallow(schedule, get().schedule)) edit({ schedule, hold: null });
+                },
+            };
+        },
         storedAs<SceneState, SceneStore>('scenes', SCENES_SHAPE),
     ),
 );
