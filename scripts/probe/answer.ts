@@ -41,6 +41,8 @@ const plan = (request: z.infer<typeof planSchema>): Pick<Sound, 'preampDb' | 'ef
     const { filters, strength, bands, scene, balance, engine, sampleRate } = request;
     const soundSettings: SoundSettings = {
         filters,
+        points: [],
+        targetBassDb: 0,
         strength,
         bands,
         isFiveBand: false,

@@ -1,4 +1,4 @@
-import type { Filter } from './catalogue';
+import type { Correction } from './correction';
 
 export const ENGINE_IDS = ['basic', 'full'] as const;
 export type EngineId = (typeof ENGINE_IDS)[number];
@@ -40,8 +40,7 @@ export interface Sound {
 }
 
 /** Everything that the user set for one output, with locked features already taken out. */
-export interface SoundSettings {
-    filters: Filter[];
+export interface SoundSettings extends Correction {
     strength: number;
     /** Ten gains in dB. */
     bands: number[];

@@ -1,7 +1,7 @@
-import type { Filter } from '../../types/catalogue';
 import type { SoundVariant, SceneId, SoundSettings } from '../../types/sound';
 import { bandCurveDb } from './bands';
 import { filterResponseDb } from './biquad';
+import { correctionDb } from './correction';
 import { loudnessCurveDb, loudnessLiftDb } from './loudness';
 
 export type Layer = 'correction' | 'bands' | 'scene' | 'bassTuner' | 'loudness';
@@ -26,15 +26,12 @@ export const loudnessStepOf = (soundSettings: SoundSettings, { scene, loudnessSt
 export const sceneCurveDb = (scene: SceneId, frequenciesHz: ArrayLike<number>): Float64Array =>
     bandCurveDb(SCENE_BANDS_DB[scene], false, frequenciesHz);
 
-export const filtersAtStrength = (filters: Filter[], strength: number): Filter[] =>
-    filters.map((filter) => ({ ...filter, gain_db: filter.gain_db * strength }));
-
 /** The layers that the user sets. */
 export const settingLayersDb = (
-    { filters, strength, bands, isFiveBand, bassTunerDb }: SoundSettings,
+    { strength, bands, isFiveBand, bassTunerDb, ...correction }: SoundSettings,
     frequenciesHz: ArrayLike<number>,
 ): Record<Exclude<Layer, 'scene' | 'loudness'>, Float64Array> => ({
-    correction: filterResponseDb(filtersAtStrength(filters, strength), frequenciesHz),
+    correction: correctionDb(correction, strength, frequenciesHz),
     bands: bandCurveDb(bands, isFiveBand, frequenciesHz),
     bassTuner: filterResponseDb(
         [{ kind: 'LSC', fc_hz: BASS_TUNER_HZ, gain_db: bassTunerDb, q: BASS_TUNER_Q }],

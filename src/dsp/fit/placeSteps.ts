@@ -1,7 +1,7 @@
-import type { Filter } from '../../types/catalogue';
+import type { Correction } from '../../types/correction';
 import type { EngineTarget } from '../../types/sound';
 import { blockSizeOf } from '../effect/bins';
-import { filterResponseDb } from '../curves/biquad';
+import { correctionDb } from '../curves/correction';
 import { HIGHEST_HZ, LOWEST_HZ } from '../curves/curve';
 import { ENGINES } from '../effect/engines';
 import { stepCountOf } from './staircase';
@@ -19,14 +19,15 @@ const RELAXING_SWEEPS = 4;
 type StepCost = (from: number, to: number) => number;
 
 /** Running sums make any step's cost, a variance weighted by 1/frequency, a few subtractions. */
-const stepCostOf = (filters: Filter[], binHz: number, binCount: number): StepCost => {
+const stepCostOf = (correction: Correction, binHz: number, binCount: number): StepCost => {
     const hz = new Float64Array(binCount);
     for (let bin = 0; bin < binCount; bin++) hz[bin] = Math.max(LOWEST_HZ, bin * binHz);
-    const correctionDb = filterResponseDb(filters, hz);
+    // Without the target's bass, so that its slider moves no cutoff.
+    const curveDb = correctionDb({ ...correction, targetBassDb: 0 }, 1, hz);
     const [weights, corrections, spares, squares] = [0, 0, 0, 0].map(() => new Float64Array(binCount + 1));
     for (let bin = 0; bin < binCount; bin++) {
         const weight = 1 / hz[bin];
-        const db = correctionDb[bin];
+        const db = curveDb[bin];
         const spareDb = SPARE_DB_PER_OCTAVE * Math.log2(hz[bin]);
         weights[bin + 1] = weights[bin] + weight;
         corrections[bin + 1] = corrections[bin] + weight * db;
@@ -34,9 +35,9 @@ const stepCostOf = (filters: Filter[], binHz: number, binCount: number): StepCos
         squares[bin + 1] = squares[bin] + weight * (db * db + spareDb * spareDb);
     }
     return (from, to) => {
-        const correction = corrections[to] - corrections[from];
+        const sum = corrections[to] - corrections[from];
         const spare = spares[to] - spares[from];
-        return squares[to] - squares[from] - (correction * correction + spare * spare) / (weights[to] - weights[from]);
+        return squares[to] - squares[from] - (sum * sum + spare * spare) / (weights[to] - weights[from]);
     };
 };
 
@@ -79,12 +80,12 @@ const relaxEdges = (cost: StepCost, merged: number[]): number[] => {
 };
 
 /** Spends the engine's bands where the correction moves most. */
-export const placeSteps = (filters: Filter[], { engine, sampleRate }: EngineTarget): Staircase => {
+export const placeSteps = (correction: Correction, { engine, sampleRate }: EngineTarget): Staircase => {
     const blockSize = blockSizeOf(ENGINES[engine].frameMs, sampleRate);
     const binHz = sampleRate / blockSize;
     const nyquistBin = blockSize / 2;
     const binCount = Math.min(nyquistBin, Math.floor(HIGHEST_HZ / binHz) + 1);
-    const cost = stepCostOf(filters, binHz, binCount);
+    const cost = stepCostOf(correction, binHz, binCount);
     const edges = relaxEdges(cost, mergeBins(cost, binCount, stepCountOf(ENGINES[engine])));
     return { binHz, lastBins: [...edges.slice(1, -1).map((edge) => edge - 1), nyquistBin] };
 };

@@ -71,7 +71,7 @@ export const buildSoundTable = (
     previous?: SoundTable,
 ): SoundTable => {
     const engine = ENGINES[target.engine];
-    const staircase = (previous && staircaseOfTable(previous, target)) ?? placeSteps(soundSettings.filters, target);
+    const staircase = (previous && staircaseOfTable(previous, target)) ?? placeSteps(soundSettings, target);
     const points = fitPointsOf(staircase);
 
     const wantedDb = addCurves(Object.values(settingLayersDb(soundSettings, points.hz)));

@@ -20,6 +20,8 @@ const anyFilter: fc.Arbitrary<Filter> = fc.record({
 /** Harsher than any published correction: ten filters of up to 20 dB may pile up anywhere. */
 export const anySoundSettings: fc.Arbitrary<SoundSettings> = fc.record({
     filters: fc.array(anyFilter, { maxLength: 10 }),
+    points: fc.constant([]),
+    targetBassDb: stepped(-6, 6, 0.5),
     strength: stepped(0, 1, 0.05),
     bands: anyBands,
     isFiveBand: fc.boolean(),

@@ -76,6 +76,8 @@ export const CORRECTIONS = {
 /** Flat settings with the limiter on, and whatever is given. */
 export const soundSettingsOf = (changes: Partial<SoundSettings> = {}): SoundSettings => ({
     filters: [],
+    points: [],
+    targetBassDb: 0,
     strength: 1,
     bands: Array(10).fill(0),
     isFiveBand: false,

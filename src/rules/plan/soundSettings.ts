@@ -10,6 +10,8 @@ export const soundSettingsOf = (headphone: Headphone | null, eq: EqState, access
     const { bands, is_five_band } = allowedCurve(eq, access);
     return {
         filters: headphone?.model?.filters ?? [],
+        points: [],
+        targetBassDb: 0,
         strength: headphone?.strength ?? 1,
         bands,
         isFiveBand: is_five_band,
