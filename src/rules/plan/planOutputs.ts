@@ -2,7 +2,6 @@ import type { Access } from '../../types/grants';
 import type { Headphone, Library } from '../../types/library';
 import type { PlanOutput, PlanPeriod, PlanWording } from '../../types/plan';
 import { unlockedHeadphones } from '../library';
-import { isSceneLocked } from '../scenes';
 
 const outputOf = (headphone: Headphone, access: Access, wording: PlanWording): PlanOutput => {
     const scene = headphone.run_trigger ? 'run' : headphone.scene_on_connect;
