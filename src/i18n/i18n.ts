@@ -8,6 +8,7 @@ import { GRAPH_STRINGS } from './en/graph';
 import { HEADPHONE_STRINGS } from './en/headphones';
 import { HEADROOM_STRINGS } from './en/headroom';
 import { HOME_STRINGS } from './en/home';
+import { IMPORT_STRINGS } from './en/import';
 import { PRO_STRINGS } from './en/pro';
 import { SCENE_STRINGS } from './en/scenes';
 import { SEARCH_STRINGS } from './en/search';
@@ -21,6 +22,7 @@ const ENGLISH = {
     ...HEADPHONE_STRINGS,
     ...HEADROOM_STRINGS,
     ...HOME_STRINGS,
+    ...IMPORT_STRINGS,
     ...PRO_STRINGS,
     ...SCENE_STRINGS,
     ...SEARCH_STRINGS,

@@ -1,0 +1,3 @@
+export const IMPORT_STRINGS = {
+    import: { title: 'Import a correction' },
+} as const;
