@@ -12,6 +12,9 @@ import { placeSteps } from './placeSteps';
 import { fitPointsOf } from './fitPoints';
 import { staircaseOfTable, toBandGains, toCutoffs } from './staircase';
 
+/** Raised whenever the same settings would give another table, so that stored tables are fitted again. */
+export const FIT_REVISION = 2;
+
 /** A layer that variants switch or scale, stored once as what it adds to each band. */
 interface Offset {
     curveDb: (frequenciesHz: Float64Array) => Float64Array;

@@ -71,6 +71,11 @@ describe.each(ENGINE_IDS)('on the %s engine', (engine) => {
         for (const clip of PROGRAMME) expect(rmsDb(clip) - rmsDb(render(effect, clip))).toBeLessThan(0.2);
     });
 
+    it("keeps the compressor's cutoffs under any output's Nyquist", () => {
+        const { mbc } = soundOf(soundSettingsOf({ bassTunerDb: 6 }), engine).effect;
+        expect(mbc?.map(({ cutoffHz }) => cutoffHz)).toEqual([120, 240]);
+    });
+
     it('lets go faster in Run', () => {
         const releaseMs = (scene: SceneId) =>
             soundOf(soundSettingsOf(), engine, { scene, loudnessStep: 0 }).effect.limiter!.releaseMs;

@@ -22,6 +22,9 @@ const BASS_RATIO = 2;
 const BASS_ATTACK_MS = 20;
 const BASS_RELEASE_MS = 120;
 
+/** The effect overruns a buffer if a compressor's cutoff lies above Nyquist. Bins above the last one pass untouched. */
+const IDLE_BAND_HZ = 240;
+
 /** Deep bass, where the Bass Tuner's shelf is at its full height. */
 const DEEP_BASS_HZ = 40;
 
@@ -61,7 +64,7 @@ export const limiterOf = (scene: SceneId, { topDb, loudPeakDb, loudnessDb }: Lev
  */
 export const bassCompressorOf = (amountDb: number, steps: Steps, preampDb: number): CompressorBand[] | null => {
     if (amountDb === 0) return null;
-    const { binHz, lastBins } = steps.staircase;
+    const { binHz } = steps.staircase;
     const bassGainDb = Math.max(...deliveredDb(steps, COMPRESSED_HZ));
     const misreadDb = lastBinOf(DEEP_BASS_HZ, binHz) === 0 ? BIN_ZERO_EXCESS_DB : 0;
     const fullScaleDb = preampDb + bassGainDb - SINE_CREST_DB + misreadDb;
@@ -69,6 +72,6 @@ export const bassCompressorOf = (amountDb: number, steps: Steps, preampDb: numbe
     const common = { attackMs: BASS_ATTACK_MS, releaseMs: BASS_RELEASE_MS, kneeDb: 0, preGainDb: 0, postGainDb: 0 };
     return [
         { ...common, cutoffHz: BASS_TUNER_HZ, ratio: BASS_RATIO, thresholdDb },
-        { ...common, cutoffHz: Math.round(lastBins[lastBins.length - 1] * binHz), ratio: 1, thresholdDb: 0 },
+        { ...common, cutoffHz: IDLE_BAND_HZ, ratio: 1, thresholdDb: 0 },
     ];
 };
