@@ -13,8 +13,6 @@ import type { Staircase } from './staircase';
  */
 const SPARE_DB_PER_OCTAVE = 1.5;
 
-const RELAXING_SWEEPS = 4;
-
 /** The squared error left by one flat step over the bins from `from` up to, but without, `to`. */
 type StepCost = (from: number, to: number) => number;
 
@@ -61,24 +59,6 @@ export const mergeBins = (cost: StepCost, binCount: number, stepCount: number): 
     return edges;
 };
 
-/** Merging leaves steps of uneven cost, so each edge then moves to its best place between its neighbours. */
-const relaxEdges = (cost: StepCost, merged: number[]): number[] => {
-    const edges = [...merged];
-    for (let sweep = 0; sweep < RELAXING_SWEEPS; sweep++) {
-        for (let edge = 1; edge < edges.length - 1; edge++) {
-            let least = Infinity;
-            for (let bin = edges[edge - 1] + 1; bin < edges[edge + 1]; bin++) {
-                const total = cost(edges[edge - 1], bin) + cost(bin, edges[edge + 1]);
-                if (total < least) {
-                    least = total;
-                    edges[edge] = bin;
-                }
-            }
-        }
-    }
-    return edges;
-};
-
 /** Spends the engine's bands where the correction moves most. */
 export const placeSteps = (correction: Correction, { engine, sampleRate }: EngineTarget): Staircase => {
     const blockSize = blockSizeOf(ENGINES[engine].frameMs, sampleRate);
@@ -86,6 +66,6 @@ export const placeSteps = (correction: Correction, { engine, sampleRate }: Engin
     const nyquistBin = blockSize / 2;
     const binCount = Math.min(nyquistBin, Math.floor(HIGHEST_HZ / binHz) + 1);
     const cost = stepCostOf(correction, binHz, binCount);
-    const edges = relaxEdges(cost, mergeBins(cost, binCount, stepCountOf(ENGINES[engine])));
+    const edges = mergeBins(cost, binCount, stepCountOf(ENGINES[engine]));
     return { binHz, lastBins: [...edges.slice(1, -1).map((edge) => edge - 1), nyquistBin] };
 };
