@@ -1,16 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { canAddHeadphone } from '../rules/library';
-import { currentAccess } from '../store/useAccessStore';
-import { useHeadphoneStore } from '../store/useHeadphoneStore';
-import { usePaywall } from './usePaywall';
+import type { PickTarget } from '../types/library';
+import { useRoomCheck } from './headphones/useRoomCheck';
 
-/** Opens the search, or the Paywall at the free limit. */
-export const useHeadphoneSearch = (): (() => void) => {
+/** Opens the search, unless it is for a new headphone and there is no room for one. */
+export const useHeadphoneSearch = (target: PickTarget = { kind: 'new' }): (() => void) => {
     const navigation = useNavigation();
-    const openPaywall = usePaywall();
+    const checkRoom = useRoomCheck();
     return () => {
-        if (canAddHeadphone(useHeadphoneStore.getState(), currentAccess())) navigation.navigate('HeadphoneSearch');
-        else openPaywall('headphones');
+        if (target.kind === 'headphone' || checkRoom()) navigation.navigate('HeadphoneSearch', { target });
     };
 };

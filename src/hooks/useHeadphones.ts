@@ -1,11 +1,12 @@
 import { useMemo } from 'react';
 
-import { unlockedHeadphones } from '../rules/library';
+import { byLatestUse, unlockedHeadphones } from '../rules/headphones/slots';
 import { isHeadphoneRoute } from '../rules/routes';
 import { useAccessStore } from '../store/useAccessStore';
 import { useAudioStore } from '../store/useAudioStore';
 import { useHeadphoneStore } from '../store/useHeadphoneStore';
 import { usePlayingStore } from '../store/usePlayingStore';
+import { useUsageStore } from '../store/useUsageStore';
 import type { Headphone } from '../types/library';
 
 export const useHeadphone = (id: string | null): Headphone | null =>
@@ -14,7 +15,8 @@ export const useHeadphone = (id: string | null): Headphone | null =>
 export const useUnlockedHeadphones = (): Headphone[] => {
     const headphones = useHeadphoneStore((store) => store.headphones);
     const access = useAccessStore((store) => store.access);
-    return useMemo(() => unlockedHeadphones(headphones, access), [headphones, access]);
+    const usage = useUsageStore();
+    return useMemo(() => unlockedHeadphones(headphones, usage, access), [headphones, usage, access]);
 };
 
 export const useHeardHeadphone = (): Headphone | null => useHeadphone(usePlayingStore((store) => store.headphoneId));
@@ -22,7 +24,8 @@ export const useHeardHeadphone = (): Headphone | null => useHeadphone(usePlaying
 /** The one that is heard; on the speaker, the last one used, so that its graph is still there. */
 export const useShownHeadphone = (): Headphone | null => {
     const heardId = usePlayingStore((store) => store.headphoneId);
-    const lastId = useHeadphoneStore((store) => store.active_headphone_id);
+    const usage = useUsageStore();
+    const lastId = useHeadphoneStore(({ headphones }) => byLatestUse(headphones, usage)[0]?.id ?? null);
     const isOnHeadphones = useAudioStore(({ route }) => isHeadphoneRoute(route));
     return useHeadphone(isOnHeadphones ? heardId : lastId);
 };

@@ -1,7 +1,6 @@
 import type { Route } from '../types/plan';
-import type { Access } from '../types/grants';
 import type { Headphone } from '../types/library';
-import { isLinkedTo, unlockedHeadphones } from './library';
+import { linkedHeadphone } from './headphones/links';
 
 export type OutputNotice =
     { kind: 'speaker' | 'speakerEq' | 'untouched' | 'unknown' } | { kind: 'locked' | 'manual'; headphone: Headphone };
@@ -10,12 +9,12 @@ export type OutputNotice =
 export const outputNotice = (
     route: Route,
     headphones: Headphone[],
-    access: Access,
+    unlocked: Headphone[],
     isBypassed: boolean,
 ): OutputNotice => {
     if (route.kind === 'speaker') return { kind: isBypassed ? 'speaker' : 'speakerEq' };
     if (route.kind === 'other') return { kind: 'untouched' };
-    const headphone = headphones.find((each) => isLinkedTo(each, route));
+    const headphone = linkedHeadphone(headphones, route);
     if (!headphone) return { kind: 'unknown' };
-    return { kind: unlockedHeadphones(headphones, access).includes(headphone) ? 'manual' : 'locked', headphone };
+    return { kind: unlocked.includes(headphone) ? 'manual' : 'locked', headphone };
 };

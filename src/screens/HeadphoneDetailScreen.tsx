@@ -59,7 +59,7 @@ export const HeadphoneDetailScreen = ({
         >
             {renderUse()}
             <CorrectionCard title={headphone.model?.name ?? t('headphones.flat')} headphone={headphone} />
-            <RenameField headphone={headphone} />
+            <RenameField key={headphone.label} headphone={headphone} />
             <ConnectionGroup headphone={headphone} />
             <RowGroup>
                 <ListRow isDanger icon="trash-outline" title={t('detail.delete')} onPress={() => setIsDeleting(true)} />

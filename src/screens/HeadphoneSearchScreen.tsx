@@ -17,11 +17,10 @@ import { Waiting } from '../components/layout/Waiting';
 import { useCatalogue } from '../hooks/useCatalogue';
 import { useDebounced } from '../hooks/useDebounced';
 import { usePageEnd } from '../hooks/usePageEnd';
-import { usePaywall } from '../hooks/usePaywall';
+import { usePickCorrection } from '../hooks/headphones/usePickCorrection';
 import { useStableCallback } from '../hooks/useStableCallback';
-import { useHeadphoneStore } from '../store/useHeadphoneStore';
 import { GUTTER } from '../theme/metrics';
-import type { HeadphoneModel, HeadphoneType, ModelSummary } from '../types/catalogue';
+import type { HeadphoneType, ModelSummary } from '../types/catalogue';
 import type { RootRoutes } from '../types/navigation';
 
 const DEBOUNCE_MS = 200;
@@ -29,11 +28,11 @@ const RESULT_LIMIT = 500;
 
 export const HeadphoneSearchScreen = ({
     navigation,
+    route,
 }: NativeStackScreenProps<RootRoutes, 'HeadphoneSearch'>): ReactElement => {
     const { t } = useTranslation();
-    const openPaywall = usePaywall();
+    const pick = usePickCorrection(route.params.target);
     const paddingBottom = usePageEnd();
-    const add = useHeadphoneStore((store) => store.add);
     const { value: catalogue, retry } = useCatalogue();
     const [text, setText] = useState('');
     const [type, setType] = useState<HeadphoneType | null>(null);
@@ -44,16 +43,9 @@ export const HeadphoneSearchScreen = ({
     // A new search starts at its best match.
     useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [results]);
 
-    const addAndShow = (label: string, model: HeadphoneModel | null): void => {
-        // A second tap can land while this screen is leaving.
-        if (!navigation.isFocused()) return;
-        const id = add(label, model);
-        if (id === null) openPaywall('headphones');
-        else navigation.replace('HeadphoneDetail', { id });
-    };
     const handlePick = useStableCallback((id: string): void => {
         const model = catalogue?.model(id);
-        if (model) addAndShow(model.name, model);
+        if (model) pick({ model });
     });
 
     return (
@@ -85,7 +77,7 @@ export const HeadphoneSearchScreen = ({
                     <EmptyState icon="search-outline" title={t('search.noResults')} text={t('search.noResultsHint')}>
                         <PillButton
                             label={t('search.useFlat')}
-                            onPress={() => addAndShow(query || t('search.unnamed'), null)}
+                            onPress={() => pick({ flatName: query || t('search.unnamed') })}
                         />
                     </EmptyState>
                 </ScrollView>

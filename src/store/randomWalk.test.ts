@@ -10,6 +10,7 @@ import { lookUp } from '../rules/plan/lookUp';
 import { modelOf } from '../rules/testing/records';
 import { soundSettingsOf } from '../rules/plan/soundSettings';
 import type { Device } from '../services/simulator/devices';
+import type { OutputLink } from '../types/library';
 import { SCENE_IDS } from '../types/sound';
 import type { Effect } from '../types/sound';
 import { HOUR_MS, MINUTE_MS } from '../utils/time';
@@ -36,9 +37,9 @@ test.each([1, 2, 3])(`${STEPS} random actions keep every promise (seed %d)`, asy
     let isOpen = true;
     const seen = new Set<string>();
 
-    const withHeadphone = (act: (id: string) => void) => () => {
+    const withHeadphone = (act: (id: string, links: OutputLink[]) => void) => () => {
         const headphone = any(app.library().headphones);
-        if (headphone) act(headphone.id);
+        if (headphone) act(headphone.id, headphone.links);
     };
     const addHeadphone = () => {
         const isAtLimit = app.library().headphones.length >= 2 && !app.access().access.headphones;
@@ -59,7 +60,7 @@ test.each([1, 2, 3])(`${STEPS} random actions keep every promise (seed %d)`, asy
         addHeadphone,
         withHeadphone((id) => app.library().pick(id)),
         withHeadphone((id) => app.library().remove(id)),
-        withHeadphone((id) => app.library().unlink(id)),
+        withHeadphone((id, links) => links.length > 0 && app.library().unlink(id, any(links))),
         withHeadphone((id) => app.library().setAutoSwitch(id, random() < 0.7)),
         withHeadphone((id) => app.library().setRunTrigger(coin() ? id : null)),
         withHeadphone((id) => app.library().setSceneOnConnect(id, any([null, ...SCENE_IDS]))),
@@ -98,17 +99,16 @@ test.each([1, 2, 3])(`${STEPS} random actions keep every promise (seed %d)`, asy
         const data = app.readUserData();
         const conditions = { ...phoneState.conditions(), trigger: snapshot.trigger };
         const access = accessAt(data.grants, conditions.nowMs);
-        const { headphones, active_headphone_id, picked_connection } = data.library;
+        const { headphones, picked } = data.library;
 
         // Worked out here from the records, not by the rules under test.
-        const isUnlocked = (usedAt: string) =>
-            access.headphones || headphones.filter(({ last_used_at }) => last_used_at > usedAt).length < 2;
+        const ids = headphones.map(({ id }) => id).reverse();
+        const recentIds = [...new Set([...data.usage.heard_ids.filter((id) => ids.includes(id)), ...ids])].slice(0, 2);
         const due = headphones.find(
-            ({ id, link_key, auto, last_used_at }) =>
-                route.key !== null &&
-                link_key === route.key &&
-                isUnlocked(last_used_at) &&
-                (auto || (id === active_headphone_id && picked_connection === connection)),
+            ({ id, links, auto }) =>
+                links.some(({ key }) => key === route.key) &&
+                (access.headphones || recentIds.includes(id)) &&
+                (auto || (id === picked?.headphone_id && picked.connection === connection)),
         );
         const { scene, loudnessStep } = lookUp(
             outlinePlan(data, conditions.nowMs, planWording('detailed')).rules,

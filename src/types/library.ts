@@ -1,23 +1,32 @@
 import type { HeadphoneModel } from './catalogue';
+import type { ImportedCorrection } from './correction';
+import type { Route } from './plan';
 import type { SceneId } from './sound';
 
-export type LinkKind = 'bluetooth' | 'wired' | 'usb' | 'none';
+export const LINK_KINDS = ['bluetooth', 'wired', 'usb'] as const;
+export type LinkKind = (typeof LINK_KINDS)[number];
+
+/** An output that a headphone is known to be on. Its key and name are the route's. */
+export interface OutputLink {
+    kind: LinkKind;
+    key: string;
+    name: string | null;
+}
 
 export interface Headphone {
     id: string;
     label: string;
-    model_id: string | null;
     /** A copy, so that start-up needs no catalogue and the correction outlives its entry there. */
     model: HeadphoneModel | null;
-    link_kind: LinkKind;
-    link_key: string | null;
-    device_name: string | null;
+    /** Plays in place of the model's correction. The model then only gives the graph its measurement and target. */
+    imported: ImportedCorrection | null;
+    target_bass_db: number;
+    links: OutputLink[];
     strength: number;
     auto: boolean;
     run_trigger: boolean;
     scene_on_connect: SceneId | null;
     created_at: string;
-    last_used_at: string;
 }
 
 export interface DismissedDevice {
@@ -29,8 +38,22 @@ export interface DismissedDevice {
 export interface Library {
     headphones: Headphone[];
     dismissed: DismissedDevice[];
-    /** The one last picked or heard, which Home shows while the speaker plays. */
-    active_headphone_id: string | null;
-    /** The connection for which it was picked by hand. */
-    picked_connection: number | null;
+    /** The latest pick by hand, which holds for one connection even with automatic switching off. */
+    picked: { headphone_id: string; connection: number } | null;
 }
+
+/** What the app noticed by itself, kept apart from what the user set. */
+export interface Usage {
+    /** The headphone heard last comes first. */
+    heard_ids: string[];
+}
+
+/** What a search or an import is for. */
+export type PickTarget =
+    /** A new headphone, which takes the present output only if that is free. */
+    | { kind: 'new' }
+    /** The output that the match sheet asked about, even if it has since dropped. */
+    | { kind: 'output'; output: Route }
+    | { kind: 'headphone'; id: string };
+
+export type CorrectionChoice = { model: HeadphoneModel } | { imported: ImportedCorrection } | { flatName: string };

@@ -1,6 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 
 import type { Feature } from './grants';
+import type { PickTarget } from './library';
 
 export type TabRoutes = {
     Home: undefined;
@@ -13,7 +14,9 @@ export type TabRoutes = {
 export type RootRoutes = {
     Onboarding: undefined;
     Tabs: NavigatorScreenParams<TabRoutes> | undefined;
-    HeadphoneSearch: undefined;
+    HeadphoneSearch: { target: PickTarget };
+    /** `name` is what the user searched for in vain. */
+    ImportCorrection: { target: PickTarget; name?: string };
     HeadphoneDetail: { id: string };
     Paywall: { feature: Feature } | undefined;
     Credits: undefined;

@@ -3,7 +3,6 @@ import { GRADIENTS } from '../../theme/colors';
 import type { Gradient } from '../../theme/colors';
 import type { HeadphoneType } from '../../types/catalogue';
 import type { RouteKind } from '../../types/plan';
-import type { LinkKind } from '../../types/library';
 import type { PermissionName } from '../../types/services';
 import type { SceneId } from '../../types/sound';
 import type { GlyphName } from './Glyph';
@@ -15,7 +14,7 @@ export const SCENE_STYLES: Record<SceneId, { icon: GlyphName; gradient: Gradient
     night: { icon: 'moon', gradient: GRADIENTS.purple },
 };
 
-export const LINK_ICONS: Record<LinkKind | RouteKind, GlyphName> = {
+export const LINK_ICONS: Record<RouteKind | 'none', GlyphName> = {
     bluetooth: 'bluetooth',
     wired: 'headset',
     usb: 'hardware-chip',

@@ -22,23 +22,22 @@ export const ConnectionGroup = ({ headphone }: ConnectionGroupProps): ReactEleme
     const { t } = useTranslation();
     const { unlink, setAutoSwitch, setSceneOnConnect } = useHeadphoneStore.getState();
     const hasScenes = useAccessStore(({ access }) => access.scenes);
-    const { id, link_kind, link_key, device_name, auto, run_trigger, scene_on_connect } = headphone;
-    const address = link_key?.match(/^bluetooth:(.+)/)?.[1];
+    const { id, links, auto, run_trigger, scene_on_connect } = headphone;
     const sceneRow = { icon: 'color-wand-outline', title: t('detail.sceneOnConnect') } as const;
     return (
         <RowGroup label={t('detail.connection')}>
-            <ListRow
-                icon={LINK_ICONS[link_kind]}
-                title={t(`links.${link_kind}`)}
-                subtitle={
-                    link_kind === 'none' ? t('detail.unlinkedHint') : joinFacts([device_name, address]) || undefined
-                }
-                trailing={
-                    link_kind !== 'none' && (
-                        <PillButton kind="tonal" label={t('detail.unlink')} onPress={() => unlink(id)} />
-                    )
-                }
-            />
+            {links.length === 0 && (
+                <ListRow icon={LINK_ICONS.none} title={t('links.none')} subtitle={t('detail.unlinkedHint')} />
+            )}
+            {links.map((link) => (
+                <ListRow
+                    key={link.key}
+                    icon={LINK_ICONS[link.kind]}
+                    title={t(`links.${link.kind}`)}
+                    subtitle={joinFacts([link.name, link.key.match(/^bluetooth:(.+)/)?.[1]]) || undefined}
+                    trailing={<PillButton kind="tonal" label={t('detail.unlink')} onPress={() => unlink(id, link)} />}
+                />
+            ))}
             <SwitchRow
                 icon="flash-outline"
                 title={t('detail.autoSwitch')}

@@ -18,7 +18,7 @@ interface HeadphoneRowProps {
 
 const Row = ({ headphone, isInUse, isLocked, onPress }: HeadphoneRowProps): ReactElement => {
     const { t } = useTranslation();
-    const { id, label, model, link_kind, auto } = headphone;
+    const { id, label, model, links, auto } = headphone;
     const modelName = model?.name ?? t('headphones.flat');
     return (
         <ListRow
@@ -27,13 +27,14 @@ const Row = ({ headphone, isInUse, isLocked, onPress }: HeadphoneRowProps): Reac
             title={label}
             subtitle={joinFacts([
                 modelName === label && model ? t(`types.${model.type}`) : modelName,
-                t(`links.${link_kind}`),
+                ...new Set(links.map(({ kind }) => t(`links.${kind}`))),
+                links.length === 0 && t('links.none'),
             ])}
             trailing={
                 <View style={styles.badges}>
                     {isInUse && <Badge isFilled label={t('headphones.inUse')} />}
                     {isLocked && <Badge label={t('headphones.locked')} />}
-                    {!isLocked && auto && link_kind !== 'none' && <Badge label={t('headphones.auto')} />}
+                    {!isLocked && auto && links.length > 0 && <Badge label={t('headphones.auto')} />}
                 </View>
             }
             onPress={() => onPress(id)}

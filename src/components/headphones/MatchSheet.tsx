@@ -30,7 +30,7 @@ interface MatchSheetProps {
 /** Asks which headphones are on the present output. */
 export const MatchSheet = ({ route, ownHeadphones, onClose, onLeave, onNotNow }: MatchSheetProps): ReactElement => {
     const { t } = useTranslation();
-    const openSearch = useHeadphoneSearch();
+    const openSearch = useHeadphoneSearch({ kind: 'output', output: route });
     const openPaywall = usePaywall();
     const pick = useHeadphoneStore((store) => store.pick);
     const add = useHeadphoneStore((store) => store.add);
@@ -41,12 +41,12 @@ export const MatchSheet = ({ route, ownHeadphones, onClose, onLeave, onNotNow }:
     );
 
     const handleOwn = (id: string): void => {
-        pick(id);
+        pick(id, route);
         onClose();
     };
     const handleModel = (id: string): void => {
         const model = catalogue?.model(id);
-        if (model && add(model.name, model) !== null) return onClose();
+        if (model && add(model.name, model, { output: route }) !== null) return onClose();
         onLeave?.();
         openPaywall('headphones');
     };

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 
 import { useUnlockedHeadphones } from '../../hooks/useHeadphones';
-import { movableHeadphones } from '../../rules/library';
 import { useAudioStore } from '../../store/useAudioStore';
 import { useHeadphoneStore } from '../../store/useHeadphoneStore';
 import { MatchSheet } from './MatchSheet';
@@ -18,12 +17,5 @@ export const PendingOutputSheet = (): ReactElement | null => {
         dismissRoute(route);
         void clearPendingRoute();
     };
-    return (
-        <MatchSheet
-            route={route}
-            ownHeadphones={movableHeadphones(unlocked)}
-            onClose={clearPendingRoute}
-            onNotNow={handleNotNow}
-        />
-    );
+    return <MatchSheet route={route} ownHeadphones={unlocked} onClose={clearPendingRoute} onNotNow={handleNotNow} />;
 };

@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { useUnlockedHeadphones } from '../../hooks/useHeadphones';
 import { usePaywall } from '../../hooks/usePaywall';
 import { outputNotice } from '../../rules/outputNotice';
-import { useAccessStore } from '../../store/useAccessStore';
 import { useAudioStore } from '../../store/useAudioStore';
 import { useHeadphoneStore } from '../../store/useHeadphoneStore';
 import { usePlayingStore } from '../../store/usePlayingStore';
@@ -18,14 +17,13 @@ export const OutputNoticeStrip = (): ReactElement => {
     const { t } = useTranslation();
     const openPaywall = usePaywall();
     const route = useAudioStore((store) => store.route);
-    const access = useAccessStore((store) => store.access);
     const isBypassed = usePlayingStore((store) => store.isBypassed);
     const headphones = useHeadphoneStore((store) => store.headphones);
     const pick = useHeadphoneStore((store) => store.pick);
     const unlocked = useUnlockedHeadphones();
     const [isChoosing, setIsChoosing] = useState(false);
 
-    const notice = outputNotice(route, headphones, access, isBypassed);
+    const notice = outputNotice(route, headphones, unlocked, isBypassed);
     const icon = LINK_ICONS[route.kind];
     if ('headphone' in notice) {
         const { id, label } = notice.headphone;

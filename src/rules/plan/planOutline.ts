@@ -23,13 +23,13 @@ export interface PlanOutline {
 }
 
 const periodOf = (
-    { library, scenes }: UserData,
+    { library, usage, scenes }: UserData,
     access: Access,
     wording: PlanWording,
 ): Omit<PlanPeriod, 'untilMs' | 'toneIndex'> => {
     const { schedule, hold } = scenes;
     return {
-        ...planOutputsOf(library, access, wording),
+        ...planOutputsOf({ library, usage }, access, wording),
         night:
             access.scenes && schedule.enabled
                 ? { startMinute: minuteOfDay(schedule.night_start), endMinute: minuteOfDay(schedule.night_end) }
@@ -56,7 +56,7 @@ export const outlinePlan = (data: UserData, nowMs: number, wording: PlanWording)
             lastSettingsKey = settingsKey;
             toneIndex += 1;
             const scenes = allowedScenes(access);
-            for (const owner of [UNCORRECTED, ...period.outputs.map(({ headphoneId }) => headphoneId)]) {
+            for (const owner of new Set([UNCORRECTED, ...period.outputs.map(({ headphoneId }) => headphoneId)])) {
                 const soundSettings = soundSettingsOf(headphones.get(owner) ?? null, eq, access);
                 recipes.set(owner, [...(recipes.get(owner) ?? []), { soundSettings, scenes }]);
             }

@@ -9,9 +9,9 @@ import { allowedCurve } from '../eq';
 export const soundSettingsOf = (headphone: Headphone | null, eq: EqState, access: Access): SoundSettings => {
     const { bands, is_five_band } = allowedCurve(eq, access);
     return {
-        filters: headphone?.model?.filters ?? [],
-        points: [],
-        targetBassDb: 0,
+        filters: (headphone?.imported ?? headphone?.model)?.filters ?? [],
+        points: headphone?.imported?.points ?? [],
+        targetBassDb: headphone?.target_bass_db ?? 0,
         strength: headphone?.strength ?? 1,
         bands,
         isFiveBand: is_five_band,
@@ -26,6 +26,6 @@ export const draftedEq = (eq: EqState, draft: Draft | null): EqState =>
     draft && 'eq' in draft ? { ...eq, ...draft.eq } : eq;
 
 export const draftedHeadphone = (headphone: Headphone, draft: Draft | null): Headphone =>
-    draft && 'strength' in draft && draft.headphoneId === headphone.id
-        ? { ...headphone, strength: draft.strength }
+    draft && 'headphoneId' in draft && draft.headphoneId === headphone.id
+        ? { ...headphone, ...draft.change }
         : headphone;

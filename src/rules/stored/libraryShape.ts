@@ -1,13 +1,15 @@
 import { z } from 'zod';
 
 import { filterSchema } from '../../catalogue/filterSchema';
-import type { Library } from '../../types/library';
+import { LINK_KINDS } from '../../types/library';
+import type { Library, Usage } from '../../types/library';
 import { SCENE_IDS } from '../../types/sound';
-import { STRENGTH_RANGE } from '../library';
+import { STRENGTH_RANGE, TARGET_BASS_RANGE } from '../library';
 import { text, timestamp, within } from './fields';
 import type { Shape } from './readStored';
 
-const curve = z.array(z.tuple([z.number().positive(), z.number()])).min(2);
+const points = z.array(z.tuple([z.number().positive(), z.number()]));
+const curve = points.min(2);
 
 const model = z.object({
     id: text,
@@ -25,22 +27,21 @@ const model = z.object({
 const headphone = z.object({
     id: text,
     label: text,
-    model_id: text.nullable(),
     model: model.nullable(),
-    link_kind: z.enum(['bluetooth', 'wired', 'usb', 'none']),
-    link_key: text.nullable(),
-    device_name: z.string().nullable(),
+    imported: z.object({ name: text, filters: z.array(filterSchema), points }).nullable(),
+    target_bass_db: within(TARGET_BASS_RANGE),
+    links: z.array(z.object({ kind: z.enum(LINK_KINDS), key: text, name: z.string().nullable() })),
     strength: within(STRENGTH_RANGE),
     auto: z.boolean(),
     run_trigger: z.boolean(),
     scene_on_connect: z.enum(SCENE_IDS).nullable(),
     created_at: timestamp,
-    last_used_at: timestamp,
 });
 
 export const LIBRARY_SHAPE: Shape<Library> = {
     headphones: { each: headphone },
     dismissed: { each: z.object({ link_key: text, device_name: z.string().nullable(), dismissed_at: timestamp }) },
-    active_headphone_id: text.nullable(),
-    picked_connection: z.int().nullable(),
+    picked: z.object({ headphone_id: text, connection: z.int() }).nullable(),
 };
+
+export const USAGE_SHAPE: Shape<Usage> = { heard_ids: { each: text } };

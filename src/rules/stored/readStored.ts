@@ -1,6 +1,8 @@
 import { z } from 'zod';
 
-export const STORED_VERSION = 1;
+import type { Fields } from './fromFormat1';
+
+export const STORED_VERSION = 2;
 
 /** A schema for each field. A list gives one for its records, which are then kept or dropped one by one. */
 export type Shape<State> = {
@@ -35,11 +37,16 @@ const readField = (
 };
 
 /** Whatever can be read of a stored document. A field that cannot is left out. */
-export const readStored = <State>(text: string, shape: Shape<State>): Reading<State> => {
+export const readStored = <State>(
+    text: string,
+    shape: Shape<State>,
+    fromFormat1 = (state: Fields): Fields => state,
+): Reading<State> => {
     const document = envelope.safeParse(parseJson(text)).data;
     if (document && document.version > STORED_VERSION) return { isNewer: true };
 
-    const stored = fields.safeParse(document?.state).data ?? {};
+    const written = fields.safeParse(document?.state).data ?? {};
+    const stored = document?.version === 1 ? fromFormat1(written) : written;
     const state: Record<string, unknown> = {};
     let isWhole = true;
     for (const [name, schema] of Object.entries<z.ZodType | { each: z.ZodType }>(shape)) {

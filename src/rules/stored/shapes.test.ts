@@ -2,7 +2,7 @@ import { openCatalogue } from '../../catalogue/openCatalogue';
 import starterAsset from '../../catalogue/starterAsset';
 import { INITIAL_LIBRARY, withNewHeadphone } from '../library';
 import { NOON_MS, WIRED } from '../testing/records';
-import { readStored } from './readStored';
+import { readStored, STORED_VERSION } from './readStored';
 import { LIBRARY_SHAPE } from './libraryShape';
 
 test('whatever the catalogue offers can be stored and read back whole', () => {
@@ -18,7 +18,7 @@ test('whatever the catalogue offers can be stored and read back whole', () => {
                 ),
             INITIAL_LIBRARY,
         );
-    const text = JSON.stringify({ state: library, version: 1 });
+    const text = JSON.stringify({ state: library, version: STORED_VERSION });
     expect(library.headphones).toHaveLength(51);
     expect(readStored(text, LIBRARY_SHAPE)).toEqual({ isNewer: false, isWhole: true, state: JSON.parse(text).state });
 });

@@ -6,6 +6,7 @@ import type { Library } from '../../types/library';
 import type { UserData } from '../../types/userData';
 import { accessAt, NO_ENTITLEMENT } from '../access';
 import { INITIAL_EQ } from '../eq';
+import { INITIAL_USAGE } from '../headphones/slots';
 import { INITIAL_LIBRARY, withNewHeadphone } from '../library';
 import { INITIAL_SCENES } from '../scenes';
 import { INITIAL_SETTINGS } from '../settings';
@@ -56,6 +57,7 @@ export const libraryOf = (routes: Record<string, Route>): Library =>
 
 export const dataOf = (changes: Partial<UserData> = {}): UserData => ({
     library: INITIAL_LIBRARY,
+    usage: INITIAL_USAGE,
     eq: INITIAL_EQ,
     scenes: INITIAL_SCENES,
     grants: { entitlement: NO_ENTITLEMENT, unlocks: [] },

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { PersistOptions } from 'zustand/middleware';
 
+import { FROM_FORMAT_1 } from '../../rules/stored/fromFormat1';
 import { readStored, STORED_VERSION } from '../../rules/stored/readStored';
 import type { Shape } from '../../rules/stored/readStored';
 import { clockService } from '../../services/ClockService';
@@ -10,11 +11,17 @@ import { noteOnDisk, queueWrite } from './writeQueue';
 
 const SET_ASIDE_PREFIX = 'set-aside/';
 
+/** Format 1 kept it under `headphones`, whose own loading reports any damage. */
+const loadFormat1Usage = async <State>(shape: Shape<State>): Promise<Partial<State>> => {
+    const reading = readStored((await AsyncStorage.getItem('headphones')) ?? '', shape, FROM_FORMAT_1.usage);
+    return reading.isNewer ? {} : reading.state;
+};
+
 const load = async <State>(key: string, shape: Shape<State>): Promise<Partial<State>> => {
     const text = await AsyncStorage.getItem(key);
     noteOnDisk(key, text);
-    if (text === null) return {};
-    const reading = readStored(text, shape);
+    if (text === null) return key === 'usage' ? loadFormat1Usage(shape) : {};
+    const reading = readStored(text, shape, FROM_FORMAT_1[key]);
     if (reading.isNewer) {
         useStorageStore.setState({ status: 'newer' });
         return {};

@@ -1,4 +1,5 @@
 import { INITIAL_EQ } from '../../rules/eq';
+import { INITIAL_USAGE } from '../../rules/headphones/slots';
 import { INITIAL_LIBRARY } from '../../rules/library';
 import { INITIAL_SCENES } from '../../rules/scenes';
 import { INITIAL_SETTINGS } from '../../rules/settings';
@@ -9,14 +10,16 @@ import { useGrantStore } from '../useGrantStore';
 import { useHeadphoneStore } from '../useHeadphoneStore';
 import { useSceneStore } from '../useSceneStore';
 import { useSettingsStore } from '../useSettingsStore';
+import { useUsageStore } from '../useUsageStore';
 import { useStorageStore } from './useStorageStore';
 
 /** The stores that only the user changes. */
 export const CHOICE_STORES = [useHeadphoneStore, useEqStore, useSceneStore, useSettingsStore];
-const STORES = [...CHOICE_STORES, useGrantStore];
+const STORES = [...CHOICE_STORES, useGrantStore, useUsageStore];
 
 export const readUserData = (): UserData => ({
     library: useHeadphoneStore.getState(),
+    usage: useUsageStore.getState(),
     eq: useEqStore.getState(),
     scenes: useSceneStore.getState(),
     grants: useGrantStore.getState(),
@@ -29,6 +32,8 @@ export const loadUserData = async (): Promise<boolean> => {
     await Promise.all(STORES.map((store) => store.persist.rehydrate()));
     if (useStorageStore.getState().status !== 'loading') return false;
     useStorageStore.setState({ status: 'ready' });
+    // Saved first, because format 1 kept it in the headphones' key, which the next edit writes over.
+    useUsageStore.setState({});
     // Saving what was rescued keeps the same damage from being reported at every start.
     if (useStorageStore.getState().hasSetAside)
         STORES.forEach(({ setState }) => (setState as (change: object) => void)({}));
@@ -38,6 +43,7 @@ export const loadUserData = async (): Promise<boolean> => {
 /** Everything but the entitlement. */
 export const clearUserData = async (): Promise<void> => {
     useHeadphoneStore.setState(INITIAL_LIBRARY);
+    useUsageStore.setState(INITIAL_USAGE);
     useEqStore.setState(INITIAL_EQ);
     useSceneStore.setState(INITIAL_SCENES);
     useSettingsStore.setState(INITIAL_SETTINGS);
