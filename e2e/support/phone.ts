@@ -51,6 +51,7 @@ const setSwitch = (page: Page, name: string, isOn: boolean) =>
 export const connectBluetooth = (page: Page, name: string) =>
     fillAndPress(page, WORDS.deviceName, name, WORDS.connect.bluetooth);
 export const connectUsb = (page: Page, name: string) => fillAndPress(page, WORDS.deviceName, name, WORDS.connect.usb);
+export const connectCar = (page: Page, name: string) => fillAndPress(page, WORDS.deviceName, name, WORDS.connect.car);
 export const connectWired = (page: Page) => press(page, WORDS.connect.wired);
 export const useSpeaker = (page: Page) => press(page, WORDS.connect.speaker);
 
@@ -70,6 +71,8 @@ export const setVolume = (page: Page, volumeDb: number) =>
         }
     });
 
+/** A recent phone defaults to the basic engine. */
+export const setRecentPhone = (page: Page, isRecent = true) => setSwitch(page, WORDS.quirk.isRecent, isRecent);
 export const setOffline = (page: Page, isOffline = true) => setSwitch(page, WORDS.quirk.isOffline, isOffline);
 export const refusePermission = (page: Page, name: PermissionName, isRefused = true) =>
     setSwitch(page, WORDS.refuse[name], isRefused);

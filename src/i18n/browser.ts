@@ -21,6 +21,7 @@ export const BROWSER_STRINGS = {
         tile: 'Quick-settings tile',
         through: {
             bluetooth: 'Output: {{name}} (Bluetooth)',
+            car: 'Output: {{name}} (car)',
             usb: 'Output: {{name}} (USB)',
             wired: 'Output: headphone jack',
             speaker: 'Output: speaker',
@@ -30,6 +31,7 @@ export const BROWSER_STRINGS = {
         nameMissing: 'Type the name of the device first.',
         connect: {
             bluetooth: 'Connect Bluetooth',
+            car: 'Connect a car',
             usb: 'Connect USB',
             wired: 'Connect wired',
             speaker: 'Use the speaker',
@@ -45,6 +47,7 @@ export const BROWSER_STRINGS = {
         faults: 'What the phone does',
         refuse: { bluetooth: 'Refuse Bluetooth permission', notifications: 'Refuse notifications' },
         quirk: {
+            isRecent: 'Run Android 15 (basic engine)',
             refusesGlobalEffect: 'Refuse the global effect',
             isPlayerUnannounced: 'Player announces no session',
             isOffline: 'Offline',

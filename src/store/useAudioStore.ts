@@ -37,6 +37,7 @@ const UNREPORTED: AudioSnapshot = {
     isComparing: false,
     withheldDb: 0,
     planProblem: null,
+    fitKeys: {},
 };
 
 /** Keeps the fields that did not change, so that a report re-renders only what it changes. */

@@ -35,6 +35,8 @@ export interface AudioSnapshot {
     /** Attenuation kept from an earlier sound, so that an automatic change is no louder; 0 or less. */
     withheldDb: number;
     planProblem: PlanProblem | null;
+    /** By owner, the keys of the tables that the service holds and has saved. */
+    fitKeys: Record<string, string>;
 }
 
 /** Real output peaks, which only the browser can see. */
@@ -53,7 +55,7 @@ export interface AudioService {
     sendPlan: (plan: Plan, cause: PlanCause) => Promise<void>;
     setEnabled: (isEnabled: boolean) => Promise<void>;
     setCompatMode: (isOn: boolean) => Promise<void>;
-    /** Plays this in place of the plan's sound until it is cleared, the route changes or the app leaves the front. */
+    /** Plays this in place of the plan's sound until that or the route changes, or the app leaves the front. */
     compare: (sound: Sound | null) => Promise<void>;
     /** Closes the question without dismissing the output. */
     clearPendingRoute: () => Promise<void>;

@@ -19,8 +19,11 @@ export interface Route {
     name: string | null;
     /** False for cars and loudspeakers, and for Bluetooth without its permission. */
     mayAsk: boolean;
+    /** A car or a loudspeaker. It is treated like the phone's speaker unless a headphone is linked to it or picked. */
+    isLoudspeaker?: boolean;
 }
 
+/** One link of a headphone, which may have several. */
 export interface PlanOutput {
     headphoneId: string;
     key: string | null;
@@ -64,6 +67,13 @@ export interface PlanStrings {
     tileOn: string;
     tileOff: string;
     unknownApp: string;
+    // A stored plan may lack the rest.
+    /** Stands for the profile while a known headphone's automatic switching is off. */
+    noCorrection?: string;
+    /** The notification's text while something plays that no effect reaches. */
+    playingUncorrected?: string;
+    noControl?: string;
+    noEffect?: string;
 }
 
 export interface PlanWording {
@@ -86,6 +96,8 @@ export interface Plan extends PlanRules {
     version: typeof PLAN_VERSION;
     /** By headphone id or `UNCORRECTED`. An owner left out keeps the tables that the service holds. */
     sounds: Record<string, SoundTable[]>;
+    /** By owner, says what its tables were fitted from. The service keeps each key with its tables, unread. */
+    fitKeys?: Record<string, string>;
 }
 
 /** Counts the starts and ends of scene triggers that come with an output. The service stores it. */
@@ -112,7 +124,10 @@ export interface Choice {
     /** Null means bypass. */
     owner: string | null;
     toneIndex: number;
+    /** The headphone whose correction applies. */
     output: PlanOutput | null;
+    /** The headphone on this output, even if its automatic switching is off. */
+    knownHeadphoneId: string | null;
     scene: SceneId;
     sceneCause: SceneCause;
     loudnessStep: number;

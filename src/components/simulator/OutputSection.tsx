@@ -15,7 +15,7 @@ import { ButtonRow } from './ButtonRow';
 import { useBrowserText } from './useBrowserText';
 import { usePhoneState } from './usePhoneState';
 
-const KINDS: Device['kind'][] = ['bluetooth', 'usb', 'wired', 'speaker'];
+const KINDS: Device['kind'][] = ['bluetooth', 'usb', 'car', 'wired', 'speaker'];
 const VOLUME_RANGE = { min: MIN_VOLUME_DB, max: 0, step: 1 };
 
 const handleVolume = (volumeDb: number): void => phoneState.set({ volumeDb });

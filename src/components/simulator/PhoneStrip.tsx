@@ -15,6 +15,7 @@ import { usePhoneTime } from './usePhoneTime';
 
 const OUTPUT_ICONS: Record<Device['kind'], GlyphName> = {
     bluetooth: 'bluetooth',
+    car: 'bluetooth',
     usb: 'hardware-chip-outline',
     wired: 'headset-outline',
     speaker: 'volume-medium-outline',

@@ -3,7 +3,7 @@ import { UNCORRECTED } from '../../types/plan';
 import type { Choice, Conditions, PlanPeriod, PlanOutput, PlanRules, Route, SceneCause } from '../../types/plan';
 import type { SceneId } from '../../types/sound';
 import { DAY_MS, MINUTE_MS } from '../../utils/time';
-import { isHeadphoneRoute, isLinkedByName } from '../routes';
+import { isLinkedByName } from '../routes';
 
 export const DAY_MINUTES = DAY_MS / MINUTE_MS;
 
@@ -47,30 +47,32 @@ export const lookUp = (rules: PlanRules, conditions: Conditions): Choice => {
     const { route, nowMs, connection, volumeDb } = conditions;
     const { eras, strings } = rules;
     const period = eras.find(({ untilMs }) => untilMs === null || nowMs < untilMs) ?? eras[eras.length - 1];
-    const isHeadphone = isHeadphoneRoute(route);
+    const isLinkable = route.kind !== 'speaker' && route.kind !== 'other';
 
     const pickedId = period.pick?.connection === connection ? period.pick.headphoneId : null;
     const picked = period.outputs.find(({ headphoneId }) => headphoneId === pickedId);
-    const linked = linkedOutput(period, route);
-    const output = isHeadphone ? (picked ?? (linked?.isAuto ? linked : null)) : null;
+    const known = (isLinkable && (picked ?? linkedOutput(period, route))) || null;
+    const output = picked || known?.isAuto ? known : null;
+    const isSpeaker = route.kind === 'speaker' || (route.isLoudspeaker === true && !known);
 
-    const triggerKey = output?.scene ? `${output.headphoneId}/${output.scene}` : null;
+    const triggerKey = known?.scene ? `${known.headphoneId}/${known.scene}` : null;
     const { key: lastKey, count } = conditions.trigger;
     const trigger = { key: triggerKey, count: triggerKey === lastKey ? count : count + 1 };
-    const [scene, sceneCause] = chooseScene(period, conditions, output, trigger.count);
+    const [scene, sceneCause] = chooseScene(period, conditions, known, trigger.count);
 
-    const hasEq = isHeadphone || (route.kind === 'speaker' && rules.hasSpeakerEq);
-    const profile = output?.label ?? (route.kind === 'speaker' ? strings.speaker : strings.unknownOutput);
-    const isUnknown = isHeadphone && !picked && !linked;
+    const hasEq = isSpeaker ? rules.hasSpeakerEq : isLinkable;
+    const uncorrected = isSpeaker ? strings.speaker : ((known && strings.noCorrection) ?? strings.unknownOutput);
+    const profile = output?.label ?? uncorrected;
     return {
         owner: output?.headphoneId ?? (hasEq ? UNCORRECTED : null),
         toneIndex: period.toneIndex,
         output,
+        knownHeadphoneId: known?.headphoneId ?? null,
         scene,
         sceneCause,
         loudnessStep: rules.loudnessVolumesDb.filter((stepDb) => volumeDb <= stepDb).length,
         trigger,
-        shouldAsk: isUnknown && route.mayAsk && route.key !== null && !rules.silentKeys.includes(route.key),
+        shouldAsk: !known && route.mayAsk && route.key !== null && !rules.silentKeys.includes(route.key),
         statusText: strings.discreetText ?? `${profile} · ${strings.scenes[scene]}`,
     };
 };

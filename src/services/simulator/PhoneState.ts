@@ -26,6 +26,8 @@ const settingsSchema = z.object({
     clockOffsetMs: z.int().catch(0),
     bluetooth: permission,
     notifications: permission,
+    /** Android 15 or later, where the basic engine is the default. */
+    isRecent: flag,
     refusesGlobalEffect: flag,
     isPlayerUnannounced: flag,
     isOffline: flag,

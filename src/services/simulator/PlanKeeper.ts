@@ -1,5 +1,5 @@
 import { readPlan } from './planSchema';
-import { mergePlan } from './planSounds';
+import { mergePlan, savedFitKeys } from './planSounds';
 import type { PlanCause, PlanProblem } from '../../types/audio';
 import type { Plan } from '../../types/plan';
 import type { TextStorage } from './ports';
@@ -9,12 +9,18 @@ import { StoredJson } from './StoredJson';
 export class PlanKeeper {
     plan: Plan | null = null;
     problem: PlanProblem | null = null;
+    private saved: Plan | null;
     private readonly stored: StoredJson;
 
     constructor(storage: TextStorage) {
         this.stored = new StoredJson(storage, 'simulated-phone/plan');
         const document = this.stored.read();
         if (document !== undefined) ({ plan: this.plan, problem: this.problem } = readPlan(document));
+        this.saved = this.plan;
+    }
+
+    get fitKeys(): Record<string, string> {
+        return savedFitKeys(this.plan, this.saved);
     }
 
     /** Returns the problem with this document, if any. A plan that could not be saved is still in force. */
@@ -24,11 +30,12 @@ export class PlanKeeper {
         this.plan = mergePlan(this.plan, plan);
         // A slide saves nothing, so it cannot make up for a failed save.
         if (cause === 'slide') return null;
-        return (this.problem = this.stored.write(this.plan) ? null : 'unsaved');
+        if (this.stored.write(this.plan)) this.saved = this.plan;
+        return (this.problem = this.saved === this.plan ? null : 'unsaved');
     }
 
     erase(): void {
-        this.plan = null;
+        this.plan = this.saved = null;
         this.problem = null;
         this.stored.write(undefined);
     }

@@ -10,7 +10,7 @@ const FNV_OFFSET = 0xcbf29ce484222325n;
 const FNV_PRIME = 0x100000001b3n;
 
 export const deviceSchema = z.union([
-    z.object({ kind: z.enum(['bluetooth', 'usb']), name: z.string().min(1).max(MAX_NAME_LENGTH) }),
+    z.object({ kind: z.enum(['bluetooth', 'car', 'usb']), name: z.string().min(1).max(MAX_NAME_LENGTH) }),
     z.object({ kind: z.enum(['wired', 'speaker']) }),
 ]);
 
@@ -27,18 +27,21 @@ const addressOf = (name: string): string =>
         .padStart(ADDRESS_BITS / 4, '0')
         .replace(/..(?!$)/g, '$&:');
 
-/** What Android would report. It hides a Bluetooth address from an app without the permission. */
+/** What Android would report. It hides a Bluetooth device's address and class from an app without the permission. */
 export const routeOf = (device: Device, hasBluetoothPermission: boolean): Route => {
     switch (device.kind) {
         case 'bluetooth':
-            return hasBluetoothPermission
-                ? { ...device, key: `bluetooth:${addressOf(device.name)}`, mayAsk: true }
-                : { ...device, key: `name:${device.name}`, mayAsk: false };
+        case 'car': {
+            const { name } = device;
+            const key = hasBluetoothPermission ? `bluetooth:${addressOf(name)}` : `name:${name}`;
+            const isLoudspeaker = hasBluetoothPermission && device.kind === 'car';
+            return { kind: 'bluetooth', key, name, mayAsk: hasBluetoothPermission && !isLoudspeaker, isLoudspeaker };
+        }
         case 'usb':
-            return { ...device, key: `usb:${device.name}`, mayAsk: true };
+            return { kind: 'usb', key: `usb:${device.name}`, name: device.name, mayAsk: true, isLoudspeaker: false };
         case 'wired':
-            return { kind: 'wired', key: 'wired', name: null, mayAsk: true };
+            return { kind: 'wired', key: 'wired', name: null, mayAsk: true, isLoudspeaker: false };
         case 'speaker':
-            return { kind: 'speaker', key: null, name: null, mayAsk: false };
+            return { kind: 'speaker', key: null, name: null, mayAsk: false, isLoudspeaker: false };
     }
 };

@@ -96,6 +96,10 @@ const strings = z.object({
     tileOn: z.string(),
     tileOff: z.string(),
     unknownApp: z.string(),
+    noCorrection: z.string().optional(),
+    playingUncorrected: z.string().optional(),
+    noControl: z.string().optional(),
+    noEffect: z.string().optional(),
 });
 
 const planSchema: z.ZodType<Plan> = z.object({
@@ -106,6 +110,7 @@ const planSchema: z.ZodType<Plan> = z.object({
     loudnessVolumesDb: z.array(z.number()),
     strings,
     sounds: z.record(z.string(), z.array(table).min(1)),
+    fitKeys: z.record(z.string(), z.string()).optional(),
 });
 
 const newerSchema = z.object({ version: z.number().gt(PLAN_VERSION) });
