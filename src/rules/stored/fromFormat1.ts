@@ -34,4 +34,6 @@ const usageFromFormat1 = ({ headphones }: Fields): Fields => ({
 export const FROM_FORMAT_1: Partial<Record<string, (state: Fields) => Fields>> = {
     headphones: libraryFromFormat1,
     usage: usageFromFormat1,
+    grants: (grants) => ({ clock_seen_at: null, ...grants }),
+    settings: (settings) => ({ has_seen_quieter_note: false, ...settings }),
 };
