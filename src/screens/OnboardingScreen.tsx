@@ -14,6 +14,7 @@ import { useSettingsStore } from '../store/useSettingsStore';
 export const OnboardingScreen = (): ReactElement => {
     const { t } = useTranslation();
     const finishOnboarding = useSettingsStore((store) => store.finishOnboarding);
+    const askForAll = usePermissionStore((store) => store.askForAll);
     const hasAny = usePermissionStore((store) => PERMISSION_NAMES.some((name) => store[name] === 'granted'));
     return (
         <PageFrame>
@@ -30,10 +31,11 @@ export const OnboardingScreen = (): ReactElement => {
                 ))}
             </RowGroup>
             <PillButton
-                label={t(hasAny ? 'onboarding.start' : 'onboarding.skip')}
-                onPress={finishOnboarding}
+                label={t(hasAny ? 'onboarding.start' : 'onboarding.allowAll')}
+                onPress={hasAny ? finishOnboarding : () => askForAll().then(finishOnboarding)}
                 style={styles.finish}
             />
+            {!hasAny && <PillButton kind="tonal" label={t('onboarding.skip')} onPress={finishOnboarding} />}
         </PageFrame>
     );
 };

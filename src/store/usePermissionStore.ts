@@ -10,6 +10,8 @@ interface PermissionStore extends Record<PermissionName, PermissionState> {
     refresh: () => Promise<void>;
     /** Asks, or opens the system settings once Android no longer will. */
     grant: (name: PermissionName) => Promise<void>;
+    /** One prompt after the other, for those that Android will still ask about. */
+    askForAll: () => Promise<void>;
     openAppSettings: () => Promise<void>;
 }
 
@@ -29,5 +31,8 @@ export const usePermissionStore = create<PermissionStore>()((set, get) => ({
         set({ [name]: await permissionService.request(name) });
         // The Bluetooth permission reveals the present device's address.
         await useAudioStore.getState().refresh();
+    },
+    askForAll: async () => {
+        for (const name of PERMISSION_NAMES) if (get()[name] === 'denied') await get().grant(name);
     },
 }));

@@ -1,4 +1,3 @@
-import type { HeadroomVerdict } from '../../rules/headroomVerdict';
 import { GRADIENTS } from '../../theme/colors';
 import type { Gradient } from '../../theme/colors';
 import type { HeadphoneType } from '../../types/catalogue';
@@ -32,10 +31,4 @@ export const TYPE_ICONS: Record<HeadphoneType, GlyphName> = {
 export const PERMISSION_ICONS: Record<PermissionName, GlyphName> = {
     bluetooth: 'bluetooth',
     notifications: 'notifications-outline',
-};
-
-export const HEADROOM_ICONS: Record<HeadroomVerdict['kind'], GlyphName> = {
-    untouched: 'shield-checkmark-outline',
-    turnedDown: 'shield-checkmark-outline',
-    atRisk: 'warning-outline',
 };

@@ -2,11 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useHeadroom } from '../../hooks/useHeadroom';
-import { headroomVerdict } from '../../rules/headroomVerdict';
 import { useEqStore } from '../../store/useEqStore';
 import { formatAmount, formatGain, formatHz, formatPeak } from '../../utils/format';
-import { ListRow } from '../rows/ListRow';
-import { HEADROOM_ICONS } from '../controls/icons';
+import { HeadroomVerdictRow } from './HeadroomVerdictRow';
 import { PeakMeter } from './PeakMeter';
 import { ReadoutRow } from '../rows/ReadoutRow';
 import { RowGroup } from '../rows/RowGroup';
@@ -17,11 +15,10 @@ export const HeadroomCard = (): ReactElement => {
     const hasLimiter = useEqStore((store) => store.limiter);
     const change = useEqStore((store) => store.change);
     const headroom = useHeadroom();
-    const { preampDb, peak, reserveDb, ceilingDb, loudPeakDb } = headroom;
-    const { kind, totalDb } = headroomVerdict(headroom);
+    const { kind, preampDb, peak, reserveDb, ceilingDb, loudPeakDb } = headroom;
     return (
         <RowGroup label={t('headroom.title')}>
-            <ListRow icon={HEADROOM_ICONS[kind]} title={t(`headroom.${kind}`, { db: formatAmount(totalDb) })} />
+            <HeadroomVerdictRow verdict={headroom} />
             <ReadoutRow
                 label={t('headroom.preamp')}
                 value={formatGain(preampDb)}
@@ -36,7 +33,7 @@ export const HeadroomCard = (): ReactElement => {
             />
             <ReadoutRow
                 label={t('headroom.reserve')}
-                value={formatGain(-reserveDb)}
+                value={formatAmount(reserveDb)}
                 reason={
                     ceilingDb === null
                         ? t('headroom.reserveOff')

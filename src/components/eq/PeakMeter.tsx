@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useMeter } from '../../hooks/useMeter';
-import { meterShare } from '../../rules/headroomVerdict';
+import { isSilence, meterShare } from '../../rules/headroomVerdict';
 import { usePalette } from '../../theme/paperTheme';
 import { formatPeak } from '../../utils/format';
 import { ReadoutRow } from '../rows/ReadoutRow';
@@ -27,7 +27,7 @@ export const PeakMeter = ({ calculatedPeakDb, isAtRisk }: PeakMeterProps): React
         <ReadoutRow
             name={t('headroom.meter')}
             label={t(reading ? 'headroom.live' : 'headroom.calculated')}
-            value={formatPeak(peakDb)}
+            value={isSilence(peakDb) ? t('headroom.silence') : formatPeak(peakDb)}
             reason={reading ? liveReason : calculatedReason}
         >
             <View style={[styles.track, { backgroundColor: palette.tintOutline }]}>

@@ -1,6 +1,7 @@
 export const HEADROOM_STRINGS = {
     headroom: {
         title: 'Headroom',
+        notApplied: 'Preamp and limiter are not applied now',
         turnedDown: 'Turned down {{db}} to prevent distortion',
         untouched: 'Full volume: nothing is boosted',
         atRisk: 'Loud music may distort: the limiter is off',
@@ -24,6 +25,7 @@ export const HEADROOM_STRINGS = {
         calculatedWhy: 'For loud music. It is calculated, because the app never listens.',
         calculatedIdle: 'For loud music. Play something to see real peaks.',
         live: 'Output peak',
+        silence: 'Silence',
         noClipping: 'No clipping',
         clipped: 'Clipped samples: {{samples}}',
     },

@@ -18,7 +18,7 @@ export const SETTINGS_STRINGS = {
         engineHints: {
             auto: 'The one known to suit this phone',
             basic: 'The safe choice, with less delay',
-            full: 'Finer bass. Some phones play it wrongly',
+            full: 'Cleaner bass and a closer fit, with more delay. Some phones play it wrongly',
         },
         engineRefused: 'This phone refused Full, so it uses Basic',
         speakerEq: 'EQ on the speaker',
