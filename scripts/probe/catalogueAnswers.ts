@@ -13,15 +13,15 @@ export const catalogueRequestSchema = z.discriminatedUnion('op', [
 
 export const catalogueAnswer = (request: z.infer<typeof catalogueRequestSchema>, catalogue: Catalogue): object => {
     switch (request.op) {
-        case 'search':
-            return { names: catalogue.search(request.text, null, MAX_NAMES).map(({ name }) => name) };
-        case 'suggest':
-            return { names: catalogue.suggest(request.device).map(({ name }) => name) };
-        case 'count':
-            return { models: catalogue.modelCount, measured: catalogue.measuredCount };
-        case 'model': {
-            const found = catalogue.search(request.name, null, MAX_NAMES).find(({ name }) => name === request.name);
-            return (found && catalogue.model(found.id)) ?? { error: `No model is named "${request.name}".` };
+        case 'search': {
+            const { models, isMatch } = catalogue.search(request.text, null, MAX_NAMES);
+            return { names: models.map(({ name }) => name), isMatch };
         }
+        case 'suggest':
+            return { names: catalogue.matchDevice(request.device).models.map(({ name }) => name) };
+        case 'count':
+            return { models: catalogue.names.length, measured: catalogue.measuredCount };
+        case 'model':
+            return catalogue.model(request.name) ?? { error: `No model is named "${request.name}".` };
     }
 };

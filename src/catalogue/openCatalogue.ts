@@ -3,6 +3,7 @@ import type { Catalogue, CurvePoint, HeadphoneModel, ModelSummary } from '../typ
 import { ASSET_FORMAT, type CatalogueAsset, type Origin } from './asset';
 import { CURVE_HZ, unpackFigures } from './figures';
 import { suggestModels } from './matching/suggest';
+import { productKey } from './products';
 import { searchModels } from './search';
 import { levelTarget, roundDb } from './target';
 import { compareText } from './words';
@@ -41,7 +42,7 @@ export const openCatalogue = (asset: CatalogueAsset): Catalogue => {
     const summariseAll = (models: number[]): ModelSummary[] => models.map((model) => summarise(asset, model));
     return {
         isStarter: asset.isStarter,
-        modelCount: names.length,
+        names,
         measuredCount: asset.measuredCount,
         sources: [...new Set(asset.origins.map(({ source }) => source))].sort((a, b) =>
             compareText(a.toLowerCase(), b.toLowerCase()),
@@ -49,13 +50,30 @@ export const openCatalogue = (asset: CatalogueAsset): Catalogue => {
         search: (text, type, limit) => {
             const isWanted = (model: number): boolean => type === null || originOf(asset, model).type === type;
             const query = text.trim();
-            return summariseAll(
+            const models = summariseAll(
                 query === ''
                     ? asset.byName.filter(isWanted).slice(0, limit)
                     : searchModels(index, names.length, query, isWanted, limit),
             );
+            return { models, isMatch: models.length > 0, isOtherType: false };
         },
         suggest: (deviceName) => summariseAll(suggestModels(index, names, deviceName)),
+        matchDevice: (deviceName) => {
+            const models = summariseAll(suggestModels(index, names, deviceName));
+            return { models, isMatch: models.length > 0 };
+        },
+        versions: (name) => {
+            const key = productKey(name);
+            return names.flatMap((each, model) =>
+                productKey(each) === key
+                    ? {
+                          ...summarise(asset, model),
+                          rig: '',
+                          target_name: asset.targets[originOf(asset, model).target].name,
+                      }
+                    : [],
+            );
+        },
         model: (id) => {
             const model = names.indexOf(id);
             return model < 0 ? null : decode(asset, model);

@@ -25,7 +25,7 @@ const catalogue = catalogueOf([
     'Samsung Galaxy Buds Plus',
 ]);
 const names = (text: string, type: any = null, limit = 50) =>
-    catalogue.search(text, type, limit).map(({ name }) => name);
+    catalogue.search(text, type, limit).models.map(({ name }) => name);
 
 test.each([
     ['HD 600', HD_600],

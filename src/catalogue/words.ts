@@ -7,7 +7,7 @@ const ACCENTS_AND_TRADE_MARKS = /[\u0300-\u036f™]/g;
 const WORD = /[a-z]+|[0-9]+|[\u0370-\u1fff\u3040-\ud7ff]+|\+/g;
 
 /** Lower-case words without accents or punctuation: "WH-1000XM4" gives wh, 1000, xm, 4. */
-const splitWords = (text: string): string[] => {
+export const splitWords = (text: string): string[] => {
     const folded = text
         .normalize('NFD')
         .replace(ACCENTS_AND_TRADE_MARKS, '')

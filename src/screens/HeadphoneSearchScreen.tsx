@@ -37,7 +37,7 @@ export const HeadphoneSearchScreen = ({
     const [text, setText] = useState('');
     const [type, setType] = useState<HeadphoneType | null>(null);
     const query = useDebounced(text, DEBOUNCE_MS).trim();
-    const results = useMemo(() => catalogue?.search(query, type, RESULT_LIMIT), [catalogue, query, type]);
+    const results = useMemo(() => catalogue?.search(query, type, RESULT_LIMIT).models, [catalogue, query, type]);
 
     const list = useRef<FlashListRef<ModelSummary>>(null);
     // A new search starts at its best match.
@@ -56,7 +56,7 @@ export const HeadphoneSearchScreen = ({
                 {catalogue?.isStarter && (
                     <StatusStrip
                         icon="information-circle"
-                        message={t('search.starter', { models: catalogue.modelCount })}
+                        message={t('search.starter', { models: catalogue.names.length })}
                     />
                 )}
                 {catalogue === undefined && <Waiting label={t('search.loading')} />}

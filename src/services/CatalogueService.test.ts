@@ -11,7 +11,7 @@ test('nothing is read until asked for, a failed load is tried again, and a good 
     await expect(service.load()).rejects.toThrow('unreadable');
 
     const [catalogue, again] = await Promise.all([service.load(), service.load()]);
-    expect(catalogue.search('hd600', null, 1)[0].name).toBe('Sennheiser HD 600');
+    expect(catalogue.search('hd600', null, 1).models[0].name).toBe('Sennheiser HD 600');
     expect(again).toBe(catalogue);
     expect(importAsset).toHaveBeenCalledTimes(2);
 });

@@ -27,15 +27,39 @@ export interface HeadphoneModel extends ModelSummary {
     target_name: string;
 }
 
+/** One measurement of a product: a mode, pad, tip or sample, by one measurer. */
+export interface ModelVersion extends ModelSummary {
+    /** Empty where the measurer has only one. */
+    rig: string;
+    target_name: string;
+}
+
+export interface FoundModels {
+    /** Best first, one for each product: its recommended version, or the one that the words name. */
+    models: ModelSummary[];
+    /** False when nothing was found, or only other models that are near the one asked for. */
+    isMatch: boolean;
+}
+
+export interface SearchResult extends FoundModels {
+    /** The type asked for has none of these, so they are of the other types. */
+    isOtherType: boolean;
+}
+
 export interface Catalogue {
     /** The small committed set, in place of the full one. */
     isStarter: boolean;
-    modelCount: number;
+    /** Every catalogue name. A name is also the id of its best measurement. */
+    names: string[];
+    /** How many of the names have a published curve. */
     measuredCount: number;
     sources: string[];
-    /** Best first. Empty text lists models by name. */
-    search: (text: string, type: HeadphoneType | null, limit: number) => ModelSummary[];
+    /** Empty text lists the popular models first. */
+    search: (text: string, type: HeadphoneType | null, limit: number) => SearchResult;
     /** At most five models for a device name, and none when nothing fits. */
+    matchDevice: (deviceName: string) => FoundModels;
     suggest: (deviceName: string) => ModelSummary[];
+    /** Every version of the product that has this catalogue name, the recommended one first. */
+    versions: (name: string) => ModelVersion[];
     model: (id: string) => HeadphoneModel | null;
 }

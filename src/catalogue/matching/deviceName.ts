@@ -31,9 +31,13 @@ const DOUBTFUL_ENDING = /(?:[([].*|\s[-–—/|]\s.*|#\d+|[-_ ](?:(?=[a-f]*\d)[0
 // Some makers put the model's code in brackets after its trade name.
 const BRACKETED_CODE = /\(([a-z]+-[a-z]*\d[^)]*)\)/i;
 
+/** A device's name without its link prefix, owner, address and serial: what a person would type to find it. */
+export const cleanDeviceName = (deviceName: string): string =>
+    NOISE.reduce((name, noise) => name.replace(noise, ' ').trim(), deviceName.slice(0, MAX_NAME_LENGTH));
+
 /** The ways to read a device name as the words of a model's: the whole of it first, then the likely parts. */
 export const readDeviceName = (deviceName: string): string[][] => {
-    const whole = NOISE.reduce((name, noise) => name.replace(noise, ' ').trim(), deviceName.slice(0, MAX_NAME_LENGTH));
+    const whole = cleanDeviceName(deviceName);
     const readings = new Set([whole, whole.replace(DOUBTFUL_ENDING, ''), BRACKETED_CODE.exec(whole)?.[1] ?? whole]);
     return [...readings].map((reading) => unifyWords(splitTypedWords(reading)));
 };

@@ -31,7 +31,7 @@ const catalogue = catalogueOf([
     'Google Pixel USB-C Earbuds',
     'Microsoft Xbox Wireless Headset',
 ]);
-const names = (device: string) => catalogue.suggest(device).map(({ name }) => name);
+const names = (device: string) => catalogue.matchDevice(device).models.map(({ name }) => name);
 
 test.each([
     ['a link prefix', 'LE_WH-1000XM4', XM4],

@@ -13,5 +13,12 @@ export const SEARCH_STRINGS = {
         useFlat: 'Use flat correction',
         unnamed: 'My headphones',
         estimated: 'estimated curve',
+        different: 'Different models with similar names',
+    },
+    versions: {
+        title: 'Version',
+        plain: 'Standard',
+        recommended: 'recommended',
+        target: 'Target: {{name}}',
     },
 } as const;

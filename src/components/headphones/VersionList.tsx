@@ -1,0 +1,62 @@
+import { useMemo } from 'react';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { splitMode } from '../../catalogue/products';
+import { useCatalogue } from '../../hooks/useCatalogue';
+import type { HeadphoneModel } from '../../types/catalogue';
+import { joinFacts } from '../../utils/format';
+import { Glyph } from '../controls/Glyph';
+import { GroupLabel } from '../layout/GroupLabel';
+import { ListRow } from '../rows/ListRow';
+import { RowGroup } from '../rows/RowGroup';
+
+interface VersionListProps {
+    model: HeadphoneModel;
+    onChoose: (model: HeadphoneModel) => void;
+}
+
+/** Every measurement of the model's product. Draws nothing when there is no other to choose. */
+export const VersionList = ({ model, onChoose }: VersionListProps): ReactElement | null => {
+    const { t } = useTranslation();
+    const { value: catalogue } = useCatalogue();
+    const versions = useMemo(() => catalogue?.versions(model.name) ?? [], [catalogue, model.name]);
+    // A stored copy may be of a measurement that has since left the catalogue, and passed its id on.
+    const present = versions.find(
+        ({ id, source, type }) => id === model.id && source === model.source && type === model.type,
+    );
+    if (versions.every((version) => version === present)) return null;
+
+    const handleChoose = (id: string): void => {
+        const chosen = catalogue?.model(id);
+        if (chosen) onChoose(chosen);
+    };
+    return (
+        <>
+            <GroupLabel>{t('versions.title')}</GroupLabel>
+            <View role="radiogroup" aria-label={t('versions.title')}>
+                <RowGroup>
+                    {versions.map((version, position) => (
+                        <ListRow
+                            key={version.id}
+                            role="radio"
+                            aria-checked={version === present}
+                            title={splitMode(version.name).mode || t('versions.plain')}
+                            subtitle={joinFacts([
+                                version.source,
+                                version.rig,
+                                position === 0 && t('versions.recommended'),
+                                version.estimated && t('search.estimated'),
+                                version.target_name !== model.target_name &&
+                                    t('versions.target', { name: version.target_name }),
+                            ])}
+                            trailing={<Glyph name={version === present ? 'radio-button-on' : 'radio-button-off'} />}
+                            onPress={() => handleChoose(version.id)}
+                        />
+                    ))}
+                </RowGroup>
+            </View>
+        </>
+    );
+};
