@@ -1,5 +1,6 @@
 import { create } from 'zustand';
 
+import { NO_TRIGGERS } from '../rules/plan/lookUp';
 import { audioService } from '../services/AudioService';
 import { clockService } from '../services/ClockService';
 import type { AudioSnapshot } from '../types/audio';
@@ -29,7 +30,7 @@ const UNREPORTED: AudioSnapshot = {
     sampleRate: 48000,
     route: { kind: 'other', key: null, name: null, mayAsk: false },
     connection: 0,
-    trigger: { key: null, count: 0 },
+    trigger: NO_TRIGGERS,
     volumeDb: 0,
     sessions: [],
     isPlayingUntuned: false,

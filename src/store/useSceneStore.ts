@@ -2,7 +2,7 @@ import { create } from 'zustand';
 import { persist } from 'zustand/middleware';
 import { shallow } from 'zustand/shallow';
 
-import { INITIAL_SCENES, isSceneLocked } from '../rules/scenes';
+import { INITIAL_SCENES, isSceneLocked, withSchedule } from '../rules/scenes';
 import { SCENES_SHAPE } from '../rules/stored/scenesShape';
 import { clockService } from '../services/ClockService';
 import type { SceneState, Schedule } from '../types/scenes';
@@ -11,6 +11,7 @@ import { isoOf } from '../utils/time';
 import { storedAs } from './persistence/storage';
 import { byUser } from './plan/cause';
 import { currentAccess } from './useAccessStore';
+import { currentConditions } from './useAudioStore';
 import { usePlayingStore } from './usePlayingStore';
 
 interface SceneStore extends SceneState {
@@ -36,8 +37,9 @@ export const useSceneStore = create<SceneStore>()(
                 },
                 changeSchedule: (change) => {
                     const schedule = { ...get().schedule, ...change };
-                    // A new schedule is a trigger starting, so it ends an earlier choice's hold.
-                    if (!shallow(schedule, get().schedule)) edit({ schedule, hold: null });
+                    if (!shallow(schedule, get().schedule)) {
+                        edit(withSchedule(get(), schedule, currentAccess(), currentConditions()));
+                    }
                 },
             };
         },

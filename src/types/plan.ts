@@ -35,19 +35,24 @@ export interface PlanOutput {
     scene: SceneId | null;
 }
 
+export interface SceneRules {
+    /** Minutes after local midnight. */
+    night: { startMinute: number; endMinute: number } | null;
+    /** The user's latest choice, or Everyday while that is locked. */
+    ownScene: SceneId;
+    /** When that was chosen. It beats every trigger until one starts or ends, or a new schedule releases it. */
+    hold: { sinceMs: number; triggerCount: number; isReleased?: boolean } | null;
+}
+
 /** The rules in force until an unlock or a subscription ends. */
-export interface PlanPeriod {
+export interface PlanPeriod extends SceneRules {
+    /** Where an unlock ends the period, when that unlock began. A clock set back to before then skips the period. */
+    fromMs?: number | null;
     /** Null on the last period. */
     untilMs: number | null;
     /** Which of an owner's tables applies. */
     toneIndex: number;
     outputs: PlanOutput[];
-    /** Minutes after local midnight. */
-    night: { startMinute: number; endMinute: number } | null;
-    /** The user's latest choice, or Everyday while that is locked. */
-    ownScene: SceneId;
-    /** The own scene beats every trigger until one starts or ends. */
-    hold: { sinceMs: number; triggerCount: number } | null;
     /** A headphone picked by hand, which applies for the rest of that connection. */
     pick: { headphoneId: string; connection: number } | null;
 }
@@ -100,10 +105,16 @@ export interface Plan extends PlanRules {
     fitKeys?: Record<string, string>;
 }
 
-/** Counts the starts and ends of scene triggers that come with an output. The service stores it. */
+/** What the look-up has seen start and end. The service stores it. */
 export interface TriggerMemory {
+    /** `HEADPHONE/SCENE` while an output triggers a scene. */
     key: string | null;
+    /** Rises by one at each change of the key. */
     count: number;
+    /** By scene, the count at which an output last stopped triggering it. */
+    endCounts: Partial<Record<SceneId, number>>;
+    /** The latest end of an unlock in the present plan that has passed. Setting the clock back does not undo it. */
+    unlockEndedMs: number | null;
 }
 
 export interface Conditions {

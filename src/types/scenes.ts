@@ -9,6 +9,7 @@ export interface Schedule {
 export interface SceneState {
     /** The user's latest choice; a trigger may put another in its place. */
     scene_id: SceneId;
-    hold: { since: string; trigger_count: number } | null;
+    /** When it was chosen. A released choice no longer beats the triggers. */
+    hold: { since: string; trigger_count: number; released?: boolean } | null;
     schedule: Schedule;
 }

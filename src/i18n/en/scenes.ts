@@ -3,7 +3,7 @@ export const SCENE_STRINGS = {
         title: 'Scenes',
         names: { everyday: 'Everyday', commute: 'Commute', run: 'Run', night: 'Night' },
         hints: {
-            everyday: 'Your EQ alone',
+            everyday: 'Your correction and EQ',
             commute: 'More bass and presence',
             run: 'Punchy bass, clear vocals',
             night: 'Full and soft at low volume',

@@ -9,7 +9,7 @@ import { withDismissal } from '../headphones/links';
 import { withAutoSwitch, withHeadphoneChange, withoutHeadphone, withRunTrigger } from '../library';
 import { outlinePlan } from './planOutline';
 import { INITIAL_SCENES } from '../scenes';
-import { lookUp } from './lookUp';
+import { lookUp, NO_TRIGGERS } from './lookUp';
 import { engineInUse, INITIAL_SETTINGS } from '../settings';
 import { bluetooth, dataOf, DONGLE, libraryOf, LIFETIME, NOON_MS, SPEAKER, WIRED } from '../testing/records';
 
@@ -30,7 +30,7 @@ const choose = (data: Partial<UserData>, route: Route, changes: Partial<Conditio
         route,
         connection: 99,
         volumeDb: 0,
-        trigger: { key: null, count: 0 },
+        trigger: NO_TRIGGERS,
         ...changes,
     });
 

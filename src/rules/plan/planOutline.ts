@@ -1,12 +1,10 @@
 import { loudnessVolumesDb } from '../../dsp/curves/loudness';
 import { UNCORRECTED } from '../../types/plan';
 import type { PlanPeriod, PlanRules, PlanWording } from '../../types/plan';
-import type { Access } from '../../types/grants';
 import type { UserData } from '../../types/userData';
 import type { SceneId, SoundSettings } from '../../types/sound';
 import { accessAt, expiriesMs } from '../access';
-import { allowedScenes, isSceneLocked } from '../scenes';
-import { minuteOfDay } from '../schedule';
+import { allowedScenes, sceneRulesOf } from '../scenes';
 import { planOutputsOf, silentKeysOf } from './planOutputs';
 import { soundSettingsOf } from './soundSettings';
 
@@ -22,23 +20,6 @@ export interface PlanOutline {
     recipes: Map<string, Recipe[]>;
 }
 
-const periodOf = (
-    { library, usage, scenes }: UserData,
-    access: Access,
-    wording: PlanWording,
-): Omit<PlanPeriod, 'untilMs' | 'toneIndex'> => {
-    const { schedule, hold } = scenes;
-    return {
-        ...planOutputsOf({ library, usage }, access, wording),
-        night:
-            access.scenes && schedule.enabled
-                ? { startMinute: minuteOfDay(schedule.night_start), endMinute: minuteOfDay(schedule.night_end) }
-                : null,
-        ownScene: isSceneLocked(scenes.scene_id, access) ? 'everyday' : scenes.scene_id,
-        hold: hold && { sinceMs: Date.parse(hold.since), triggerCount: hold.trigger_count },
-    };
-};
-
 export const outlinePlan = (data: UserData, nowMs: number, wording: PlanWording): PlanOutline => {
     const { library, eq, grants, settings } = data;
     const endsMs = expiriesMs(grants, nowMs);
@@ -49,7 +30,7 @@ export const outlinePlan = (data: UserData, nowMs: number, wording: PlanWording)
 
     const eras = [nowMs, ...endsMs].map((startMs, index): PlanPeriod => {
         const access = accessAt(grants, startMs);
-        const period = periodOf(data, access, wording);
+        const period = { ...planOutputsOf(data, access, wording), ...sceneRulesOf(data.scenes, access) };
         // Access only shrinks from period to period, so a table serves until the settings change.
         const settingsKey = JSON.stringify(soundSettingsOf(null, eq, access));
         if (settingsKey !== lastSettingsKey) {

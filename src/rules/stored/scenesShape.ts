@@ -10,7 +10,7 @@ const time = z.string().refine((value) => parseTime(value) === value);
 
 export const SCENES_SHAPE: Shape<SceneState> = {
     scene_id: z.enum(SCENE_IDS),
-    hold: z.object({ since: timestamp, trigger_count: z.int() }).nullable(),
+    hold: z.object({ since: timestamp, trigger_count: z.int(), released: z.boolean().optional() }).nullable(),
     schedule: z
         .object({ night_start: time, night_end: time, enabled: z.boolean() })
         .refine(({ night_start, night_end }) => night_start !== night_end),

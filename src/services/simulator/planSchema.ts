@@ -10,7 +10,7 @@ import {
 } from '../../dsp/effect/engines';
 import type { PlanProblem } from '../../types/audio';
 import { PLAN_VERSION, type Plan } from '../../types/plan';
-import { DAY_MINUTES } from '../../rules/plan/lookUp';
+import { DAY_MINUTES } from '../../rules/plan/sceneChoice';
 import { SCENE_IDS } from '../../types/sound';
 
 const MAX_BANDS = 128;
@@ -73,12 +73,13 @@ const output = z.object({
 });
 
 const period = z.object({
+    fromMs: z.number().nullish(),
     untilMs: z.number().nullable(),
     toneIndex: count,
     outputs: z.array(output),
     night: z.object({ startMinute: minute, endMinute: minute }).nullable(),
     ownScene: sceneId,
-    hold: z.object({ sinceMs: z.number(), triggerCount: z.int() }).nullable(),
+    hold: z.object({ sinceMs: z.number(), triggerCount: z.int(), isReleased: z.boolean().optional() }).nullable(),
     pick: z.object({ headphoneId: z.string(), connection: z.int() }).nullable(),
 });
 
