@@ -1,3 +1,5 @@
+import fc from 'fast-check';
+
 import { BAND_CENTRES_HZ } from '../dsp/curves/bands';
 import type { EqState } from '../types/eq';
 import {
@@ -52,11 +54,36 @@ test('after a lapse, ten bands fold to the mean of those nearest to each of the 
     expect(sliderBands(FREE).map((band) => bands[band])).toEqual([3, 1, 2.5, -1.5, 7]);
 });
 
-test('the ten values survive a lapse until a band is moved', () => {
-    expect(allowedCurve(ZIGZAG, PRO).bands).toEqual([6, 0, 3, 4, -2, 1, 4, 2, -5, 7]);
-    const moved = curveWithBand(ZIGZAG, FREE, 9, 0);
-    expect(moved.is_five_band).toBe(true);
-    expect(sliderBands(FREE).map((band) => moved.bands[band])).toEqual([3, 1, 2.5, -1.5, 0]);
+test.each([
+    [1, 4, [7, 1, 4, 4, -2, 1, 4, 2, -5, 7]],
+    [3, 0.5, [6, 0, 3, 3.5, -2.5, 1, 4, 2, -5, 7]],
+    [5, 2.5, [6, 0, 3, 4, -2, 1, 4, 2, -5, 7]],
+    [7, 0, [6, 0, 3, 4, -2, 1, 4, 3.5, -3.5, 7]],
+    [9, 0, [6, 0, 3, 4, -2, 1, 4, 2, -5, 0]],
+    [3, 11, [6, 0, 3, 12, 9.5, 1, 4, 2, -5, 7]],
+])('after a lapse, band %d set to %d dB shifts its nearest bands and no others', (band, gainDb, ten) => {
+    const eq = { ...ZIGZAG, ...curveWithBand(ZIGZAG, FREE, band, gainDb) };
+    expect(allowedCurve(eq, PRO)).toMatchObject({ bands: ten, is_five_band: false });
+});
+
+test('after a lapse, each of the five lands where it is put, and the other four stay', () => {
+    const gain = fc.integer({ min: -24, max: 24 }).map((halves) => halves / 2);
+    const five = (eq: EqState) => sliderBands(FREE).map((band) => allowedCurve(eq, FREE).bands[band]);
+    fc.assert(
+        fc.property(fc.array(gain, { minLength: 10, maxLength: 10 }), fc.nat(9), gain, (bands, band, gainDb) => {
+            const eq = { ...ZIGZAG, bands };
+            expect(five({ ...eq, ...curveWithBand(eq, FREE, band, gainDb) })).toEqual(
+                five(eq).map((db, slider) => (sliderBands(FREE)[slider] === band ? gainDb : db)),
+            );
+        }),
+        { seed: 1, numRuns: 500 },
+    );
+});
+
+test('saving a preset after a lapse keeps the ten values', () => {
+    const saved = withSavedPreset(ZIGZAG, FREE, { id: 'mine', name: 'Mine', created_at: '' });
+    expect(allowedCurve(saved, FREE).bands).toEqual(allowedCurve(ZIGZAG, FREE).bands);
+    expect(allowedCurve(saved, PRO).bands).toEqual(ZIGZAG.bands);
 });
 
 test('a locked preset plays flat, and comes back with Pro', () => {
@@ -70,12 +97,17 @@ test('saving keeps the curve that is heard and selects it', () => {
     expect(saved.presets).toMatchObject([{ bands: ZIGZAG.bands, builtin: false }]);
 });
 
-test('deleting a preset never changes the sound', () => {
-    const four = ['a', 'b', 'c', 'd'].reduce(save, ZIGZAG);
-    for (const preset_id of ['a', 'd']) {
-        for (const deletedId of ['a', 'd']) {
-            const eq = { ...four, preset_id };
-            expect(allowedCurve(withoutPreset(eq, FREE, deletedId), FREE).bands).toEqual(allowedCurve(eq, FREE).bands);
-        }
-    }
+const FOUR_SAVED = ['a', 'b', 'c', 'd'].reduce(save, ZIGZAG);
+
+test.each(['a', 'd'])('deleting the chosen preset %s, locked or not, leaves the sound', (preset_id) => {
+    const eq = { ...FOUR_SAVED, preset_id };
+    expect(allowedCurve(withoutPreset(eq, FREE, preset_id), FREE)).toEqual({
+        ...allowedCurve(eq, FREE),
+        preset_id: null,
+    });
+});
+
+test.each(['rock', 'a', 'c'])('after a lapse, deleting another preset leaves %s chosen', (id) => {
+    const chosen = curveOfPreset(findPreset(FOUR_SAVED.presets, id)!);
+    expect(allowedCurve(withoutPreset({ ...FOUR_SAVED, ...chosen }, FREE, 'd'), PRO)).toEqual(chosen);
 });

@@ -1,5 +1,6 @@
 import {
     BAND_CENTRES_HZ,
+    bandsNearestTo,
     FIVE_BAND_INDICES,
     foldToFiveBands,
     snapBandGain,
@@ -35,23 +36,44 @@ export const INITIAL_EQ: EqState = {
 export const sliderBands = (access: Access): number[] =>
     access.bands10 ? BAND_CENTRES_HZ.map((_, band) => band) : FIVE_BAND_INDICES;
 
-const hasLockedPreset = ({ presets, preset_id }: EqState, access: Access): boolean => {
+/** The stored curve, or flat in place of a locked preset. */
+const unlockedCurve = ({ presets, preset_id, bands, is_five_band }: EqState, access: Access): ChosenCurve => {
     const preset = findPreset(presets, preset_id);
-    return preset !== undefined && isPresetLocked(preset, presets, access);
+    return preset && isPresetLocked(preset, presets, access)
+        ? curveOfPreset(FLAT_PRESET)
+        : { preset_id, bands, is_five_band };
 };
 
 /** The curve that is heard. What is locked stays stored, and comes back with Pro. */
 export const allowedCurve = (eq: EqState, access: Access): ChosenCurve => {
-    if (hasLockedPreset(eq, access)) return curveOfPreset(FLAT_PRESET);
-    const { preset_id, bands, is_five_band } = eq;
-    return access.bands10 || is_five_band
-        ? { preset_id, bands, is_five_band }
-        : { preset_id, bands: foldToFiveBands(bands), is_five_band: true };
+    const curve = unlockedCurve(eq, access);
+    return access.bands10 || curve.is_five_band
+        ? curve
+        : { ...curve, bands: foldToFiveBands(curve.bands), is_five_band: true };
 };
 
-export const curveWithBand = (eq: EqState, access: Access, band: number, gainDb: number): ChosenCurve => {
-    const moved = allowedCurve(eq, access).bands.map((db, each) => (each === band ? snapBandGain(gainDb) : db));
-    return { preset_id: null, bands: access.bands10 ? moved : spreadFiveBands(moved), is_five_band: !access.bands10 };
+/** Shifts the bands that one of the five stands for until it reads `gainDb`. */
+const shiftNearestBands = (ten: number[], band: number, gainDb: number): number[] => {
+    const shiftDb = gainDb - foldToFiveBands(ten)[band];
+    if (shiftDb === 0) return ten;
+    const nearest = bandsNearestTo(band);
+    const shifted = ten.map((db, each) => (nearest.includes(each) ? snapBandGain(db + shiftDb) : db));
+    // A band that has reached its end leaves the rest of the move to the others.
+    return shiftNearestBands(shifted, band, gainDb);
+};
+
+export const curveWithBand = (eq: EqState, access: Access, band: number, askedDb: number): ChosenCurve => {
+    const { bands, is_five_band } = unlockedCurve(eq, access);
+    const gainDb = snapBandGain(askedDb);
+    const moved = bands.map((db, each) => (each === band ? gainDb : db));
+    if (access.bands10) return { preset_id: null, bands: moved, is_five_band: false };
+    // Ten bands can lock while a finger is on one of the others.
+    if (!FIVE_BAND_INDICES.includes(band)) return { preset_id: null, bands, is_five_band };
+    return {
+        preset_id: null,
+        bands: is_five_band ? spreadFiveBands(moved) : shiftNearestBands(bands, band, gainDb),
+        is_five_band,
+    };
 };
 
 export const withSavedPreset = (
@@ -59,17 +81,14 @@ export const withSavedPreset = (
     access: Access,
     saved: Pick<Preset, 'id' | 'name' | 'created_at'>,
 ): EqState => {
-    const { bands, is_five_band } = allowedCurve(eq, access);
+    const { bands, is_five_band } = unlockedCurve(eq, access);
     const preset = { ...saved, builtin: false, pro: false, bands, is_five_band };
     return { ...eq, ...curveOfPreset(preset), presets: [...eq.presets, preset] };
 };
 
-/** The sound stays as it is, whichever preset goes. */
-export const withoutPreset = (eq: EqState, access: Access, id: string): EqState => {
-    const kept = { ...eq, ...(hasLockedPreset(eq, access) && curveOfPreset(FLAT_PRESET)) };
-    return {
-        ...kept,
-        preset_id: kept.preset_id === id ? null : kept.preset_id,
-        presets: eq.presets.filter((preset) => preset.id !== id),
-    };
-};
+/** Deleting the chosen preset leaves the sound as it is. Deleting another leaves the choice as it is. */
+export const withoutPreset = (eq: EqState, access: Access, id: string): EqState => ({
+    ...eq,
+    ...(eq.preset_id === id && { ...unlockedCurve(eq, access), preset_id: null }),
+    presets: eq.presets.filter((preset) => preset.id !== id),
+});

@@ -24,11 +24,15 @@ const nearestOfFive = (hz: number): number =>
         Math.abs(BAND_CENTRES_HZ[band] - hz) < Math.abs(BAND_CENTRES_HZ[best] - hz) ? band : best,
     );
 
+/** The ten-band indices that one of the five stands for, its own included. */
+export const bandsNearestTo = (band: number): number[] =>
+    BAND_CENTRES_HZ.flatMap((hz, other) => (nearestOfFive(hz) === band ? [other] : []));
+
 /** Each of the five takes the mean of the bands nearest to it in Hz, and the rest follow their curve. */
 export const foldToFiveBands = (ten: number[]): number[] => {
     const folded = [...ten];
     for (const band of FIVE_BAND_INDICES) {
-        const group = ten.filter((_, other) => nearestOfFive(BAND_CENTRES_HZ[other]) === band);
+        const group = bandsNearestTo(band).map((other) => ten[other]);
         folded[band] = snapBandGain(group.reduce((sum, db) => sum + db) / group.length);
     }
     return spreadFiveBands(folded);
