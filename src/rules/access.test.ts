@@ -1,5 +1,5 @@
 import { HOUR_MS, isoOf } from '../utils/time';
-import { accessAt, expiriesMs, FEATURES, NO_ENTITLEMENT, withUnlock } from './access';
+import { accessAt, expiriesMs, FEATURES, grantEnds, NO_ENTITLEMENT, withUnlock } from './access';
 import { FREE, LIFETIME, NOON_MS, onlyAllowing, PRO } from './testing/records';
 
 const NOTHING = { entitlement: NO_ENTITLEMENT, unlocks: [] };
@@ -36,4 +36,12 @@ test('coming expiries are listed once each, soonest first', () => {
     );
     expect(expiriesMs(grants, NOON_MS)).toEqual([NOON_MS + HOUR_MS, NOON_MS + HOUR_MS + 5]);
     expect(expiriesMs(grants, NOON_MS + HOUR_MS)).toEqual([NOON_MS + HOUR_MS + 5]);
+});
+
+test('an unlock cannot run long before its hour, and a plan can', () => {
+    const entitlement = { ...LIFETIME, kind: 'monthly' as const, expires_at: isoOf(NOON_MS + 5) };
+    expect(grantEnds(withUnlock({ entitlement, unlocks: [] }, 'bass', NOON_MS), NOON_MS)).toEqual([
+        { fromMs: null, untilMs: NOON_MS + 5 },
+        { fromMs: NOON_MS - 60_000, untilMs: NOON_MS + HOUR_MS },
+    ]);
 });

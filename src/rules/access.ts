@@ -1,5 +1,5 @@
-import type { Access, Entitlement, Feature, Grants } from '../types/grants';
-import { HOUR_MS, isoOf } from '../utils/time';
+import type { Access, Entitlement, Feature, Grants, StoredGrants } from '../types/grants';
+import { HOUR_MS, isoOf, MINUTE_MS } from '../utils/time';
 
 export const FEATURES: Feature[] = ['headphones', 'bands10', 'presets', 'bass', 'night', 'scenes'];
 
@@ -33,4 +33,26 @@ export const expiriesMs = ({ entitlement, unlocks }: Grants, nowMs: number): num
     const ends = [entitlement.expires_at, ...unlocks.map(({ until }) => until)];
     const coming = ends.flatMap((end) => (end !== null && Date.parse(end) > nowMs ? [Date.parse(end)] : []));
     return [...new Set(coming)].sort((a, b) => a - b);
+};
+
+/** Each coming end, with the earliest time at which the clock can truly stand while that grant runs. */
+export const grantEnds = (grants: Grants, nowMs: number): { fromMs: number | null; untilMs: number }[] =>
+    expiriesMs(grants, nowMs).map((untilMs) => ({
+        // The spare minute is for the network's small corrections of the clock.
+        fromMs: isPro(grants.entitlement, untilMs - 1) ? null : untilMs - HOUR_MS - MINUTE_MS,
+        untilMs,
+    }));
+
+/** What has ended is dropped, so that it cannot come back. A clock set back takes each unlock's end back with it. */
+export const withClockRead = ({ entitlement, unlocks, clock_seen_at }: StoredGrants, nowMs: number): StoredGrants => {
+    const latestMs = clock_seen_at === null ? nowMs : Math.max(nowMs, Date.parse(clock_seen_at));
+    const running = unlocks.flatMap(({ feature, until }) => {
+        const leftMs = Math.min(Date.parse(until) - latestMs, HOUR_MS);
+        return leftMs > 0 ? [{ feature, until: isoOf(nowMs + leftMs) }] : [];
+    });
+    return {
+        entitlement: isPro(entitlement, nowMs) ? entitlement : NO_ENTITLEMENT,
+        unlocks: running,
+        clock_seen_at: running.length > 0 ? isoOf(nowMs - (nowMs % MINUTE_MS)) : null,
+    };
 };

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-import { NO_ENTITLEMENT } from '../rules/access';
+import { isPro, NO_ENTITLEMENT } from '../rules/access';
 import type { Entitlement, PurchaseKind } from '../types/grants';
 import type { BillingService, Offer } from '../types/services';
 import { DAY_MS, isoOf } from '../utils/time';
@@ -35,7 +35,10 @@ class BillingStandIn implements BillingService {
 
     async getEntitlement(): Promise<Entitlement> {
         const entry = await AsyncStorage.getItem(LEDGER_KEY);
-        return entry === null ? NO_ENTITLEMENT : JSON.parse(entry);
+        const entitlement: Entitlement = entry === null ? NO_ENTITLEMENT : JSON.parse(entry);
+        if (!entitlement.pro || isPro(entitlement, clockService.nowMs())) return entitlement;
+        await this.lapse();
+        return NO_ENTITLEMENT;
     }
 
     /** What a refund or a cancellation does. */

@@ -1,9 +1,10 @@
 import { create } from 'zustand';
 import { shallow } from 'zustand/shallow';
 
-import { accessAt, expiriesMs, isPro } from '../rules/access';
+import { accessAt, expiriesMs, isPro, withClockRead } from '../rules/access';
 import { clockService } from '../services/ClockService';
 import type { Access } from '../types/grants';
+import { isSameJson } from '../utils/isSameJson';
 import { MINUTE_MS } from '../utils/time';
 import { useGrantStore } from './useGrantStore';
 
@@ -24,13 +25,19 @@ export const useAccessStore = create<AccessStore>()((set, get) => ({
     isPro: false,
     keepTime: () => {
         const nowMs = clockService.nowMs();
-        const grants = useGrantStore.getState();
+        const stored = useGrantStore.getState();
+        const grants = { ...stored, ...withClockRead(stored, nowMs) };
+        if (!isSameJson(grants, stored)) useGrantStore.setState(grants);
+
+        const before = get();
         const access = accessAt(grants, nowMs);
         set({
             nowMs,
-            access: shallow(access, get().access) ? get().access : access,
+            access: shallow(access, before.access) ? before.access : access,
             isPro: isPro(grants.entitlement, nowMs),
         });
+        // The store knows whether a plan was renewed, and keeps its own time.
+        if (before.isPro && !get().isPro) void grants.refreshEntitlement();
 
         const nextMs = Math.min(nowMs - (nowMs % MINUTE_MS) + MINUTE_MS, ...expiriesMs(grants, nowMs));
         clearTimeout(timer);

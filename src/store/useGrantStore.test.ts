@@ -1,4 +1,4 @@
-import { HOUR_MS } from '../utils/time';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../utils/time';
 import { appRig } from './testing/appRig';
 
 test('offline, nothing is bought or granted and the last entitlement stays', async () => {
@@ -36,4 +36,45 @@ test('an unlock ends on the second while the app stays open', async () => {
     expect(app.access().access.bass).toBe(true);
     await rig.pass(1000);
     expect(app.access().access.bass).toBe(false);
+});
+
+describe('setting the clock', () => {
+    const start = async () => {
+        const rig = appRig();
+        const moveClock = async (byMs: number) => {
+            rig.phoneState.set({ clockOffsetMs: rig.phoneState.state.clockOffsetMs + byMs });
+            await rig.pass();
+        };
+        return { rig, app: await rig.install(), moveClock };
+    };
+
+    test('back does not revive an unlock, even after a restart', async () => {
+        const { rig, app, moveClock } = await start();
+        await app.grants().watchVideo('bass');
+        await moveClock(61 * MINUTE_MS);
+        await moveClock(-30 * MINUTE_MS);
+        expect(app.access().access.bass).toBe(false);
+        expect((await rig.open()).access().access.bass).toBe(false);
+    });
+
+    test('back does not revive a trial', async () => {
+        const { rig, app, moveClock } = await start();
+        await app.grants().purchase('yearly');
+        await moveClock(4 * DAY_MS);
+        await moveClock(-3 * DAY_MS);
+        expect((await rig.open()).access().isPro).toBe(false);
+    });
+
+    test.each([30 * MINUTE_MS, 365 * DAY_MS])('back by %d ms leaves an unlock the time that it had', async (backMs) => {
+        const { rig, app, moveClock } = await start();
+        await app.grants().watchVideo('bass');
+        await moveClock(40 * MINUTE_MS);
+        rig.kill();
+        await moveClock(-backMs);
+        const reopened = await rig.open();
+        await moveClock(19 * MINUTE_MS);
+        expect(reopened.access().access.bass).toBe(true);
+        await moveClock(2 * MINUTE_MS);
+        expect(reopened.access().access.bass).toBe(false);
+    });
 });

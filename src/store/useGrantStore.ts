@@ -7,11 +7,11 @@ import { adService } from '../services/AdService';
 import { billingService } from '../services/BillingService';
 import { clockService } from '../services/ClockService';
 import { networkService } from '../services/NetworkService';
-import type { Entitlement, Feature, Grants, PurchaseKind } from '../types/grants';
+import type { Entitlement, Feature, PurchaseKind, StoredGrants } from '../types/grants';
 import type { Offer, RewardResult } from '../types/services';
 import { storedAs } from './persistence/storage';
 
-interface GrantStore extends Grants {
+interface GrantStore extends StoredGrants {
     /** These give null or `unavailable` without a connection, and then change nothing. */
     loadOffers: () => Promise<Offer[] | null>;
     purchase: (kind: PurchaseKind) => Promise<Entitlement | null>;
@@ -40,6 +40,7 @@ export const useGrantStore = create<GrantStore>()(
             return {
                 entitlement: NO_ENTITLEMENT,
                 unlocks: [],
+                clock_seen_at: null,
                 loadOffers: () => whenOnline(() => billingService.getOffers()),
                 purchase: (kind) => adopt(() => billingService.purchase(kind)),
                 restore: () => adopt(() => billingService.restore()),
@@ -51,6 +52,6 @@ export const useGrantStore = create<GrantStore>()(
                 },
             };
         },
-        storedAs<Grants, GrantStore>('grants', GRANTS_SHAPE),
+        storedAs<StoredGrants, GrantStore>('grants', GRANTS_SHAPE),
     ),
 );

@@ -19,5 +19,10 @@ export interface Grants {
     unlocks: TimedUnlock[];
 }
 
+export interface StoredGrants extends Grants {
+    /** The minute at which the clock was last read, while an unlock runs. */
+    clock_seen_at: string | null;
+}
+
 /** Which Pro features are allowed at one moment. */
 export type Access = Record<Feature, boolean>;

@@ -2,7 +2,7 @@ import type { Filter } from '../../types/catalogue';
 import { DB_PER_NEPER } from './decibels';
 
 /** AutoEq designs its filters for this rate, so their shape near the top is only right there. */
-const DESIGN_RATE = 44100;
+export const DESIGN_RATE = 44100;
 
 /** A filter's response is flat at Nyquist, where the warped frequency axis runs to infinity. */
 const HIGHEST_DESIGN_HZ = DESIGN_RATE / 2 - 1;
@@ -34,7 +34,7 @@ const prototypeOf = ({ kind, gain_db, q }: Filter): [numerator: Quadratic, denom
 };
 
 /** The bilinear transform: a digital biquad responds at `hz` as its prototype does at this frequency. */
-const warp = (hz: number): number => Math.tan((Math.PI * Math.min(hz, HIGHEST_DESIGN_HZ)) / DESIGN_RATE);
+export const warp = (hz: number): number => Math.tan((Math.PI * Math.min(hz, HIGHEST_DESIGN_HZ)) / DESIGN_RATE);
 
 /** The summed response of cookbook biquads. Powers are multiplied, so each frequency costs one logarithm. */
 export const filterResponseDb = (filters: Filter[], frequenciesHz: ArrayLike<number>): Float64Array => {

@@ -1,11 +1,11 @@
 import { z } from 'zod';
 
-import type { Grants } from '../../types/grants';
+import type { StoredGrants } from '../../types/grants';
 import { FEATURES } from '../access';
 import { timestamp } from './fields';
 import type { Shape } from './readStored';
 
-export const GRANTS_SHAPE: Shape<Grants> = {
+export const GRANTS_SHAPE: Shape<StoredGrants> = {
     entitlement: z.object({
         pro: z.boolean(),
         kind: z.enum(['lifetime', 'yearly', 'monthly']).nullable(),
@@ -13,4 +13,5 @@ export const GRANTS_SHAPE: Shape<Grants> = {
         trial: z.boolean(),
     }),
     unlocks: { each: z.object({ feature: z.enum(FEATURES), until: timestamp }) },
+    clock_seen_at: timestamp.nullable(),
 };

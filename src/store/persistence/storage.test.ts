@@ -11,6 +11,8 @@ beforeEach(() => jest.spyOn(console, 'warn').mockImplementation());
 
 test('stored format 1 opens whole, and is not rewritten', async () => {
     const rig = appRig(format1Texts());
+    // Within the hour of its unlock, which is dropped once it has ended.
+    rig.phoneState.set({ clockOffsetMs: Date.parse('2027-01-06T09:30Z') - rig.phoneState.nowMs() });
     const app = await rig.open();
     expect(app.readUserData()).toMatchObject(OTHERS);
     expect(app.storage()).toMatchObject({ status: 'ready', hasSetAside: false });
