@@ -1,17 +1,19 @@
 import { useDeferredValue, useMemo } from 'react';
 
 import { soundAt } from '../dsp/effect/soundAt';
-import { allowedScenes } from '../rules/scenes';
+import { buildSoundTable } from '../dsp/fit/soundTable';
 import { engineInUse } from '../rules/settings';
 import { soundSettingsOf } from '../rules/plan/soundSettings';
-import { recentTable } from '../store/plan/fittedTables';
+import { usePlanStore } from '../store/plan/usePlanStore';
 import { useAccessStore } from '../store/useAccessStore';
 import { useAudioStore } from '../store/useAudioStore';
 import { useEqStore } from '../store/useEqStore';
 import { useSettingsStore } from '../store/useSettingsStore';
 import type { HeadphoneModel } from '../types/catalogue';
 import type { Headphone } from '../types/library';
+import { UNCORRECTED } from '../types/plan';
 import type { SoundVariant, Sound, SoundSettings } from '../types/sound';
+import { useHeadphone } from './useHeadphones';
 import { useSoundVariant } from './useSoundVariant';
 
 export interface FittedSound {
@@ -30,20 +32,19 @@ export const useFittedSound = (headphone: Headphone | null): FittedSound => {
     const engine = useAudioStore((audio) => engineInUse(chosenEngine, audio));
     const sampleRate = useAudioStore((audio) => audio.sampleRate);
     const variant = useSoundVariant();
+    // A preview of an unsaved change shares its id with the headphone that plays, but not its sound.
+    const isSaved = useHeadphone(headphone?.id ?? null) === headphone;
+    const owner = headphone?.id ?? UNCORRECTED;
+    const playing = usePlanStore(({ playingFit }) => (isSaved && playingFit?.owner === owner ? playingFit : null));
 
     const fit = useMemo(
         () => (): FittedSound => {
-            const soundSettings = soundSettingsOf(headphone, eq, access);
-            const table = recentTable({ soundSettings, scenes: allowedScenes(access) }, { engine, sampleRate });
-            return {
-                model: headphone?.model ?? null,
-                soundSettings,
-                variant,
-                sound: soundAt(table, variant),
-                sampleRate,
-            };
+            const soundSettings = playing?.recipes[0].soundSettings ?? soundSettingsOf(headphone, eq, access);
+            const target = playing?.target ?? { engine, sampleRate };
+            const sound = soundAt(playing?.tables[0] ?? buildSoundTable(soundSettings, target, [variant]), variant);
+            return { model: headphone?.model ?? null, soundSettings, variant, sound, sampleRate: target.sampleRate };
         },
-        [access, engine, eq, headphone, variant, sampleRate],
+        [access, engine, eq, headphone, playing, variant, sampleRate],
     );
     const deferredFit = useDeferredValue(fit);
     return useMemo(() => deferredFit(), [deferredFit]);

@@ -1,8 +1,14 @@
+import debounce from 'lodash.debounce';
+
 import { audioService } from '../services/AudioService';
 import { clockService } from '../services/ClockService';
+import { backgroundFitter } from './plan/BackgroundFitter';
 import { currentCause } from './plan/cause';
 import { currentPlan } from './plan/currentPlan';
+import { planDelivery } from './plan/PlanDelivery';
 import { planSender } from './plan/PlanSender';
+import { slideSender } from './plan/SlideSender';
+import { usePlanStore } from './plan/usePlanStore';
 import { useAccessStore } from './useAccessStore';
 import { adoptSnapshot, useAudioStore } from './useAudioStore';
 import { setDraft, useDraftStore } from './useDraftStore';
@@ -12,7 +18,11 @@ import { usePermissionStore } from './usePermissionStore';
 import { usePlayingStore } from './usePlayingStore';
 import { CHOICE_STORES, clearUserData, loadUserData } from './persistence/userData';
 
+const RETRY_MS = 10_000;
+
 let isStarted = false;
+
+const retrySending = debounce(() => planSender.sendNow(), RETRY_MS);
 
 const follow = (): void => {
     const { output, owner, scene, sceneCause, loudnessStep, trigger } = currentPlan().choice;
@@ -25,8 +35,16 @@ const follow = (): void => {
         loudnessStep,
         triggerCount: trigger.count,
     });
-    planSender.update(currentCause());
+    slideSender.plan = null;
+    planSender.sendSoon(currentCause());
     if (headphoneId !== null) useHeadphoneStore.getState().noteHeard(headphoneId);
+};
+
+const followDrag = (isDragging: boolean): void => {
+    backgroundFitter.stop();
+    if (isDragging) return slideSender.move();
+    slideSender.stop();
+    planSender.sendSoon('user');
 };
 
 /** The tile, the notification and the system settings may all have changed things meanwhile. */
@@ -36,9 +54,11 @@ export const enterForeground = async (): Promise<void> => {
     void useGrantStore.getState().refreshEntitlement();
 };
 
+/** Timers stop in the background, so everything is sent at once. */
 export const leaveForeground = (): void => {
     setDraft(null);
-    planSender.finish();
+    planSender.sendNow();
+    backgroundFitter.fit();
 };
 
 /** Loads the stored data and then ties the stores to the services. False when the data cannot be used. */
@@ -54,16 +74,21 @@ export const startUp = async (): Promise<boolean> => {
     useGrantStore.subscribe(keepTime);
     for (const store of [...CHOICE_STORES, useAccessStore, useAudioStore]) store.subscribe(follow);
     useDraftStore.subscribe(({ draft }, before) => {
-        if (draft !== before.draft) planSender.slide(draft);
+        if (draft !== before.draft) followDrag(draft !== null);
     });
+    usePlanStore.subscribe(({ failures }, before) => {
+        if (failures > before.failures) retrySending();
+    });
+    planDelivery.reset(useAudioStore.getState().fitKeys);
     follow();
+    planSender.sendNow();
     isStarted = true;
     return true;
 };
 
 export const deleteAllData = async (): Promise<void> => {
     await useAudioStore.getState().erase();
-    planSender.forget();
+    planDelivery.reset();
     await clearUserData();
     await useGrantStore.getState().refreshEntitlement();
 };

@@ -9,8 +9,6 @@ export interface PlayingStore extends SoundVariant {
     isBypassed: boolean;
     sceneCause: SceneCause;
     triggerCount: number;
-    /** The service does not have the latest settings. */
-    isPlanUnsent: boolean;
 }
 
 export const usePlayingStore = create<PlayingStore>()(() => ({
@@ -20,5 +18,4 @@ export const usePlayingStore = create<PlayingStore>()(() => ({
     sceneCause: 'own',
     loudnessStep: 0,
     triggerCount: 0,
-    isPlanUnsent: false,
 }));

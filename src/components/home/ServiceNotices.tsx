@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAudioStore } from '../../store/useAudioStore';
-import { usePlayingStore } from '../../store/usePlayingStore';
+import { usePlanStore } from '../../store/plan/usePlanStore';
 import { formatAmount } from '../../utils/format';
 import { StatusStrip } from '../layout/StatusStrip';
 
@@ -12,7 +12,7 @@ const NOTICEABLE_HOLD_DB = -0.5;
 export const ServiceNotices = (): ReactElement => {
     const { t } = useTranslation();
     const { status, planProblem, hasFailed, withheldDb, setEnabled, refresh } = useAudioStore();
-    const isPlanUnsent = usePlayingStore((store) => store.isPlanUnsent);
+    const isPlanUnsent = usePlanStore((store) => store.failures > 0);
     const planKey = (
         { damaged: 'problem.planDamaged', newer: 'problem.planNewer', unsaved: 'problem.planUnsent' } as const
     )[planProblem ?? 'unsaved'];

@@ -1,8 +1,12 @@
+import { soundAt } from '../../dsp/effect/soundAt';
 import { toneGainDb } from '../../dsp/testing/render';
+import { CORRECTIONS, soundOf, soundSettingsOf } from '../../dsp/testing/soundSettings';
 import { modelOf } from '../../rules/testing/records';
 import { HOUR_MS } from '../../utils/time';
 import { appRig } from '../testing/appRig';
+import type { App } from '../testing/appRig';
 
+const EVERYDAY = { scene: 'everyday', loudnessStep: 0 } as const;
 const BUDS = { kind: 'bluetooth', name: 'Buds' } as const;
 
 /** An HD 600 on the jack, which is playing, and a second headphone on Bluetooth. */
@@ -39,6 +43,69 @@ test('only what changed is fitted and sent again', async () => {
     app.library().setStrength(wired, 0.5);
     await pass();
     expect(sent()).toEqual([['user', wired]]);
+});
+
+test('a relaunch sends no tables that the service already holds', async () => {
+    const { open, sent } = await listening();
+    await open();
+    expect(sent()).toEqual([['automatic']]);
+});
+
+test('a relaunch sends the tables that a killed app left unsent', async () => {
+    const { app, pass, open, sent, wired, buds } = await listening();
+    app.eq().setBand(5, 6);
+    await pass(100);
+    app.library().slideStrength(wired, 0.2);
+    await pass(100);
+    await open();
+    expect(sent().slice(2)).toEqual([
+        ['automatic', wired],
+        ['automatic', 'uncorrected', buds],
+    ]);
+});
+
+test.each([44100, 96000])('an output at %d Hz gets tables fitted for that rate', async (sampleRate) => {
+    const { app, pass, service, sendPlan, wired } = await listening();
+    jest.spyOn(service, 'read').mockResolvedValue({ ...app.audio(), sampleRate });
+    await app.audio().refresh();
+    await pass();
+    const fitted = (rate: number) => soundOf(soundSettingsOf({ filters: CORRECTIONS.hd600 }), 'full', EVERYDAY, rate);
+    const sound = soundAt(sendPlan.mock.calls[0][0].sounds[wired][0], EVERYDAY);
+    expect(sound).toEqual(fitted(sampleRate));
+    expect(sound).not.toEqual(fitted(48000));
+});
+
+test("a connection and a lapse are never sent as the user's doing", async () => {
+    const { app, pass, phoneState, sendPlan, sent } = await listening();
+    await app.grants().purchase('monthly');
+    app.library().add('Third', modelOf('earPods'));
+    app.eq().change({ bass_tuner_db: 12 });
+    await pass();
+    sendPlan.mockClear();
+
+    phoneState.connect(BUDS);
+    await pass();
+    await app.billing.lapse();
+    await app.enterForeground();
+    await pass();
+    phoneState.connect({ kind: 'wired' });
+    await pass();
+    expect(new Set(sent().map(([cause]) => cause))).toEqual(new Set(['automatic']));
+});
+
+test.each([
+    ['a band', (app: App) => app.eq().setBand(5, 6)],
+    ['a scene', (app: App) => app.scenes().chooseScene('commute')],
+    ['a drag', (app: App) => app.library().slideStrength(app.playing().headphoneId!, 0.5)],
+])('%s ends Compare', async (_, change) => {
+    const { app, pass, gainDb } = await listening();
+    await app.audio().compare(soundOf(soundSettingsOf(), 'full'));
+    await pass();
+    expect(app.audio().isComparing).toBe(true);
+    change(app);
+    await pass();
+    expect(app.audio().isComparing).toBe(false);
+    expect(gainDb(30) - gainDb(500)).toBeGreaterThan(1);
 });
 
 test('a drag is heard at up to 20 steps a second, with fixed cutoffs and no write to storage', async () => {
@@ -105,10 +172,10 @@ test('a plan that the service refuses is shown and sent again', async () => {
     sendPlan.mockRejectedValue(new Error('refused'));
     app.eq().setBand(5, -12);
     await pass();
-    expect(app.playing().isPlanUnsent).toBe(true);
+    expect(app.plan().failures).toBeGreaterThan(0);
 
     sendPlan.mockRestore();
     await pass(11_000);
-    expect(app.playing().isPlanUnsent).toBe(false);
+    expect(app.plan().failures).toBe(0);
     expect(gainDb(1000) - gainDb(250)).toBeLessThan(-8);
 });

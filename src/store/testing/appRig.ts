@@ -36,6 +36,7 @@ const loadApp = () => ({
     library: (require('../useHeadphoneStore') as typeof import('../useHeadphoneStore')).useHeadphoneStore.getState,
     permissions: (require('../usePermissionStore') as typeof import('../usePermissionStore')).usePermissionStore
         .getState,
+    plan: (require('../plan/usePlanStore') as typeof import('../plan/usePlanStore')).usePlanStore.getState,
     playing: (require('../usePlayingStore') as typeof import('../usePlayingStore')).usePlayingStore.getState,
     scenes: (require('../useSceneStore') as typeof import('../useSceneStore')).useSceneStore.getState,
     settings: (require('../useSettingsStore') as typeof import('../useSettingsStore')).useSettingsStore.getState,
