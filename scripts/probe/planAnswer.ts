@@ -2,13 +2,20 @@ import { z } from 'zod';
 
 import { filterSchema } from '../../src/catalogue/filterSchema';
 import { soundAt } from '../../src/dsp/effect/soundAt';
-import { buildSoundTable } from '../../src/dsp/fit/soundTable';
+import { planWording } from '../../src/i18n/planWording';
 import { BALANCE_RANGE, BASS_TUNER_RANGE, INITIAL_EQ } from '../../src/rules/eq';
-import { STRENGTH_RANGE } from '../../src/rules/library';
+import { INITIAL_LIBRARY, STRENGTH_RANGE, withHeadphoneChange, withNewHeadphone } from '../../src/rules/library';
+import { fitOf, fitOrderOf } from '../../src/rules/plan/fits';
+import { lookUp } from '../../src/rules/plan/lookUp';
+import { outlinePlan } from '../../src/rules/plan/planOutline';
 import { bandsSchema } from '../../src/rules/stored/eqShape';
 import { within } from '../../src/rules/stored/fields';
+import { dataOf, LIFETIME, NOON_MS, WIRED } from '../../src/rules/testing/records';
+import { UNCORRECTED } from '../../src/types/plan';
+import type { Conditions } from '../../src/types/plan';
 import { ENGINE_IDS, SCENE_IDS } from '../../src/types/sound';
-import type { SoundVariant, Sound, SoundSettings } from '../../src/types/sound';
+import type { Sound } from '../../src/types/sound';
+import type { UserData } from '../../src/types/userData';
 
 export const planRequestSchema = z.object({
     op: z.literal('plan'),
@@ -23,22 +30,37 @@ export const planRequestSchema = z.object({
     engine: z.enum(ENGINE_IDS).default('full'),
 });
 
-/** The probe listens at the reference volume, where Night loudness adds nothing. */
-export const planAnswer = (request: z.infer<typeof planRequestSchema>): Pick<Sound, 'preampDb' | 'effect'> => {
-    const { filters, strength, bands, scene, balance, engine, sampleRate } = request;
-    const soundSettings: SoundSettings = {
-        filters,
-        points: [],
-        targetBassDb: 0,
-        strength,
-        bands,
-        isFiveBand: false,
-        bassTunerDb: request.bass_tuner_db,
-        balance,
-        hasLimiter: request.limiter,
-        hasLoudness: false,
+type PlanRequest = z.infer<typeof planRequestSchema>;
+
+const CONDITIONS: Conditions = {
+    nowMs: NOON_MS,
+    utcOffsetMinutes: 0,
+    route: WIRED,
+    connection: 1,
+    // Here Night loudness adds nothing.
+    volumeDb: INITIAL_EQ.reference_volume_db,
+    trigger: { key: null, count: 0 },
+};
+
+/** A Pro user who has set all this, for one headphone on the jack. */
+const userDataOf = ({ filters, strength, scene, bands, bass_tuner_db, balance, limiter }: PlanRequest): UserData => {
+    const headphone = { id: 'probe', label: 'Probe', model: null, imported: { name: 'Probe', filters, points: [] } };
+    const library = withNewHeadphone(INITIAL_LIBRARY, headphone, CONDITIONS);
+    const initial = dataOf();
+    return {
+        ...initial,
+        library: withHeadphoneChange(library, headphone.id, { strength }),
+        eq: { ...initial.eq, preset_id: null, is_five_band: false, bands, bass_tuner_db, balance, limiter },
+        scenes: { ...initial.scenes, scene_id: scene },
+        grants: { ...initial.grants, entitlement: LIFETIME },
     };
-    const variant: SoundVariant = { scene, loudnessStep: 0 };
-    const { preampDb, effect } = soundAt(buildSoundTable(soundSettings, { engine, sampleRate }, [variant]), variant);
+};
+
+export const planAnswer = (request: PlanRequest): Pick<Sound, 'preampDb' | 'effect'> => {
+    const { rules, recipes } = outlinePlan(userDataOf(request), CONDITIONS.nowMs, planWording('detailed'));
+    const choice = lookUp(rules, CONDITIONS);
+    const owner = choice.owner ?? UNCORRECTED;
+    const { tables } = fitOf(fitOrderOf(owner, recipes, { engine: request.engine, sampleRate: request.sampleRate }));
+    const { preampDb, effect } = soundAt(tables[choice.toneIndex], choice);
     return { preampDb, effect };
 };
