@@ -1,4 +1,4 @@
-import { effectRefusals } from '../dsp/effect/engines';
+import { effectRefusals } from '../dsp/testing/effectRefusals';
 import { seededRandom } from '../dsp/testing/signals';
 import { CORRECTIONS, soundOf } from '../dsp/testing/soundSettings';
 import { planWording } from '../i18n/planWording';

@@ -2,7 +2,7 @@ import { ENGINE_IDS } from '../../types/sound';
 import type { SceneId, SoundSettings } from '../../types/sound';
 import { comparisonSound } from './compare';
 import { logGrid } from '../curves/curve';
-import { effectRefusals } from '../effect/engines';
+import { effectRefusals } from '../testing/effectRefusals';
 import { describeHeadroom } from './headroom';
 import { deliveredDb } from '../fit/leakage';
 import { stepsOfEffect } from '../fit/staircase';

@@ -1,5 +1,5 @@
 import type { EngineId, Sound } from '../../types/sound';
-import { effectRefusals } from '../effect/engines';
+import { effectRefusals } from './effectRefusals';
 import { deliveredDb } from '../fit/leakage';
 import { stepsOfEffect } from '../fit/staircase';
 

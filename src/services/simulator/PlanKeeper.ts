@@ -24,8 +24,9 @@ export class PlanKeeper {
     }
 
     /** Returns the problem with this document, if any. A plan that could not be saved is still in force. */
-    take(document: unknown, cause: PlanCause): PlanProblem | null {
-        const { plan, problem } = readPlan(document);
+    take(document: Plan, cause: PlanCause): PlanProblem | null {
+        // The app has only just built a slide, and sends many a second.
+        const { plan, problem } = cause === 'slide' ? { plan: document, problem: null } : readPlan(document);
         if (!plan) return (this.problem = problem);
         this.plan = mergePlan(this.plan, plan);
         // A slide saves nothing, so it cannot make up for a failed save.

@@ -1,4 +1,4 @@
-import { applyWrite } from './gain/writes';
+import { applyWrites } from './gain/writes';
 import type { Effect } from '../../types/sound';
 import type { EffectCommand } from './ports';
 
@@ -8,7 +8,7 @@ export const effectAfter = (effect: Effect | null, command: EffectCommand): Effe
         case 'create':
             return command.effect;
         case 'write':
-            return effect && command.writes.reduce(applyWrite, effect);
+            return effect && applyWrites(effect, command.writes);
         case 'release':
             return null;
     }

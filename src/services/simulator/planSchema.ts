@@ -1,49 +1,20 @@
 // What the service accepts as a plan. PlanCheck.kt is the phone's side of it.
 import { z } from 'zod';
-import {
-    COMPRESSOR_BANDS,
-    MAX_CUTOFF_HZ,
-    MAX_GAIN_DB,
-    MAX_KNEE_DB,
-    MAX_RATIO,
-    MAX_TIME_MS,
-} from '../../dsp/effect/engines';
+
+import { cutoffsSchema, gainSchema, levelsSchema } from '../../dsp/effect/effectSchema';
 import type { PlanProblem } from '../../types/audio';
 import { PLAN_VERSION, type Plan } from '../../types/plan';
 import { DAY_MINUTES } from '../../rules/plan/sceneChoice';
 import { SCENE_IDS } from '../../types/sound';
 
-const MAX_BANDS = 128;
-
 const sceneId = z.enum(SCENE_IDS);
 const count = z.int().min(0);
 const minute = count.max(DAY_MINUTES - 1);
-const gainDb = z.number().min(-MAX_GAIN_DB).max(MAX_GAIN_DB);
-const timeMs = z.number().min(0).max(MAX_TIME_MS);
-const cutoffHz = z.number().positive().max(MAX_CUTOFF_HZ);
-const cutoffsHz = z
-    .array(cutoffHz)
-    .max(MAX_BANDS)
-    .refine((all) => all.every((hz, index) => index === 0 || hz > all[index - 1]));
 
-const limiter = z.object({
-    attackMs: timeMs,
-    releaseMs: timeMs,
-    ratio: z.number().min(1).max(MAX_RATIO),
-    thresholdDb: gainDb.max(0),
-    postGainDb: gainDb,
-});
-
-const fittedVariant = z.object({
+const fittedVariant = levelsSchema.extend({
     scene: sceneId,
     loudnessStep: count,
     weights: z.array(z.number()),
-    inputGainDb: z.tuple([gainDb, gainDb]),
-    mbc: z
-        .array(limiter.extend({ cutoffHz, kneeDb: z.number().min(0).max(MAX_KNEE_DB), preGainDb: gainDb }))
-        .length(COMPRESSOR_BANDS)
-        .nullable(),
-    limiter: limiter.nullable(),
     preampDb: z.number(),
     levelDb: z.number(),
 });
@@ -51,10 +22,10 @@ const fittedVariant = z.object({
 const table = z
     .object({
         frameMs: z.number().positive(),
-        preCutoffsHz: cutoffsHz.min(1),
-        postCutoffsHz: cutoffsHz,
-        gainsDb: z.array(gainDb),
-        offsetsDb: z.array(z.array(gainDb)),
+        preCutoffsHz: cutoffsSchema.min(1),
+        postCutoffsHz: cutoffsSchema,
+        gainsDb: z.array(gainSchema),
+        offsetsDb: z.array(z.array(gainSchema)),
         mixes: z.array(fittedVariant).min(1),
     })
     .refine(({ preCutoffsHz, postCutoffsHz, gainsDb, offsetsDb }) =>

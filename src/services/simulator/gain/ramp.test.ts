@@ -5,7 +5,7 @@ import { UPDATE_MS } from '../../../dsp/effect/engines';
 import { nextUpdate, restingAt } from './ramp';
 import { updatesBetween } from '../testing/drive';
 import { readShared } from '../../../rules/testing/vectors';
-import { applyWrite, type Write } from './writes';
+import { applyWrites, type Write } from './writes';
 
 interface Vectors {
     sounds: Record<string, Sound>;
@@ -44,7 +44,7 @@ test.each(cases)('$name', ({ from, requests }) => {
         for (const expected of updates) {
             const update = nextUpdate(state, soundNamed(sound), withheldDb);
             expect(update.writes.map(textOf).join('; ')).toBe(expected);
-            expect(update.writes.reduce(applyWrite, state.effect)).toEqual(update.state.effect);
+            expect(applyWrites(state.effect, update.writes)).toEqual(update.state.effect);
             expect(update.waitMs).toBe(update.writes.length > 0 ? UPDATE_MS : 0);
             state = update.state;
         }
@@ -101,7 +101,7 @@ describe('between any two sounds', () => {
             const faulty = updates
                 .flatMap(({ writes }) => writes)
                 .filter((write) => {
-                    effect = applyWrite(effect, write);
+                    effect = applyWrites(effect, [write]);
                     const stateDb = gainsDb(effect);
                     return (
                         !endsDb.some((endDb) => isUnder(stateDb, endDb)) || ![effect.preEq, effect.postEq].every(ascend)

@@ -8,7 +8,7 @@ import type { Effect, Sound, SoundSettings } from '../../../types/sound';
 import { withheldAfter } from './withheldGain';
 import { bypassOf, nextUpdate, restingAt } from './ramp';
 import { updatesBetween } from '../testing/drive';
-import { applyWrite } from './writes';
+import { applyWrites } from './writes';
 
 /** A whole number of blocks, and the noise's period, so that any two windows hear the same input. */
 const WINDOW = 4096;
@@ -53,7 +53,7 @@ const statesBetween = (from: Sound, to: Sound | null): Effect[] => {
     let effect = from.effect;
     return updatesBetween(from, to)
         .flatMap(({ writes }) => writes)
-        .map((write) => (effect = applyWrite(effect, write)));
+        .map((write) => (effect = applyWrites(effect, [write])));
 };
 
 const excessDb = ({ start, between, end }: ReturnType<typeof hear>, measure: (samples: Float32Array) => number) =>

@@ -1,4 +1,4 @@
-import { MAX_GAIN_DB } from '../../../dsp/effect/engines';
+import { MAX_GAIN_DB } from '../../../dsp/effect/effectSchema';
 import type { CompressorBand, Effect, EqBand, LimiterSettings } from '../../../types/sound';
 
 /** The lowest gain that the effect accepts. */
