@@ -71,15 +71,15 @@ export const setVolume = (page: Page, volumeDb: number) =>
         }
     });
 
+export const setQuirk = (page: Page, quirk: keyof typeof WORDS.quirk, isOn = true) =>
+    setSwitch(page, WORDS.quirk[quirk], isOn);
 /** A recent phone defaults to the basic engine. */
-export const setRecentPhone = (page: Page, isRecent = true) => setSwitch(page, WORDS.quirk.isRecent, isRecent);
-export const setOffline = (page: Page, isOffline = true) => setSwitch(page, WORDS.quirk.isOffline, isOffline);
+export const setRecentPhone = (page: Page, isRecent = true) => setQuirk(page, 'isRecent', isRecent);
+export const setOffline = (page: Page, isOffline = true) => setQuirk(page, 'isOffline', isOffline);
 export const refusePermission = (page: Page, name: PermissionName, isRefused = true) =>
     setSwitch(page, WORDS.refuse[name], isRefused);
-export const refuseGlobalEffect = (page: Page, isRefused = true) =>
-    setSwitch(page, WORDS.quirk.refusesGlobalEffect, isRefused);
-export const hidePlayerSession = (page: Page, isHidden = true) =>
-    setSwitch(page, WORDS.quirk.isPlayerUnannounced, isHidden);
+export const refuseGlobalEffect = (page: Page, isRefused = true) => setQuirk(page, 'refusesGlobalEffect', isRefused);
+export const hidePlayerSession = (page: Page, isHidden = true) => setQuirk(page, 'isPlayerUnannounced', isHidden);
 
 export const setNextVideo = (page: Page, result: RewardResult) =>
     inPhone(page, () => control(page, 'radio', WORDS.videoResult[result]).click());

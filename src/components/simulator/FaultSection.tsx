@@ -8,7 +8,16 @@ import { useBrowserText } from './useBrowserText';
 import { usePhoneState } from './usePhoneState';
 
 const PERMISSIONS = ['bluetooth', 'notifications'] as const;
-const QUIRKS = ['isRecent', 'refusesGlobalEffect', 'isPlayerUnannounced', 'isOffline'] as const;
+const QUIRKS = [
+    'isRecent',
+    'refusesGlobalEffect',
+    'isPlayerUnannounced',
+    'hasOtherEqualizer',
+    'lacksEffect',
+    'ignoresEffect',
+    'blocksService',
+    'isOffline',
+] as const;
 
 export const FaultSection = (): ReactElement => {
     const t = useBrowserText();

@@ -30,6 +30,11 @@ const settingsSchema = z.object({
     isRecent: flag,
     refusesGlobalEffect: flag,
     isPlayerUnannounced: flag,
+    hasOtherEqualizer: flag,
+    lacksEffect: flag,
+    ignoresEffect: flag,
+    /** It stops the service, and refuses to start it. */
+    blocksService: flag,
     isOffline: flag,
 });
 
