@@ -13,9 +13,9 @@ import { useAccessStore } from './useAccessStore';
 import { adoptSnapshot, useAudioStore } from './useAudioStore';
 import { setDraft, useDraftStore } from './useDraftStore';
 import { useGrantStore } from './useGrantStore';
-import { useHeadphoneStore } from './useHeadphoneStore';
 import { usePermissionStore } from './usePermissionStore';
 import { usePlayingStore } from './usePlayingStore';
+import { useUsageStore } from './useUsageStore';
 import { CHOICE_STORES, clearUserData, loadUserData } from './persistence/userData';
 
 const RETRY_MS = 10_000;
@@ -37,7 +37,7 @@ const follow = (): void => {
     });
     slideSender.plan = null;
     planSender.sendSoon(currentCause());
-    if (headphoneId !== null) useHeadphoneStore.getState().noteHeard(headphoneId);
+    if (headphoneId !== null) useUsageStore.getState().noteHeard(headphoneId);
 };
 
 const followDrag = (isDragging: boolean): void => {
@@ -72,7 +72,7 @@ export const startUp = async (): Promise<boolean> => {
     const { keepTime } = useAccessStore.getState();
     clockService.subscribe(keepTime);
     useGrantStore.subscribe(keepTime);
-    for (const store of [...CHOICE_STORES, useAccessStore, useAudioStore]) store.subscribe(follow);
+    for (const store of [...CHOICE_STORES, useAccessStore, useAudioStore, useUsageStore]) store.subscribe(follow);
     useDraftStore.subscribe(({ draft }, before) => {
         if (draft !== before.draft) followDrag(draft !== null);
     });
