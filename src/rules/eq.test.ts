@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { BAND_CENTRES_HZ } from '../dsp/curves/bands';
 import type { EqState } from '../types/eq';
