@@ -34,7 +34,7 @@ test('the user is told of damaged data, and keeps the rest', async ({ page }) =>
 });
 
 test('data from a newer version is left alone', async ({ page }) => {
-    const eq = '{"state":{},"version":2}';
+    const eq = '{"state":{},"version":3}';
     await openWith(page, { ...format1Texts(), eq });
     await expect(heading(page, 'Update the app')).toBeVisible();
     expect(await page.evaluate(() => localStorage.getItem('eq'))).toBe(eq);

@@ -27,5 +27,5 @@ export const useShownHeadphone = (): Headphone | null => {
     const usage = useUsageStore();
     const lastId = useHeadphoneStore(({ headphones }) => byLatestUse(headphones, usage)[0]?.id ?? null);
     const isOnHeadphones = useAudioStore(({ route }) => isHeadphoneRoute(route));
-    return useHeadphone(isOnHeadphones ? heardId : lastId);
+    return useHeadphone(heardId ?? (isOnHeadphones ? null : lastId));
 };

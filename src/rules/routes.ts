@@ -1,9 +1,13 @@
+import type { LinkKind } from '../types/library';
 import type { PlanOutput, Route } from '../types/plan';
 
 const NAME_KEY_PREFIX = 'name:';
 
-export const isHeadphoneRoute = (route: Route): route is Route & { kind: 'bluetooth' | 'wired' | 'usb' } =>
+export const isLinkable = (route: Route): route is Route & { kind: LinkKind } =>
     route.kind !== 'speaker' && route.kind !== 'other';
+
+/** A car or loudspeaker can be linked by hand, but is never taken for headphones. */
+export const isHeadphoneRoute = (route: Route): boolean => isLinkable(route) && !route.isLoudspeaker;
 
 /** A hidden address on either side leaves only the name to go by. */
 export const isLinkedByName = (link: Pick<PlanOutput, 'key' | 'deviceName'>, route: Route): boolean =>

@@ -42,7 +42,6 @@ interface HeadphoneStore extends Library {
     /** Another measurement of the same product, which replaces any import and keeps the name. */
     setVersion: (id: string, model: HeadphoneModel) => void;
     removeImport: (id: string) => void;
-    noteHeard: (id: string) => void;
     rename: (id: string, name: string) => void;
     slideStrength: (id: string, strength: number) => void;
     setStrength: (id: string, strength: number) => void;
@@ -86,7 +85,6 @@ export const useHeadphoneStore = create<HeadphoneStore>()(
                 setCorrection: (id, choice) => edit(withCorrection(get(), id, choice)),
                 setVersion: (id, model) => change(id, { model, imported: null }),
                 removeImport: (id) => change(id, { imported: null }),
-                noteHeard: (id) => useUsageStore.getState().noteHeard(id),
                 rename: (id, name) => change(id, { label: tidyName(name) }),
                 slideStrength: (id, strength) => setDraft({ headphoneId: id, change: { strength } }),
                 setStrength: (id, strength) => endSlide(id, { strength }),

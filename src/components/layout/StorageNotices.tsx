@@ -9,8 +9,8 @@ import { StatusStrip } from './StatusStrip';
 
 export const StorageNotices = (): ReactElement | null => {
     const { t } = useTranslation();
-    const { hasUnsaved, hasSetAside, acknowledgeSetAside } = useStorageStore();
-    if (!hasUnsaved && !hasSetAside) return null;
+    const { hasUnsaved, hasRestored, hasSetAside, acknowledgeDamage } = useStorageStore();
+    if (!hasUnsaved && !hasRestored && !hasSetAside) return null;
     return (
         <View style={styles.notices}>
             {hasUnsaved && (
@@ -21,12 +21,12 @@ export const StorageNotices = (): ReactElement | null => {
                     action={{ label: t('common.retry'), onPress: writeUnsaved }}
                 />
             )}
-            {hasSetAside && (
+            {(hasRestored || hasSetAside) && (
                 <StatusStrip
-                    isProblem
+                    isProblem={hasSetAside}
                     icon="warning"
-                    message={t('storage.setAside')}
-                    action={{ label: t('common.ok'), onPress: acknowledgeSetAside }}
+                    message={t(hasSetAside ? 'storage.setAside' : 'storage.restored')}
+                    action={{ label: t('common.ok'), onPress: acknowledgeDamage }}
                 />
             )}
         </View>

@@ -23,6 +23,7 @@ export const APP_STRINGS = {
     },
     storage: {
         unsaved: 'Your latest changes could not be saved. Free some storage; the app keeps trying.',
+        restored: 'Some saved data was damaged, and is restored from its last good copy.',
         setAside: 'Some saved data was damaged. The rest is loaded, and a copy of the damaged data is kept.',
         newerTitle: 'Update the app',
         newerText: 'Your data was saved by a newer version. It is untouched, and opens again once you update.',

@@ -1,7 +1,7 @@
 import type { Headphone, Library, OutputLink } from '../../types/library';
 import type { Conditions, Route } from '../../types/plan';
 import { isoOf } from '../../utils/time';
-import { isHeadphoneRoute, isLinkedByName } from '../routes';
+import { isHeadphoneRoute, isLinkable, isLinkedByName } from '../routes';
 
 export type Connection = Pick<Conditions, 'route' | 'connection'>;
 
@@ -33,7 +33,7 @@ const withOnlyOwner = (headphones: Headphone[], id: string, output: Route, link:
 
 /** Gives an output to a headphone, in place of whichever had it. Both keep their other links. */
 export const withLink = (library: Library, id: string, output: Route, { route, connection }: Connection): Library => {
-    if (!isHeadphoneRoute(output)) return library;
+    if (!isLinkable(output)) return library;
     const { kind, key, name } = output;
     const isPresent = kind === route.kind && isSameOutput(output, route);
     return {

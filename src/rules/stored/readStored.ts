@@ -1,3 +1,4 @@
+import MurmurHash3 from 'imurmurhash';
 import { z } from 'zod';
 
 import type { Fields } from './fromFormat1';
@@ -12,8 +13,16 @@ export type Shape<State> = {
 
 export type Reading<State> = { isNewer: true } | { isNewer: false; state: Partial<State>; isWhole: boolean };
 
-const envelope = z.object({ version: z.int().positive(), state: z.unknown() });
+const envelope = z.object({ version: z.int().positive(), state: z.unknown(), checksum: z.number().optional() });
 const fields = z.record(z.string(), z.unknown());
+
+const checksumOf = (stateJson: string): number => new MurmurHash3(stateJson).result();
+
+/** The checksum finds the damage that still parses, such as a gain that lost its sign. */
+export const storedText = (state: unknown): string => {
+    const stateJson = JSON.stringify(state);
+    return `{"state":${stateJson},"version":${STORED_VERSION},"checksum":${checksumOf(stateJson)}}`;
+};
 
 const parseJson = (text: string): unknown => {
     try {
@@ -48,7 +57,8 @@ export const readStored = <State>(
     const written = fields.safeParse(document?.state).data ?? {};
     const stored = document?.version === 1 ? fromFormat1(written) : written;
     const state: Record<string, unknown> = {};
-    let isWhole = true;
+    // Format 1 had no checksum.
+    let isWhole = document?.checksum === undefined || document.checksum === checksumOf(JSON.stringify(written));
     for (const [name, schema] of Object.entries<z.ZodType | { each: z.ZodType }>(shape)) {
         const field = readField(schema, stored[name]);
         if (field) state[name] = field.value;

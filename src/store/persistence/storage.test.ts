@@ -9,14 +9,98 @@ const setAside = (texts: Map<string, string>) =>
 
 beforeEach(() => jest.spyOn(console, 'warn').mockImplementation());
 
-test('stored format 1 opens whole, and is not rewritten', async () => {
+test('stored format 1 migrates whole, and is rewritten only once', async () => {
+    const [desk, buds] = LIBRARY.headphones.map(
+        ({ model_id, link_kind, link_key, device_name, last_used_at, ...kept }) => ({
+            ...kept,
+            imported: null,
+            target_bass_db: 0,
+        }),
+    );
+    const migrated = {
+        ...OTHERS,
+        library: {
+            headphones: [
+                { ...desk, links: [{ kind: 'wired', key: 'wired', name: null }] },
+                { ...buds, links: [{ kind: 'bluetooth', key: 'bluetooth:00:11:22:AA:BB:CC', name: 'Sport Buds' }] },
+            ],
+            dismissed: LIBRARY.dismissed,
+            picked: { headphone_id: desk.id, connection: 3 },
+        },
+        usage: { heard_ids: [desk.id, buds.id] },
+    };
     const rig = appRig(format1Texts());
-    // Within the hour of its unlock, which is dropped once it has ended.
-    rig.phoneState.set({ clockOffsetMs: Date.parse('2027-01-06T09:30Z') - rig.phoneState.nowMs() });
-    const app = await rig.open();
-    expect(app.readUserData()).toMatchObject(OTHERS);
-    expect(app.storage()).toMatchObject({ status: 'ready', hasSetAside: false });
-    expect(rig.disk.texts.get('headphones')).toBe(format1Texts().headphones);
+    for (const isFirst of [true, false]) {
+        rig.disk.writeCount = 0;
+        const app = rig.launch();
+        await app.loadUserData();
+        await rig.pass();
+        expect(app.readUserData()).toMatchObject(migrated);
+        expect(app.storage()).toMatchObject({ status: 'ready', hasSetAside: false, hasRestored: false });
+        expect(rig.disk.writeCount > 0).toBe(isFirst);
+    }
+});
+
+test('an unlinked format-1 headphone gets no link, and a format-1 "last heard" is no pick', async () => {
+    const spare = { ...LIBRARY.headphones[0], link_kind: 'none', link_key: null };
+    const state = { ...LIBRARY, headphones: [spare], picked_connection: null };
+    const app = await appRig({ headphones: JSON.stringify({ state, version: 1 }) }).open();
+    expect(app.library()).toMatchObject({ headphones: [{ links: [] }], picked: null });
+    expect(app.storage().hasSetAside).toBe(false);
+});
+
+test('hearing another headphone leaves the library as it is', async () => {
+    const rig = appRig();
+    const app = await rig.install();
+    const wired = app.library().add('Wired', modelOf('hd600'));
+    rig.phoneState.connect({ kind: 'bluetooth', name: 'Buds' });
+    await rig.pass();
+    const buds = app.library().add('Buds', modelOf('wh1000xm4'));
+    await rig.pass();
+
+    const [library, setItem, sendPlan] = [
+        app.library(),
+        jest.spyOn(rig.disk, 'setItem'),
+        jest.spyOn(rig.service, 'sendPlan'),
+    ];
+    rig.phoneState.connect({ kind: 'wired' });
+    await rig.pass();
+    expect(app.readUserData().usage.heard_ids).toEqual([wired, buds]);
+    expect(app.library()).toBe(library);
+    expect(setItem.mock.calls.map(([key]) => key)).toEqual(['usage', 'last-good/usage']);
+    expect(sendPlan).not.toHaveBeenCalledWith(expect.anything(), 'user');
+});
+
+describe('the last good copy', () => {
+    const DAMAGE = {
+        'a lost brace': (text: string) => text.slice(1),
+        'a lost sign, which still parses': (text: string) => text.replace('"gain_db":-4', '"gain_db":4'),
+        'a write cut short': (text: string) => text.slice(0, 200),
+    };
+
+    test.each(Object.entries(DAMAGE))('undoes %s, with the latest edit, and says so once', async (_, damage) => {
+        const rig = appRig(format1Texts());
+        const before = await rig.open();
+        before.library().rename(LIBRARY.headphones[0].id, 'Renamed');
+        await rig.pass();
+        const damaged = damage(rig.disk.texts.get('headphones')!);
+        rig.disk.texts.set('headphones', damaged);
+
+        const after = await rig.open();
+        expect(after.library().headphones).toEqual(before.library().headphones);
+        expect(after.storage()).toMatchObject({ hasRestored: true, hasSetAside: false });
+        expect(setAside(rig.disk.texts)).toEqual([damaged]);
+        expect((await rig.open()).storage().hasRestored).toBe(false);
+    });
+
+    test('is itself mended at the next start, and then stands in for a lost key', async () => {
+        const rig = appRig(format1Texts());
+        await rig.open();
+        rig.disk.texts.set('last-good/headphones', '{"sta');
+        expect((await rig.open()).storage().hasRestored).toBe(false);
+        rig.disk.texts.delete('headphones');
+        expect((await rig.open()).library().headphones).toHaveLength(2);
+    });
 });
 
 test('a headphone whose model is in no catalogue keeps its correction', async () => {
@@ -90,7 +174,7 @@ test('data from a newer version is never written over, and no plan is made from 
     const sendPlan = jest.spyOn(rig.service, 'sendPlan');
     const app = await rig.open();
     app.eq().setBand(1, 3);
-    app.library().clearDismissed();
+    app.library().clearDismissal('usb:Car dock');
     await rig.pass(10_000);
     expect(app.storage().status).toBe('newer');
     expect(Object.fromEntries(rig.disk.texts)).toEqual(stored);
@@ -100,7 +184,7 @@ test('data from a newer version is never written over, and no plan is made from 
 test('nothing is written before loading has finished, and a failed load can be retried', async () => {
     const rig = appRig(format1Texts());
     const app = rig.launch();
-    app.library().clearDismissed();
+    app.library().clearDismissal('usb:Car dock');
     rig.disk.isUnreadable = true;
     expect(await app.startUp()).toBe(false);
     await rig.pass();

@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { PersistOptions } from 'zustand/middleware';
 
 import { FROM_FORMAT_1 } from '../../rules/stored/fromFormat1';
-import { readStored, STORED_VERSION } from '../../rules/stored/readStored';
+import { readStored, STORED_VERSION, storedText } from '../../rules/stored/readStored';
 import type { Shape } from '../../rules/stored/readStored';
 import { clockService } from '../../services/ClockService';
 import { isoOf } from '../../utils/time';
@@ -10,6 +10,7 @@ import { useStorageStore } from './useStorageStore';
 import { noteOnDisk, queueWrite } from './writeQueue';
 
 const SET_ASIDE_PREFIX = 'set-aside/';
+const LAST_GOOD_PREFIX = 'last-good/';
 
 /** Format 1 kept it under `headphones`, whose own loading reports any damage. */
 const loadFormat1Usage = async <State>(shape: Shape<State>): Promise<Partial<State>> => {
@@ -17,21 +18,43 @@ const loadFormat1Usage = async <State>(shape: Shape<State>): Promise<Partial<Sta
     return reading.isNewer ? {} : reading.state;
 };
 
-const load = async <State>(key: string, shape: Shape<State>): Promise<Partial<State>> => {
+const readText = async (key: string): Promise<string | null> => {
     const text = await AsyncStorage.getItem(key);
     noteOnDisk(key, text);
-    if (text === null) return key === 'usage' ? loadFormat1Usage(shape) : {};
-    const reading = readStored(text, shape, FROM_FORMAT_1[key]);
+    return text;
+};
+
+/** If this fails, so does loading, and the damaged text is never written over. */
+const setAside = (key: string, suffix: string, text: string): Promise<void> =>
+    AsyncStorage.setItem(`${SET_ASIDE_PREFIX}${key}/${suffix}`, text);
+
+const load = async <State>(key: string, shape: Shape<State>): Promise<Partial<State>> => {
+    const [text, copyText] = await Promise.all([readText(key), readText(LAST_GOOD_PREFIX + key)]);
+    const reading = readStored(text ?? '', shape, FROM_FORMAT_1[key]);
     if (reading.isNewer) {
         useStorageStore.setState({ status: 'newer' });
         return {};
     }
-    if (!reading.isWhole) {
-        // If the copy cannot be made, loading fails and the original is never written over.
-        await AsyncStorage.setItem(`${SET_ASIDE_PREFIX}${key}/${isoOf(clockService.nowMs())}`, text);
-        useStorageStore.setState({ hasSetAside: true });
+    if (reading.isWhole) return reading.state;
+
+    const copy = readStored(copyText ?? '', shape);
+    if (!copy.isNewer && copy.isWhole) {
+        // Only the latest is kept: nothing was lost, and all keys share 6 MB on Android.
+        await setAside(key, 'restored', text ?? '');
+        useStorageStore.setState({ hasRestored: true });
+        return copy.state;
     }
+    if (text === null) return key === 'usage' ? loadFormat1Usage(shape) : {};
+    await setAside(key, isoOf(clockService.nowMs()), text);
+    useStorageStore.setState({ hasSetAside: true });
     return reading.state;
+};
+
+/** Two writes, one after the other, so that one cut short leaves the other whole. */
+const save = (key: string, state: unknown): void => {
+    const text = storedText(state);
+    queueWrite(key, text);
+    queueWrite(LAST_GOOD_PREFIX + key, text);
 };
 
 /** Stores the fields that the shape names, and checks them when they are read back. */
@@ -51,8 +74,8 @@ export const storedAs = <State, Store extends State>(
     },
     storage: {
         getItem: async () => ({ version: STORED_VERSION, state: await load(key, shape) }),
-        setItem: (_, document) => {
-            if (useStorageStore.getState().status === 'ready') queueWrite(key, JSON.stringify(document));
+        setItem: (_, { state }) => {
+            if (useStorageStore.getState().status === 'ready') save(key, state);
         },
         removeItem: () => AsyncStorage.removeItem(key),
     },
@@ -61,5 +84,5 @@ export const storedAs = <State, Store extends State>(
 export const removeSetAside = async (): Promise<void> => {
     const keys = await AsyncStorage.getAllKeys();
     await AsyncStorage.multiRemove(keys.filter((key) => key.startsWith(SET_ASIDE_PREFIX)));
-    useStorageStore.setState({ hasSetAside: false });
+    useStorageStore.getState().acknowledgeDamage();
 };

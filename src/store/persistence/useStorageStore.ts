@@ -5,15 +5,18 @@ export type LoadStatus = 'loading' | 'ready' | 'newer' | 'unreadable';
 
 interface StorageStore {
     status: LoadStatus;
-    /** Some stored data was damaged, and a copy of it was kept. */
+    /** Damaged data was replaced by its last good copy. */
+    hasRestored: boolean;
+    /** Damaged data had no good copy, so only what could be read of it was loaded. */
     hasSetAside: boolean;
     hasUnsaved: boolean;
-    acknowledgeSetAside: () => void;
+    acknowledgeDamage: () => void;
 }
 
 export const useStorageStore = create<StorageStore>()((set) => ({
     status: 'loading',
+    hasRestored: false,
     hasSetAside: false,
     hasUnsaved: false,
-    acknowledgeSetAside: () => set({ hasSetAside: false }),
+    acknowledgeDamage: () => set({ hasRestored: false, hasSetAside: false }),
 }));

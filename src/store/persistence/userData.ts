@@ -15,7 +15,8 @@ import { useStorageStore } from './useStorageStore';
 
 /** The stores that only the user changes. */
 export const CHOICE_STORES = [useHeadphoneStore, useEqStore, useSceneStore, useSettingsStore];
-const STORES = [...CHOICE_STORES, useGrantStore, useUsageStore];
+// Usage is saved first, because format 1 kept it in the headphones' key.
+const STORES = [useUsageStore, ...CHOICE_STORES, useGrantStore];
 
 export const readUserData = (): UserData => ({
     library: useHeadphoneStore.getState(),
@@ -32,11 +33,8 @@ export const loadUserData = async (): Promise<boolean> => {
     await Promise.all(STORES.map((store) => store.persist.rehydrate()));
     if (useStorageStore.getState().status !== 'loading') return false;
     useStorageStore.setState({ status: 'ready' });
-    // Saved first, because format 1 kept it in the headphones' key, which the next edit writes over.
-    useUsageStore.setState({});
-    // Saving what was rescued keeps the same damage from being reported at every start.
-    if (useStorageStore.getState().hasSetAside)
-        STORES.forEach(({ setState }) => (setState as (change: object) => void)({}));
+    // Saves what was migrated or rescued, and mends the copies. What is on disk already is not written again.
+    STORES.forEach(({ setState }) => (setState as (change: object) => void)({}));
     return true;
 };
 

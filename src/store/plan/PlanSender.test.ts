@@ -123,7 +123,8 @@ test('a drag is heard at up to 20 steps a second, with fixed cutoffs and no writ
     expect([cutoffs(), disk.writeCount]).toEqual([cutoffsBefore, writesBefore]);
     app.library().setStrength(wired, 0);
     await pass();
-    expect(disk.writeCount).toBe(writesBefore + 1);
+    // The key, and its last good copy.
+    expect(disk.writeCount).toBe(writesBefore + 2);
 });
 
 test('a drag that ends where it began restores the whole table', async () => {
