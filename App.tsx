@@ -9,6 +9,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { PAPER_SETTINGS } from './src/components/controls/Glyph';
 import { PhoneFrame } from './src/components/simulator/PhoneFrame';
 import { useStartUp } from './src/hooks/useStartUp';
 import { RootNavigator } from './src/navigation/RootNavigator';
@@ -32,7 +33,7 @@ const App = (): ReactElement | null => {
     return (
         <GestureHandlerRootView>
             <SafeAreaProvider>
-                <PaperProvider theme={isLight ? LIGHT_THEME : DARK_THEME}>
+                <PaperProvider theme={isLight ? LIGHT_THEME : DARK_THEME} settings={PAPER_SETTINGS}>
                     <StatusBar style={isLight ? 'dark' : 'light'} />
                     <PhoneFrame>{isStarted ? <RootNavigator /> : <UnusableDataScreen onRetry={retry} />}</PhoneFrame>
                 </PaperProvider>

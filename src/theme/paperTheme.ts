@@ -1,7 +1,7 @@
 import { configureFonts, MD3DarkTheme, MD3LightTheme, useTheme } from 'react-native-paper';
 import type { MD3Theme } from 'react-native-paper';
 
-import { DARK_PALETTE, LIGHT_PALETTE, SCRIM } from './colors';
+import { DARK_PALETTE, LIGHT_PALETTE } from './colors';
 import type { Palette } from './colors';
 import { FONT } from './typography';
 
@@ -25,7 +25,11 @@ const themeOf = (base: MD3Theme, palette: Palette): AppTheme => ({
         outline: palette.outline,
         outlineVariant: palette.outline,
         error: palette.danger,
-        backdrop: SCRIM,
+        secondaryContainer: palette.tint,
+        onSecondaryContainer: palette.accent,
+        elevation: { ...base.colors.elevation, level3: palette.page },
+        // `Overlay` paints the scrim, which must also lie behind the keyboard.
+        backdrop: palette.clear,
     },
 });
 

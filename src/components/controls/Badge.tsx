@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { Badge as PaperBadge } from 'react-native-paper';
 
-import { RADIUS } from '../../theme/metrics';
 import { usePalette } from '../../theme/paperTheme';
-import { AppText } from './AppText';
+import { TYPE } from '../../theme/typography';
 
 interface BadgeProps {
     label: string;
@@ -11,16 +11,11 @@ interface BadgeProps {
 }
 
 export const Badge = ({ label, isFilled }: BadgeProps): ReactElement => {
-    const palette = usePalette();
-    return (
-        <View style={[styles.badge, { backgroundColor: isFilled ? palette.accent : palette.tint }]}>
-            <AppText type="readout" color={isFilled ? palette.onAccent : palette.text}>
-                {label}
-            </AppText>
-        </View>
-    );
+    const { accent, onAccent, tint, text } = usePalette();
+    const colors = isFilled ? { backgroundColor: accent, color: onAccent } : { backgroundColor: tint, color: text };
+    return <PaperBadge style={[styles.badge, colors]}>{label}</PaperBadge>;
 };
 
 const styles = StyleSheet.create({
-    badge: { paddingHorizontal: 10, paddingVertical: 3, borderRadius: RADIUS.tile },
+    badge: { ...TYPE.readout, alignSelf: 'auto', height: 'auto', paddingHorizontal: 10, paddingVertical: 3 },
 });

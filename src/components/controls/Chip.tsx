@@ -15,7 +15,10 @@ interface ChipProps {
     isLocked?: boolean;
 }
 
-/** One of several choices; put them in a ChipGroup. */
+/**
+ * One of several choices; put them in a ChipGroup. It is built on Paper's ripple, because Paper's chip cannot tell a
+ * screen reader that it is checked, and cuts a long name short.
+ */
 export const Chip = ({ label, isSelected, onPress, isLocked }: ChipProps): ReactElement => {
     const { t } = useTranslation();
     const palette = usePalette();
@@ -55,5 +58,5 @@ const styles = StyleSheet.create({
         borderRadius: RADIUS.card,
         borderWidth: 1,
     },
-    label: { flexShrink: 1 },
+    label: { flexShrink: 1, minWidth: 0 },
 });

@@ -1,25 +1,18 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { IconButton } from 'react-native-paper';
 
-import { TOUCH_TARGET } from '../../theme/metrics';
-import { Glyph } from './Glyph';
+import { ROUND_TARGET } from '../../theme/metrics';
 import type { GlyphName } from './Glyph';
-import { Touchable } from './Touchable';
 
 interface GlyphButtonProps {
     icon: GlyphName;
     label: string;
     onPress: () => void;
     size?: number;
+    /** Muted, unless given. */
     color?: string;
 }
 
-export const GlyphButton = ({ icon, label, onPress, size = 22, color }: GlyphButtonProps): ReactElement => (
-    <Touchable aria-label={label} onPress={onPress} style={styles.button}>
-        <Glyph name={icon} size={size} color={color} />
-    </Touchable>
+export const GlyphButton = ({ label, size = 22, color, ...button }: GlyphButtonProps): ReactElement => (
+    <IconButton {...button} accessibilityLabel={label} size={size} iconColor={color} style={ROUND_TARGET} />
 );
-
-const styles = StyleSheet.create({
-    button: { alignItems: 'center', justifyContent: 'center', borderRadius: TOUCH_TARGET / 2 },
-});

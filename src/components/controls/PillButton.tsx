@@ -1,14 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { StyleProp, ViewStyle } from 'react-native';
+import { Button } from 'react-native-paper';
 
 import { DANGER_FILL, ON_COLOR } from '../../theme/colors';
-import { RADIUS } from '../../theme/metrics';
+import { RADIUS, TOUCH_TARGET } from '../../theme/metrics';
 import { usePalette } from '../../theme/paperTheme';
-import { AppText } from './AppText';
-import { Glyph } from './Glyph';
+import { FONT } from '../../theme/typography';
 import type { GlyphName } from './Glyph';
-import { Touchable } from './Touchable';
 
 interface PillButtonProps {
     label: string;
@@ -21,46 +20,34 @@ interface PillButtonProps {
     style?: StyleProp<ViewStyle>;
 }
 
-export const PillButton = ({
-    label,
-    onPress,
-    kind = 'filled',
-    icon,
-    spokenLabel,
-    isDisabled,
-    style,
-}: PillButtonProps): ReactElement => {
+export const PillButton = ({ label, kind, spokenLabel, isDisabled, style, ...rest }: PillButtonProps): ReactElement => {
     const palette = usePalette();
-    const [backgroundColor, borderColor, color] = {
-        filled: [palette.accent, palette.accent, palette.onAccent],
-        tonal: [palette.tint, palette.tintOutline, palette.accent],
-        danger: [DANGER_FILL, DANGER_FILL, ON_COLOR],
-    }[kind];
     return (
-        <Touchable
-            aria-label={spokenLabel ?? label}
-            isDisabled={isDisabled}
-            onPress={onPress}
-            style={[styles.pill, { backgroundColor, borderColor }, style]}
+        <Button
+            {...rest}
+            {...(kind === 'danger' && { buttonColor: DANGER_FILL, textColor: ON_COLOR })}
+            mode={kind === 'tonal' ? 'contained-tonal' : 'contained'}
+            accessibilityLabel={spokenLabel ?? label}
+            disabled={isDisabled}
+            compact
+            // A border would make a tonal pill taller than the filled one beside it.
+            style={[styles.pill, kind === 'tonal' && { outlineWidth: 1, outlineColor: palette.tintOutline }, style]}
+            contentStyle={styles.content}
+            labelStyle={styles.label}
         >
-            {icon && <Glyph name={icon} size={18} color={color} />}
-            <AppText type="button" color={color} style={styles.label}>
-                {label}
-            </AppText>
-        </Touchable>
+            {label}
+        </Button>
     );
 };
 
 const styles = StyleSheet.create({
     pill: {
-        flexDirection: 'row',
-        alignItems: 'center',
         justifyContent: 'center',
-        gap: 8,
-        paddingHorizontal: 18,
-        paddingVertical: 8,
         borderRadius: RADIUS.card,
-        borderWidth: 1,
+        outlineWidth: 0,
+        outlineStyle: 'solid',
+        outlineOffset: -1,
     },
-    label: { flexShrink: 1, textAlign: 'center' },
+    content: { minHeight: TOUCH_TARGET, paddingHorizontal: 10 },
+    label: { fontFamily: FONT.bold },
 });

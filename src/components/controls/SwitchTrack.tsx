@@ -1,39 +1,31 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import { Platform, StyleSheet, View } from 'react-native';
+import { Switch } from 'react-native-paper';
 
-import { MOTION_MS } from '../../theme/metrics';
 import { usePalette } from '../../theme/paperTheme';
 
 interface SwitchTrackProps {
     isOn: boolean;
 }
 
-const TRAVEL = 20;
-
 /** The picture of a switch. The row around it is the control, so that the target is large and has one label. */
 export const SwitchTrack = ({ isOn }: SwitchTrackProps): ReactElement => {
-    const palette = usePalette();
-    const slide = useAnimatedStyle(() => ({
-        transform: [{ translateX: withTiming(isOn ? TRAVEL : 0, { duration: MOTION_MS / 2 }) }],
-    }));
+    const { accent, onAccent, mutedText, track, clear } = usePalette();
+    const colors = isOn ? { backgroundColor: accent, borderColor: accent } : { borderColor: track };
     return (
-        <View
-            style={[
-                styles.track,
-                isOn
-                    ? { backgroundColor: palette.accent, borderColor: palette.accent }
-                    : { borderColor: palette.track },
-            ]}
-        >
-            <Animated.View
-                style={[styles.thumb, { backgroundColor: isOn ? palette.onAccent : palette.mutedText }, slide]}
+        <View aria-hidden pointerEvents="none" style={[styles.track, colors]}>
+            <Switch
+                value={isOn}
+                // Nothing else keeps a browser from giving it a focus stop of its own.
+                disabled={Platform.OS === 'web'}
+                color={onAccent}
+                thumbColor={isOn ? onAccent : mutedText}
+                trackColor={{ true: clear, false: clear }}
             />
         </View>
     );
 };
 
 const styles = StyleSheet.create({
-    track: { width: 50, height: 30, padding: 3, borderRadius: 15, borderWidth: 2 },
-    thumb: { width: 20, height: 20, borderRadius: 10 },
+    track: { width: 50, height: 30, alignItems: 'center', justifyContent: 'center', borderRadius: 15, borderWidth: 2 },
 });

@@ -1,14 +1,14 @@
 import { useEffect, useState } from 'react';
 import type { ReactElement } from 'react';
-import { Keyboard, StyleSheet, TextInput, View } from 'react-native';
-import type { TextInputProps } from 'react-native';
+import { Keyboard, StyleSheet, Text, View } from 'react-native';
+import { HelperText, TextInput } from 'react-native-paper';
+import type { TextInputProps } from 'react-native-paper';
 
-import { RADIUS, TOUCH_TARGET } from '../../theme/metrics';
+import { RADIUS } from '../../theme/metrics';
 import { usePalette } from '../../theme/paperTheme';
-import { FONT } from '../../theme/typography';
-import { AppText } from './AppText';
+import { FONT, TYPE } from '../../theme/typography';
 
-interface TextFieldProps extends Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> {
+interface TextFieldProps extends Omit<TextInputProps, 'style' | 'error' | 'onFocus' | 'onBlur'> {
     label: string;
     error?: string | null;
     /** The user left the field or pressed Enter. */
@@ -26,50 +26,40 @@ export const TextField = ({ label, error, onDone, ...inputProps }: TextFieldProp
     }, [isFocused]);
     const restingBorder = isFocused ? palette.accent : palette.outline;
     return (
-        <View style={styles.field}>
-            <View
-                style={[
-                    styles.box,
-                    { backgroundColor: palette.card, borderColor: error ? palette.danger : restingBorder },
-                ]}
-            >
-                <AppText type="readout" isMuted aria-hidden style={styles.label}>
-                    {label}
-                </AppText>
-                <TextInput
-                    {...inputProps}
-                    aria-label={label}
-                    aria-invalid={Boolean(error)}
-                    placeholderTextColor={palette.mutedText}
-                    onFocus={() => setIsFocused(true)}
-                    onBlur={() => {
-                        setIsFocused(false);
-                        onDone?.();
-                    }}
-                    style={[styles.input, { color: palette.text }]}
-                />
-            </View>
+        <View>
+            <TextInput
+                {...inputProps}
+                label={<Text aria-hidden>{label}</Text>}
+                aria-label={label}
+                error={Boolean(error)}
+                aria-invalid={Boolean(error)}
+                onFocus={() => setIsFocused(true)}
+                onBlur={() => {
+                    setIsFocused(false);
+                    onDone?.();
+                }}
+                style={[styles.box, { borderColor: error ? palette.danger : restingBorder }]}
+                contentStyle={inputProps.multiline ? styles.lines : styles.line}
+                underlineStyle={styles.underline}
+            />
             {error ? (
-                <AppText type="caption" color={palette.danger} role="alert" aria-live="polite" style={styles.error}>
+                <HelperText type="error" role="alert" aria-live="polite" style={TYPE.caption}>
                     {error}
-                </AppText>
+                </HelperText>
             ) : null}
         </View>
     );
 };
 
 const styles = StyleSheet.create({
-    field: { gap: 6 },
-    box: { borderRadius: RADIUS.inner, borderWidth: 1, paddingHorizontal: 18, paddingTop: 12 },
-    label: { textTransform: 'uppercase', letterSpacing: 1, marginBottom: -6 },
-    // The box's border shows the focus.
-    input: {
-        minHeight: TOUCH_TARGET,
-        padding: 0,
-        fontFamily: FONT.semiBold,
-        fontSize: 17,
-        outlineWidth: 0,
-        outlineStyle: 'solid',
+    // Paper rounds the top corners by name, which outranks `borderRadius`.
+    box: {
+        borderWidth: 1,
+        borderRadius: RADIUS.inner,
+        borderTopLeftRadius: RADIUS.inner,
+        borderTopRightRadius: RADIUS.inner,
     },
-    error: { marginHorizontal: 10 },
+    line: { fontFamily: FONT.semiBold },
+    lines: { ...TYPE.caption, height: 140 },
+    underline: { display: 'none' },
 });

@@ -5,7 +5,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { usePaywall } from '../../hooks/usePaywall';
 import { useEqStore } from '../../store/useEqStore';
-import { usePalette } from '../../theme/paperTheme';
 import type { Preset } from '../../types/eq';
 import { Chip } from '../controls/Chip';
 import { GlyphButton } from '../controls/GlyphButton';
@@ -19,7 +18,6 @@ interface PresetChipProps {
 
 const ChipWithDelete = ({ preset, isSelected, isLocked, onDelete }: PresetChipProps): ReactElement => {
     const { t } = useTranslation();
-    const palette = usePalette();
     const openPaywall = usePaywall();
     const handlePress = (): void => {
         if (!useEqStore.getState().choosePreset(preset)) openPaywall('presets');
@@ -36,7 +34,6 @@ const ChipWithDelete = ({ preset, isSelected, isLocked, onDelete }: PresetChipPr
                 <GlyphButton
                     icon="trash-outline"
                     size={18}
-                    color={palette.mutedText}
                     label={t('eq.deletePreset', { name: preset.name })}
                     onPress={() => onDelete(preset)}
                 />

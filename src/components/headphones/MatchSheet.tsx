@@ -57,7 +57,6 @@ export const MatchSheet = ({ route, ownHeadphones, onClose, onLeave, onNotNow }:
 
     return (
         <BottomSheet
-            isVisible
             title={t(route.kind === 'bluetooth' ? 'match.wireless' : 'match.port')}
             onClose={onClose}
             footer={

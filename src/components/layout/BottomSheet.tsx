@@ -12,19 +12,21 @@ import { Overlay } from './Overlay';
 
 interface BottomSheetProps {
     title: string;
-    isVisible: boolean;
     onClose: () => void;
     children: ReactNode;
     /** Stays in view while the rest scrolls. */
     footer?: ReactNode;
 }
 
-export const BottomSheet = ({ title, isVisible, onClose, children, footer }: BottomSheetProps): ReactElement => {
+/** Paper has no sheet, so this is one on its surface. */
+export const BottomSheet = ({ title, onClose, children, footer }: BottomSheetProps): ReactElement => {
     const { t } = useTranslation();
     const palette = usePalette();
     const { bottom } = useSafeAreaInsets();
     return (
-        <Overlay label={title} isVisible={isVisible} onClose={onClose} place="bottom">
+        <Overlay label={title} onClose={onClose}>
+            {/* No button, so that it takes no focus. */}
+            <View onStartShouldSetResponder={() => true} onResponderRelease={onClose} style={StyleSheet.absoluteFill} />
             <Surface
                 elevation={0}
                 style={[
@@ -37,7 +39,7 @@ export const BottomSheet = ({ title, isVisible, onClose, children, footer }: Bot
                     <AppText type="cardTitle" role="heading" aria-level={2} numberOfLines={3} style={styles.title}>
                         {title}
                     </AppText>
-                    <GlyphButton icon="close" label={t('common.close')} onPress={onClose} color={palette.mutedText} />
+                    <GlyphButton icon="close" label={t('common.close')} onPress={onClose} />
                 </View>
                 <Divider />
                 <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">

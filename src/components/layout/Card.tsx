@@ -1,6 +1,7 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Card as PaperCard } from 'react-native-paper';
 
 import { RADIUS } from '../../theme/metrics';
 import { usePalette } from '../../theme/paperTheme';
@@ -12,19 +13,22 @@ interface CardProps {
 }
 
 export const Card = ({ children, kind = 'plain' }: CardProps): ReactElement => {
-    const palette = usePalette();
+    const { outline, wash, clear } = usePalette();
+    const isFeature = kind === 'feature';
     return (
-        <View style={[styles.card, styles[kind], { backgroundColor: palette.card, borderColor: palette.outline }]}>
-            {kind === 'feature' && <LinearGradient colors={[palette.wash, palette.clear]} style={styles.wash} />}
-            {children}
-        </View>
+        <PaperCard mode="contained" style={[styles.card, isFeature && styles.outlined, { borderColor: outline }]}>
+            <View style={kind !== 'rows' && styles[kind]}>
+                {isFeature && <LinearGradient colors={[wash, clear]} style={styles.wash} />}
+                {children}
+            </View>
+        </PaperCard>
     );
 };
 
 const styles = StyleSheet.create({
     card: { borderRadius: RADIUS.card, overflow: 'hidden' },
+    outlined: { borderRadius: RADIUS.feature, borderWidth: 1 },
     plain: { padding: 16, gap: 12 },
-    rows: {},
-    feature: { padding: 16, paddingTop: 20, gap: 12, borderRadius: RADIUS.feature, borderWidth: 1 },
+    feature: { padding: 16, paddingTop: 20, gap: 12 },
     wash: { position: 'absolute', top: 0, left: 0, right: 0, height: 200, pointerEvents: 'none' },
 });

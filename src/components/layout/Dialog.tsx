@@ -1,15 +1,15 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { Surface } from 'react-native-paper';
+import { Dialog as PaperDialog } from 'react-native-paper';
 
 import { RADIUS } from '../../theme/metrics';
 import { usePalette } from '../../theme/paperTheme';
-import { AppText } from '../controls/AppText';
+import { TYPE } from '../../theme/typography';
 import type { GlyphName } from '../controls/Glyph';
 import { GlyphTile } from '../controls/GlyphTile';
-import { Overlay } from './Overlay';
 import { PillButton } from '../controls/PillButton';
+import { Overlay } from './Overlay';
 
 interface DialogProps {
     title: string;
@@ -21,52 +21,45 @@ interface DialogProps {
     dangerIcon?: GlyphName;
 }
 
-export const Dialog = ({
-    title,
-    children,
-    confirmLabel,
-    onConfirm,
-    onClose,
-    dangerIcon,
-}: DialogProps): ReactElement => {
+export const Dialog = (props: DialogProps): ReactElement => {
+    const { title, children, confirmLabel, onConfirm, onClose, dangerIcon } = props;
     const { t } = useTranslation();
     const palette = usePalette();
+    const confirmKind = dangerIcon ? 'danger' : 'filled';
     return (
-        <Overlay label={title} isVisible onClose={onClose} place="centre">
-            <Surface
-                elevation={0}
-                style={[styles.dialog, { backgroundColor: palette.page, borderColor: palette.outline }]}
-            >
+        <Overlay label={title} onClose={onClose}>
+            {/* A stray tap outside would lose typed text. */}
+            <PaperDialog visible dismissable={false} style={[styles.dialog, { borderColor: palette.outline }]}>
                 <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
-                    {dangerIcon && (
-                        <View style={styles.icon}>
-                            <GlyphTile name={dangerIcon} size={64} color={palette.danger} />
-                        </View>
-                    )}
-                    <AppText type="dialogTitle" role="heading" aria-level={2} style={styles.title}>
-                        {title}
-                    </AppText>
+                    <View style={styles.heading}>
+                        {dangerIcon && <GlyphTile name={dangerIcon} size={64} color={palette.danger} />}
+                        <PaperDialog.Title aria-level={2} style={styles.title}>
+                            {title}
+                        </PaperDialog.Title>
+                    </View>
                     {children}
                     <View style={styles.actions}>
                         <PillButton kind="tonal" label={t('common.cancel')} onPress={onClose} style={styles.action} />
-                        <PillButton
-                            kind={dangerIcon ? 'danger' : 'filled'}
-                            label={confirmLabel}
-                            onPress={onConfirm}
-                            style={styles.action}
-                        />
+                        <PillButton kind={confirmKind} label={confirmLabel} onPress={onConfirm} style={styles.action} />
                     </View>
                 </ScrollView>
-            </Surface>
+            </PaperDialog>
         </Overlay>
     );
 };
 
 const styles = StyleSheet.create({
-    dialog: { width: '90%', maxWidth: 340, maxHeight: '90%', borderRadius: RADIUS.feature, borderWidth: 1 },
-    content: { gap: 16, padding: 24 },
-    icon: { alignItems: 'center' },
-    title: { textAlign: 'center' },
+    dialog: {
+        alignSelf: 'center',
+        width: '90%',
+        maxWidth: 340,
+        flexShrink: 1,
+        borderRadius: RADIUS.feature,
+        borderWidth: 1,
+    },
+    content: { gap: 16, padding: 24, paddingTop: 0 },
+    heading: { alignItems: 'center', gap: 16 },
+    title: { ...TYPE.dialogTitle, textAlign: 'center', marginTop: 0, marginBottom: 0, marginHorizontal: 0 },
     actions: { flexDirection: 'row', flexWrap: 'wrap', gap: 12, marginTop: 4 },
-    action: { flexGrow: 1, minWidth: 120, minHeight: 56, borderRadius: 18 },
+    action: { flexGrow: 1, minWidth: 120, borderRadius: 18 },
 });

@@ -32,7 +32,13 @@ export const PageFrame = ({ title, children, onBack, trailing, hasOwnList }: Pag
                     {title !== undefined && (
                         <View style={[styles.header, onBack && styles.pushedHeader]}>
                             {onBack && (
-                                <GlyphButton icon="chevron-back" size={28} label={t('common.back')} onPress={onBack} />
+                                <GlyphButton
+                                    icon="chevron-back"
+                                    size={28}
+                                    color={palette.text}
+                                    label={t('common.back')}
+                                    onPress={onBack}
+                                />
                             )}
                             <AppText
                                 type={onBack ? 'pageTitle' : 'screenTitle'}

@@ -17,7 +17,7 @@ export const PhonePanel = (): ReactElement => {
     const t = useBrowserText();
     const hasToast = useStore(simulatedAudio.surfaces, ({ toast }) => toast !== null);
     return (
-        <BottomSheet title={t('phone.title')} isVisible onClose={handleClose} footer={hasToast && <PhoneToast />}>
+        <BottomSheet title={t('phone.title')} onClose={handleClose} footer={hasToast && <PhoneToast />}>
             <ShadeSection onOpenApp={handleClose} />
             <OutputSection />
             <ClockSection />
