@@ -1,3 +1,4 @@
+import { splitMode } from '../catalogue/products';
 import type { CorrectionChoice, Headphone, Library } from '../types/library';
 import type { Route } from '../types/plan';
 import type { SteppedRange } from '../utils/numbers';
@@ -45,24 +46,24 @@ export const withNewHeadphone = (
     return output || isUnclaimed(library, present) ? withLink(grown, id, output ?? present.route, present) : grown;
 };
 
-/** What a headphone made from this choice starts with. */
+/** What a headphone made from this choice starts with. Its name has no mode, so it fits every version. */
 export const fieldsOf = (choice: CorrectionChoice): Pick<Headphone, 'label' | 'model' | 'imported'> => {
-    if ('model' in choice) return { label: choice.model.name, model: choice.model, imported: null };
+    if ('model' in choice) return { label: splitMode(choice.model.name).product, model: choice.model, imported: null };
     if ('imported' in choice) return { label: choice.imported.name, model: null, imported: choice.imported };
     return { label: choice.flatName, model: null, imported: null };
+};
+
+const hasOwnName = ({ label, model, imported }: Headphone): boolean => {
+    const givenName = (model ?? imported)?.name ?? '';
+    return [givenName, splitMode(givenName).product].every((name) => cutName(name, HEADPHONE_NAME_LIMIT) !== label);
 };
 
 const corrected = (headphone: Headphone, choice: CorrectionChoice): Headphone => {
     if ('imported' in choice) return { ...headphone, imported: choice.imported };
     const fields = fieldsOf(choice);
     // A name that the app gave would go on naming the old model.
-    const givenName = (headphone.model ?? headphone.imported)?.name ?? '';
-    const isOwnName = headphone.label !== cutName(givenName, HEADPHONE_NAME_LIMIT);
-    return {
-        ...headphone,
-        ...fields,
-        label: isOwnName ? headphone.label : cutName(fields.label, HEADPHONE_NAME_LIMIT),
-    };
+    const label = hasOwnName(headphone) ? headphone.label : cutName(fields.label, HEADPHONE_NAME_LIMIT);
+    return { ...headphone, ...fields, label };
 };
 
 /** An import lies over the model. A model, or flat, replaces both. */

@@ -6,15 +6,16 @@ import { useTranslation } from 'react-i18next';
 import { AdBanner } from '../components/layout/AdBanner';
 import { BelowTheFold } from '../components/layout/BelowTheFold';
 import { HeadphoneDeleteDialog } from '../components/headphones/HeadphoneDeleteDialog';
+import { HeadphoneLimitStrip } from '../components/headphones/HeadphoneLimitStrip';
 import { HeadphoneRow } from '../components/headphones/HeadphoneRow';
 import { NoHeadphonesState } from '../components/headphones/NoHeadphonesState';
 import { PageFrame } from '../components/layout/PageFrame';
 import { PillButton } from '../components/controls/PillButton';
 import { SwipeToDelete } from '../components/rows/SwipeToDelete';
+import { useApplied } from '../hooks/status/useApplied';
 import { useUnlockedHeadphones } from '../hooks/useHeadphones';
 import { useHeadphoneSearch } from '../hooks/useHeadphoneSearch';
 import { useHeadphoneStore } from '../store/useHeadphoneStore';
-import { usePlayingStore } from '../store/usePlayingStore';
 import type { Headphone } from '../types/library';
 
 const FIRST_ROWS = 8;
@@ -26,7 +27,7 @@ export const HeadphonesScreen = (): ReactElement => {
     const navigation = useNavigation();
     const openSearch = useHeadphoneSearch();
     const headphones = useHeadphoneStore((store) => store.headphones);
-    const heardId = usePlayingStore((store) => store.headphoneId);
+    const appliedId = useApplied().headphoneId;
     const unlocked = useUnlockedHeadphones();
     const [doomed, setDoomed] = useState<Headphone | null>(null);
     const handleOpen = useCallback((id: string) => navigation.navigate('HeadphoneDetail', { id }), [navigation]);
@@ -35,7 +36,7 @@ export const HeadphonesScreen = (): ReactElement => {
             {(isSwiping) => (
                 <HeadphoneRow
                     headphone={headphone}
-                    isInUse={headphone.id === heardId}
+                    isInUse={headphone.id === appliedId}
                     isLocked={!unlocked.includes(headphone)}
                     onPress={isSwiping ? ignore : handleOpen}
                 />
@@ -54,6 +55,7 @@ export const HeadphonesScreen = (): ReactElement => {
                 />
             }
         >
+            <HeadphoneLimitStrip />
             {headphones.length === 0 && <NoHeadphonesState />}
             {headphones.slice(0, FIRST_ROWS).map(renderRow)}
             <BelowTheFold>{headphones.slice(FIRST_ROWS).map(renderRow)}</BelowTheFold>

@@ -39,7 +39,7 @@ interface HeadphoneStore extends Library {
     /** Uses a headphone on an output, by default the present one. False when the headphone is locked. */
     pick: (id: string, output?: Route) => boolean;
     setCorrection: (id: string, choice: CorrectionChoice) => void;
-    /** Another measurement of the same product, which replaces any import and keeps the name. */
+    /** Another measurement of the same product. The name stays. */
     setVersion: (id: string, model: HeadphoneModel) => void;
     removeImport: (id: string) => void;
     rename: (id: string, name: string) => void;
@@ -83,7 +83,7 @@ export const useHeadphoneStore = create<HeadphoneStore>()(
                     return true;
                 },
                 setCorrection: (id, choice) => edit(withCorrection(get(), id, choice)),
-                setVersion: (id, model) => change(id, { model, imported: null }),
+                setVersion: (id, model) => change(id, { model }),
                 removeImport: (id) => change(id, { imported: null }),
                 rename: (id, name) => change(id, { label: tidyName(name) }),
                 slideStrength: (id, strength) => setDraft({ headphoneId: id, change: { strength } }),

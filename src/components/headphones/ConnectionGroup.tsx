@@ -35,7 +35,14 @@ export const ConnectionGroup = ({ headphone }: ConnectionGroupProps): ReactEleme
                     icon={LINK_ICONS[link.kind]}
                     title={t(`links.${link.kind}`)}
                     subtitle={joinFacts([link.name, link.key.match(/^bluetooth:(.+)/)?.[1]]) || undefined}
-                    trailing={<PillButton kind="tonal" label={t('detail.unlink')} onPress={() => unlink(id, link)} />}
+                    trailing={
+                        <PillButton
+                            kind="tonal"
+                            label={t('detail.unlink')}
+                            spokenLabel={t('detail.unlinkSpoken', { name: link.name ?? t(`links.${link.kind}`) })}
+                            onPress={() => unlink(id, link)}
+                        />
+                    }
                 />
             ))}
             <SwitchRow

@@ -7,6 +7,7 @@ import { AppText } from '../controls/AppText';
 import { DistanceReadout } from '../graph/DistanceReadout';
 import { ResponseCard } from '../graph/ResponseCard';
 import { StrengthSlider } from './StrengthSlider';
+import { TargetBassSlider } from './TargetBassSlider';
 
 interface CorrectionCardProps {
     title: string;
@@ -17,15 +18,21 @@ const GRAPH_HEIGHT = 210;
 
 export const CorrectionCard = ({ title, headphone }: CorrectionCardProps): ReactElement => {
     const { t } = useTranslation();
+    const creditOf = ({ model, imported }: Headphone): string => {
+        if (!model) return imported ? t('detail.importCredit', { name: imported.name }) : t('detail.flatCredit');
+        const names = { name: imported?.name, target: model.target_name, source: model.source };
+        const credit = t(imported ? 'detail.importOverModelCredit' : 'graph.credit', names);
+        return model.estimated ? `${credit} ${t('graph.estimateNote')}` : credit;
+    };
     return (
         <ResponseCard title={title} headphone={headphone} graphHeight={GRAPH_HEIGHT}>
-            {headphone?.model && (
+            {headphone && (
                 <View style={styles.controls}>
                     <StrengthSlider headphone={headphone} />
+                    <TargetBassSlider headphone={headphone} />
                     <DistanceReadout headphone={headphone} />
                     <AppText type="caption" isMuted>
-                        {t('graph.credit', { target: headphone.model.target_name, source: headphone.model.source })}
-                        {headphone.model.estimated && ` ${t('graph.estimateNote')}`}
+                        {creditOf(headphone)}
                     </AppText>
                 </View>
             )}

@@ -3,6 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { splitMode } from '../../catalogue/products';
+import type { HeadphoneModel } from '../../types/catalogue';
 import type { Headphone } from '../../types/library';
 import { joinFacts } from '../../utils/format';
 import { Badge } from '../controls/Badge';
@@ -18,15 +20,20 @@ interface HeadphoneRowProps {
 
 const Row = ({ headphone, isInUse, isLocked, onPress }: HeadphoneRowProps): ReactElement => {
     const { t } = useTranslation();
-    const { id, label, model, links, auto } = headphone;
-    const modelName = model?.name ?? t('headphones.flat');
+    const { id, label, model, imported, links, auto } = headphone;
+    const describe = ({ name, type }: HeadphoneModel): string => {
+        const { product, mode } = splitMode(name);
+        return product === label ? mode || t(`types.${type}`) : name;
+    };
     return (
         <ListRow
             icon={isLocked ? 'lock-closed-outline' : TYPE_ICONS[model?.type ?? 'over-ear']}
             iconSize={48}
             title={label}
             subtitle={joinFacts([
-                modelName === label && model ? t(`types.${model.type}`) : modelName,
+                model && describe(model),
+                !model && !imported && t('headphones.flat'),
+                imported && t('headphones.imported'),
                 ...new Set(links.map(({ kind }) => t(`links.${kind}`))),
                 links.length === 0 && t('links.none'),
             ])}

@@ -1,12 +1,11 @@
 import { CommonActions, useNavigation } from '@react-navigation/native';
 import type { NavigationAction, NavigationState } from '@react-navigation/native';
 
-import { fieldsOf } from '../../rules/library';
 import { useHeadphoneStore } from '../../store/useHeadphoneStore';
 import type { CorrectionChoice, PickTarget } from '../../types/library';
 import type { RootRoutes } from '../../types/navigation';
 import { useStableCallback } from '../useStableCallback';
-import { useRoomCheck } from './useRoomCheck';
+import { useAddHeadphone } from './useAddHeadphone';
 
 const PICKING_SCREENS: string[] = ['HeadphoneSearch', 'ImportCorrection'] satisfies (keyof RootRoutes)[];
 
@@ -21,18 +20,16 @@ const leavePicking = (state: NavigationState, openedId: string | null): Navigati
 /** Saves what the search or the import screen chose, and leaves both: back, or on to a new headphone's page. */
 export const usePickCorrection = (target: PickTarget): ((choice: CorrectionChoice) => void) => {
     const navigation = useNavigation();
-    const checkRoom = useRoomCheck();
+    const addHeadphone = useAddHeadphone(target.kind === 'output' ? target.output : undefined);
     return useStableCallback((choice: CorrectionChoice): void => {
         // A second tap can land while the screen is leaving.
         if (!navigation.isFocused()) return;
-        const { add, setCorrection } = useHeadphoneStore.getState();
         if (target.kind === 'headphone') {
-            setCorrection(target.id, choice);
+            useHeadphoneStore.getState().setCorrection(target.id, choice);
             navigation.dispatch((state) => leavePicking(state, null));
-        } else if (checkRoom()) {
-            const { label, model, imported } = fieldsOf(choice);
-            const id = add(label, model, { imported, output: target.kind === 'output' ? target.output : undefined });
-            navigation.dispatch((state) => leavePicking(state, id));
+            return;
         }
+        const id = addHeadphone(choice);
+        if (id !== null) navigation.dispatch((state) => leavePicking(state, id));
     });
 };

@@ -11,6 +11,7 @@ export const APP_STRINGS = {
         on: 'On',
         off: 'Off',
         none: 'None',
+        showAll: 'Show all {{total}}',
         unlock: 'Unlock',
         locked: '{{name}}, needs Pro',
         needsConnection: 'Needs a connection',
