@@ -20,8 +20,10 @@ export const CorrectionCard = ({ title, headphone }: CorrectionCardProps): React
     const { t } = useTranslation();
     const creditOf = ({ model, imported }: Headphone): string => {
         if (!model) return imported ? t('detail.importCredit', { name: imported.name }) : t('detail.flatCredit');
-        const names = { name: imported?.name, target: model.target_name, source: model.source };
-        const credit = t(imported ? 'detail.importOverModelCredit' : 'graph.credit', names);
+        const names = { target: model.target_name, source: model.source };
+        const credit = imported
+            ? t('detail.importOverModelCredit', { ...names, name: imported.name })
+            : t('graph.credit', names);
         return model.estimated ? `${credit} ${t('graph.estimateNote')}` : credit;
     };
     return (

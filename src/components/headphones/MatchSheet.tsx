@@ -3,52 +3,65 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { useAddHeadphone } from '../../hooks/headphones/useAddHeadphone';
 import { useCatalogue } from '../../hooks/useCatalogue';
+import { useUnlockedHeadphones } from '../../hooks/useHeadphones';
 import { useHeadphoneSearch } from '../../hooks/useHeadphoneSearch';
 import { usePaywall } from '../../hooks/usePaywall';
+import { likeliestFirst } from '../../rules/headphones/owned';
 import { useHeadphoneStore } from '../../store/useHeadphoneStore';
+import { useUsageStore } from '../../store/useUsageStore';
+import type { FoundModels } from '../../types/catalogue';
 import type { Route } from '../../types/plan';
-import type { Headphone } from '../../types/library';
 import { joinFacts } from '../../utils/format';
 import { AppText } from '../controls/AppText';
 import { BottomSheet } from '../layout/BottomSheet';
+import { HeadphoneLimitStrip } from './HeadphoneLimitStrip';
 import { HeadphoneRow } from './HeadphoneRow';
 import { ModelRow } from './ModelRow';
 import { PillButton } from '../controls/PillButton';
+import { FoldedRowGroup } from '../rows/FoldedRowGroup';
 import { RowGroup } from '../rows/RowGroup';
 import { Waiting } from '../layout/Waiting';
 
 interface MatchSheetProps {
     route: Route;
-    ownHeadphones: Headphone[];
     onClose: () => void;
     /** Another screen is opening, with the question still unanswered. */
     onLeave?: () => void;
     onNotNow?: () => void;
 }
 
-/** Asks which headphones are on the present output. */
-export const MatchSheet = ({ route, ownHeadphones, onClose, onLeave, onNotNow }: MatchSheetProps): ReactElement => {
+const NOTHING_FOUND: FoundModels = { models: [], isMatch: false };
+const FIRST_OWN_ROWS = 3;
+
+/** Asks which headphones are on an output. */
+export const MatchSheet = ({ route, onClose, onLeave, onNotNow }: MatchSheetProps): ReactElement => {
     const { t } = useTranslation();
     const openSearch = useHeadphoneSearch({ kind: 'output', output: route });
+    const addHeadphone = useAddHeadphone(route);
     const openPaywall = usePaywall();
     const pick = useHeadphoneStore((store) => store.pick);
-    const add = useHeadphoneStore((store) => store.add);
+    const headphones = useHeadphoneStore((store) => store.headphones);
+    const usage = useUsageStore();
+    const unlocked = useUnlockedHeadphones();
     const { value: catalogue } = useCatalogue();
-    const suggestions = useMemo(
-        () => (catalogue && route.name ? catalogue.suggest(route.name) : []),
+    const found = useMemo(
+        () => (catalogue && route.name ? catalogue.matchDevice(route.name) : NOTHING_FOUND),
         [catalogue, route.name],
     );
+    // What the name matches orders the user's own rows too, which must not move under a finger.
+    const isMatching = catalogue === undefined && route.name !== null;
 
     const handleOwn = (id: string): void => {
-        pick(id, route);
-        onClose();
+        if (pick(id, route)) return onClose();
+        onLeave?.();
+        openPaywall('headphones');
     };
     const handleModel = (id: string): void => {
         const model = catalogue?.model(id);
-        if (model && add(model.name, model, { output: route }) !== null) return onClose();
-        onLeave?.();
-        openPaywall('headphones');
+        if (model && addHeadphone({ model }) !== null) onClose();
+        else onLeave?.();
     };
     const handleSearch = (): void => {
         onLeave?.();
@@ -71,24 +84,35 @@ export const MatchSheet = ({ route, ownHeadphones, onClose, onLeave, onNotNow }:
             <AppText type="rowTitle" style={styles.centred}>
                 {joinFacts([route.name, t(`links.${route.kind}`)])}
             </AppText>
-            {ownHeadphones.length > 0 && (
-                <RowGroup label={t('match.own')}>
-                    {ownHeadphones.map((headphone) => (
-                        <HeadphoneRow key={headphone.id} headphone={headphone} onPress={handleOwn} />
+            <HeadphoneLimitStrip />
+            {isMatching && <Waiting label={t('search.loading')} />}
+            {!isMatching && headphones.length > 0 && (
+                <FoldedRowGroup label={t('match.own')} shownCount={FIRST_OWN_ROWS}>
+                    {likeliestFirst(headphones, usage, route, found).map((headphone) => (
+                        <HeadphoneRow
+                            key={headphone.id}
+                            headphone={headphone}
+                            isLocked={!unlocked.includes(headphone)}
+                            onPress={handleOwn}
+                        />
                     ))}
-                </RowGroup>
+                </FoldedRowGroup>
             )}
-            {suggestions.length > 0 && (
-                <RowGroup label={t('match.suggested')}>
-                    {suggestions.map((model) => (
+            {!isMatching && !found.isMatch && (
+                <AppText isMuted style={styles.centred}>
+                    {t(found.models.length > 0 ? 'match.onlyNear' : 'match.none')}
+                </AppText>
+            )}
+            {found.models.length > 0 && (
+                <RowGroup label={t(found.isMatch ? 'match.suggested' : 'search.different')}>
+                    {found.models.map((model) => (
                         <ModelRow key={model.id} model={model} onPick={handleModel} />
                     ))}
                 </RowGroup>
             )}
-            {catalogue === undefined && <Waiting label={t('search.loading')} />}
-            {catalogue !== undefined && suggestions.length === 0 && (
-                <AppText isMuted style={styles.centred}>
-                    {t('match.none')}
+            {onNotNow && (
+                <AppText type="caption" isMuted style={styles.centred}>
+                    {t('match.asking')}
                 </AppText>
             )}
         </BottomSheet>

@@ -9,13 +9,15 @@ import type { HeadphoneModel } from '../../types/catalogue';
 import { joinFacts } from '../../utils/format';
 import { Glyph } from '../controls/Glyph';
 import { GroupLabel } from '../layout/GroupLabel';
+import { FoldedRowGroup } from '../rows/FoldedRowGroup';
 import { ListRow } from '../rows/ListRow';
-import { RowGroup } from '../rows/RowGroup';
 
 interface VersionListProps {
     model: HeadphoneModel;
     onChoose: (model: HeadphoneModel) => void;
 }
+
+const FIRST_ROWS = 4;
 
 /** Every measurement of the model's product. Draws nothing when there is no other to choose. */
 export const VersionList = ({ model, onChoose }: VersionListProps): ReactElement | null => {
@@ -36,7 +38,10 @@ export const VersionList = ({ model, onChoose }: VersionListProps): ReactElement
         <>
             <GroupLabel>{t('versions.title')}</GroupLabel>
             <View role="radiogroup" aria-label={t('versions.title')}>
-                <RowGroup>
+                <FoldedRowGroup
+                    key={versions[0].id}
+                    shownCount={Math.max(FIRST_ROWS, present ? versions.indexOf(present) + 1 : 0)}
+                >
                     {versions.map((version, position) => (
                         <ListRow
                             key={version.id}
@@ -55,7 +60,7 @@ export const VersionList = ({ model, onChoose }: VersionListProps): ReactElement
                             onPress={() => handleChoose(version.id)}
                         />
                     ))}
-                </RowGroup>
+                </FoldedRowGroup>
             </View>
         </>
     );

@@ -47,7 +47,7 @@ export const OutputNoticeStrip = (): ReactElement => {
                     onPress: () => setIsChoosing(true),
                 }}
             />
-            {isChoosing && <MatchSheet route={route} ownHeadphones={unlocked} onClose={close} onLeave={close} />}
+            {isChoosing && <MatchSheet route={route} onClose={close} onLeave={close} />}
         </>
     );
 };
