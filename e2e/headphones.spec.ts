@@ -63,8 +63,8 @@ test.describe('with both permissions', () => {
     });
 
     test('swiping deletes the active headphone, and its output is left uncorrected', async ({ page }) => {
-        await app.addHeadphone(page, XM4);
         await app.addHeadphone(page, HD_600);
+        await app.addHeadphone(page, XM4);
         await openTab(page, 'Headphones');
         await app.drag(page, row(page, HD_600), -0.4, 0);
         await button(page, 'Cancel').click();
