@@ -43,10 +43,18 @@ export const grantEnds = (grants: Grants, nowMs: number): { fromMs: number | nul
         untilMs,
     }));
 
-/** What has ended is dropped, so that it cannot come back. A clock set back takes each unlock's end back with it. */
-export const withClockRead = ({ entitlement, unlocks, clock_seen_at }: StoredGrants, nowMs: number): StoredGrants => {
+/**
+ * Drops what has ended, so that it cannot come back, even where only the service saw it end. A clock set back takes
+ * each unlock's end back with it.
+ */
+export const withClockRead = (
+    { entitlement, unlocks, clock_seen_at }: StoredGrants,
+    nowMs: number,
+    unlockEndedMs: number | null,
+): StoredGrants => {
     const latestMs = clock_seen_at === null ? nowMs : Math.max(nowMs, Date.parse(clock_seen_at));
     const running = unlocks.flatMap(({ feature, until }) => {
+        if (Date.parse(until) <= (unlockEndedMs ?? 0)) return [];
         const leftMs = Math.min(Date.parse(until) - latestMs, HOUR_MS);
         return leftMs > 0 ? [{ feature, until: isoOf(nowMs + leftMs) }] : [];
     });

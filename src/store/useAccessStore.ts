@@ -6,6 +6,7 @@ import { clockService } from '../services/ClockService';
 import type { Access } from '../types/grants';
 import { isSameJson } from '../utils/isSameJson';
 import { MINUTE_MS } from '../utils/time';
+import { useAudioStore } from './useAudioStore';
 import { useGrantStore } from './useGrantStore';
 
 /** What the grants allow at this minute. */
@@ -26,7 +27,7 @@ export const useAccessStore = create<AccessStore>()((set, get) => ({
     keepTime: () => {
         const nowMs = clockService.nowMs();
         const stored = useGrantStore.getState();
-        const grants = { ...stored, ...withClockRead(stored, nowMs) };
+        const grants = { ...stored, ...withClockRead(stored, nowMs, useAudioStore.getState().trigger.unlockEndedMs) };
         if (!isSameJson(grants, stored)) useGrantStore.setState(grants);
 
         const before = get();

@@ -57,6 +57,26 @@ describe('setting the clock', () => {
         expect((await rig.open()).access().access.bass).toBe(false);
     });
 
+    test.each([
+        ['past the hour and back into it', [61 * MINUTE_MS, -30 * MINUTE_MS], false],
+        ['back by a year', [-365 * DAY_MS], true],
+    ])('%s, with the app closed, ends the sound of an unlock', async (_, movesMs, hasTimeLeft) => {
+        const { rig, app, moveClock } = await start();
+        const flat = rig.phone.settledEffect();
+        await app.grants().watchVideo('bass');
+        app.eq().change({ bass_tuner_db: 6 });
+        await rig.pass();
+        expect(rig.phone.settledEffect()?.mbc).not.toEqual(flat?.mbc);
+        rig.kill();
+        for (const byMs of movesMs) await moveClock(byMs);
+        expect(rig.phone.settledEffect()?.mbc).toEqual(flat?.mbc);
+
+        const reopened = await rig.open();
+        expect(reopened.access().access.bass).toBe(hasTimeLeft);
+        await reopened.grants().watchVideo('night');
+        expect(reopened.access().access.night).toBe(true);
+    });
+
     test('back does not revive a trial', async () => {
         const { rig, app, moveClock } = await start();
         await app.grants().purchase('yearly');

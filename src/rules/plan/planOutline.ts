@@ -3,7 +3,7 @@ import { UNCORRECTED } from '../../types/plan';
 import type { PlanPeriod, PlanRules, PlanWording } from '../../types/plan';
 import type { UserData } from '../../types/userData';
 import type { SceneId, SoundSettings } from '../../types/sound';
-import { accessAt, expiriesMs } from '../access';
+import { accessAt, grantEnds } from '../access';
 import { allowedScenes, sceneRulesOf } from '../scenes';
 import { planOutputsOf, silentKeysOf } from './planOutputs';
 import { soundSettingsOf } from './soundSettings';
@@ -22,13 +22,13 @@ export interface PlanOutline {
 
 export const outlinePlan = (data: UserData, nowMs: number, wording: PlanWording): PlanOutline => {
     const { library, eq, grants, settings } = data;
-    const endsMs = expiriesMs(grants, nowMs);
+    const ends = grantEnds(grants, nowMs);
     const headphones = new Map(library.headphones.map((headphone) => [headphone.id, headphone]));
     const recipes = new Map<string, Recipe[]>();
     let toneIndex = -1;
     let lastSettingsKey = '';
 
-    const eras = [nowMs, ...endsMs].map((startMs, index): PlanPeriod => {
+    const eras = [nowMs, ...ends.map(({ untilMs }) => untilMs)].map((startMs, index): PlanPeriod => {
         const access = accessAt(grants, startMs);
         const period = { ...planOutputsOf(data, access, wording), ...sceneRulesOf(data.scenes, access) };
         // Access only shrinks from period to period, so a table serves until the settings change.
@@ -42,7 +42,7 @@ export const outlinePlan = (data: UserData, nowMs: number, wording: PlanWording)
                 recipes.set(owner, [...(recipes.get(owner) ?? []), { soundSettings, scenes }]);
             }
         }
-        return { ...period, untilMs: endsMs[index] ?? null, toneIndex };
+        return { ...period, ...(ends[index] ?? { untilMs: null }), toneIndex };
     });
 
     const rules: PlanRules = {
