@@ -1,3 +1,5 @@
+import { bassAliases } from './aliasing';
+import type { Alias } from './aliasing';
 import { solveBanded } from './bandedSystem';
 import { DB_PER_NEPER } from '../curves/decibels';
 import { MAX_SHARES, deliveredGains, toLinearGains } from './leakage';
@@ -7,30 +9,41 @@ import type { FitPoints } from './fitPoints';
  * How firmly each step is tied to the plain mean of the curve over it, and the swing at which that tie doubles. Undoing
  * all the leakage takes steps that swing widely, which adds block artefacts and rings on a phone that leaks less.
  */
-const RIDGE = 0.003;
+const RIDGE = 0.002;
 const WIDE_SWING_DB = 6;
 
 /** A step below hearing has no audible width to scale its tie by, so it counts as this wide. */
 const INAUDIBLE_STEP_OCTAVES = 0.02;
 
 /**
- * Ripple that rises over the curve's top costs volume, because the preamp must cover it. So beyond a slack, which is a
- * share of the highest boost, it is resisted with this many times a sample's usual weight.
+ * Whatever rises over the curve's top costs volume, because the preamp must cover it. So beyond a slack, which is a
+ * share of the highest boost, it is resisted with this many times a sample's usual weight, and ever more steeply.
  */
 const ROOF_WEIGHT = 60;
-const ROOF_SLACK = 0.05;
+const ROOF_DOUBLING_DB = 0.15;
+const ROOF_SLACK = 0.1;
+const MAX_ROOF_SLACK_DB = 0.45;
 
-/** Rumble gets more slack, because the step below hearing does much to shape the deep bass. */
-const RUMBLE_SLACK = 0.25;
-const MAX_RUMBLE_SLACK_DB = 1.8;
-const RUMBLE_SAMPLE_OCTAVES = 0.002;
+/** A sample outside hearing has no width, but the roof holds there too. */
+const INAUDIBLE_SAMPLE_OCTAVES = 0.004;
 
 /**
- * Errors beyond this share of the worst one, and beyond this size, weigh steeply more. The fit then gives up a little
- * around a narrow peak instead of a lot on it.
+ * Errors beyond a share of the worst one, and beyond this size, weigh steeply more. The fit then gives up a little
+ * around a narrow peak instead of a lot on it. Wide bins can draw no such peak in the bass, so they try less.
  */
-const OUTLIER_SHARE = 0.6;
-const OUTLIER_DB = 0.3;
+const OUTLIER_SHARE = { narrowBins: 0.7, wideBins: 1 };
+const OUTLIER_DB = 0.33;
+
+/** From this width up, bass notes fall on bin 1, where the blocks distort most. */
+const WIDE_BIN_HZ = 40;
+
+/**
+ * What a bass tone's aliases weigh, in octaves of error of the same size. They count most between the two amplitudes:
+ * fainter ones are not worth any accuracy, and stronger ones come with a steep curve however it is fitted.
+ */
+const ALIAS_OCTAVES = 26;
+const FAINT_ALIAS = 0.025;
+const STRONG_ALIAS = 0.04;
 
 /** The linear model of a pass only holds this far. */
 const MAX_MOVE_DB = 6;
@@ -45,6 +58,7 @@ interface Problem {
     ties: Float64Array;
     /** The curve's highest boost, or 0. */
     topDb: number;
+    hasWideBins: boolean;
 }
 
 const problemOf = (points: FitPoints, wantedDb: Float64Array): Problem => {
@@ -65,7 +79,7 @@ const problemOf = (points: FitPoints, wantedDb: Float64Array): Problem => {
         meansDb[step] = sumDb / (row - firstRow);
         ties[step] = RIDGE * (width || INAUDIBLE_STEP_OCTAVES);
     }
-    return { points, wantedDb, meansDb, ties, topDb };
+    return { points, wantedDb, meansDb, ties, topDb, hasWideBins: staircase.binHz >= WIDE_BIN_HZ };
 };
 
 /** By sample: the first and second derivative of its cost with respect to its gain in dB, downhill positive. */
@@ -75,7 +89,7 @@ interface Forces {
 }
 
 const forcesOn = (problem: Problem, delivered: Float64Array, isFirstPass: boolean): Forces => {
-    const { points, wantedDb, topDb } = problem;
+    const { points, wantedDb, topDb, hasWideBins } = problem;
     const { octaves } = points;
     const rowCount = delivered.length;
     const errorsDb = new Float64Array(rowCount);
@@ -87,21 +101,41 @@ const forcesOn = (problem: Problem, delivered: Float64Array, isFirstPass: boolea
     }
 
     // The first pass is plain least squares: far from the answer, the steep terms would only slow it down.
-    const outlierSquare = isFirstPass ? Infinity : Math.max(OUTLIER_DB ** 2, OUTLIER_SHARE ** 2 * worstSquare);
-    const roofDb = topDb * (1 + ROOF_SLACK);
-    const rumbleRoofDb = topDb + Math.min(MAX_RUMBLE_SLACK_DB, topDb * RUMBLE_SLACK);
+    const outlierShare = hasWideBins ? OUTLIER_SHARE.wideBins : OUTLIER_SHARE.narrowBins;
+    const outlierSquare = isFirstPass ? Infinity : Math.max(OUTLIER_DB ** 2, outlierShare ** 2 * worstSquare);
+    const roofDb = isFirstPass ? Infinity : topDb + Math.min(MAX_ROOF_SLACK_DB, topDb * ROOF_SLACK);
     const pulls = new Float64Array(rowCount);
     const stiffnesses = new Float64Array(rowCount);
     for (let row = 0; row < rowCount; row++) {
         const errorDb = errorsDb[row];
         const width = octaves[row];
         const relative = (errorDb * errorDb) / outlierSquare;
-        const overDb = wantedDb[row] - errorDb - (width > 0 ? roofDb : rumbleRoofDb);
-        const roofWeight = overDb > 0 && !isFirstPass ? ROOF_WEIGHT * (width || RUMBLE_SAMPLE_OCTAVES) : 0;
-        pulls[row] = width * (1 + relative * relative) * errorDb - roofWeight * overDb;
-        stiffnesses[row] = width * (1 + 5 * relative * relative) + roofWeight;
+        const outlying = relative * relative * relative * relative;
+        pulls[row] = width * (1 + outlying) * errorDb;
+        stiffnesses[row] = width * (1 + 9 * outlying);
+
+        const overDb = wantedDb[row] - errorDb - roofDb;
+        if (overDb <= 0) continue;
+        const roofWeight = ROOF_WEIGHT * (width || INAUDIBLE_SAMPLE_OCTAVES);
+        const steepening = (overDb / ROOF_DOUBLING_DB) ** 2;
+        pulls[row] -= roofWeight * (1 + steepening) * overDb;
+        stiffnesses[row] += roofWeight * (1 + 3 * steepening);
     }
     return { pulls, stiffnesses };
+};
+
+/** Adds the cost of bass distortion to a pass's equations. */
+const resistAliases = (aliases: Alias[], normal: Float64Array, right: Float64Array): void => {
+    const power = aliases.reduce((sum, { size }) => sum + size * size, 0);
+    const weight = (ALIAS_OCTAVES * power) / (power + FAINT_ALIAS ** 2) / (1 + power / STRONG_ALIAS ** 2) ** 2;
+    for (const { size, slopes } of aliases) {
+        for (let step = 0; step < MAX_SHARES; step++) {
+            right[step] -= weight * slopes[step] * size * DB_PER_NEPER;
+            for (let other = step; other < MAX_SHARES; other++) {
+                normal[step * MAX_SHARES + other - step] += weight * slopes[step] * slopes[other];
+            }
+        }
+    }
 };
 
 /** One Gauss-Newton pass: how far the lowest `freeCount` steps should move. A tone feels few steps, so it is banded. */
@@ -140,6 +174,7 @@ const movesDb = (problem: Problem, stepsDb: Float64Array, freeCount: number, isF
         normal[step * MAX_SHARES] += ties[step] * (1 + 3 * relative);
         right[step] += ties[step] * (1 + relative) * swingDb;
     }
+    if (problem.hasWideBins) resistAliases(bassAliases(points.staircase, gains), normal, right);
     return solveBanded(normal, MAX_SHARES, right.subarray(0, freeCount));
 };
 

@@ -11,7 +11,7 @@ import type { Staircase } from './staircase';
  * Steps are placed as if an unknown curve of this slope lay on top of the correction. That leaves room for the user's
  * bands and the scenes, so that cutoffs, which the service can only move under a duck, never depend on them.
  */
-const SPARE_DB_PER_OCTAVE = 1.5;
+const SPARE_DB_PER_OCTAVE = 1;
 
 /** The squared error left by one flat step over the bins from `from` up to, but without, `to`. */
 type StepCost = (from: number, to: number) => number;
@@ -35,27 +35,59 @@ const stepCostOf = (correction: Correction, binHz: number, binCount: number): St
     return (from, to) => {
         const sum = corrections[to] - corrections[from];
         const spare = spares[to] - spares[from];
-        return squares[to] - squares[from] - (sum * sum + spare * spare) / (weights[to] - weights[from]);
+        const variance = squares[to] - squares[from] - (sum * sum + spare * spare) / (weights[to] - weights[from]);
+        // Leakage smooths about a bin of every step into its neighbours.
+        return variance - variance / (to - from);
     };
 };
 
-/** Starts with a step for each bin and keeps removing the edge that is missed least. */
-export const mergeBins = (cost: StepCost, binCount: number, stepCount: number): number[] => {
-    const edges = Array.from({ length: binCount + 1 }, (_, bin) => bin);
-    const lossWithout = (edge: number): number => {
-        if (edge === 0 || edge === edges.length - 1) return Infinity;
-        const from = edges[edge - 1];
-        const to = edges[edge + 1];
-        return cost(from, to) - cost(from, edges[edge]) - cost(edges[edge], to);
-    };
-    const losses = edges.map(lossWithout);
-    while (edges.length > stepCount + 1) {
-        const edge = losses.indexOf(Math.min.apply(null, losses));
-        edges.splice(edge, 1);
-        losses.splice(edge, 1);
-        losses[edge - 1] = lossWithout(edge - 1);
-        losses[edge] = lossWithout(edge);
+/**
+ * A first guess at the edges. On a slope, a step's cost grows with the cube of its width, so the total is least when
+ * all steps hold equal shares of the cube root of the cost from bin to bin.
+ */
+const evenEdges = (cost: StepCost, binCount: number, stepCount: number): number[] => {
+    const needs = new Float64Array(binCount + 1);
+    for (let bin = 0; bin < binCount; bin++) {
+        needs[bin + 1] = needs[bin] + Math.cbrt(cost(Math.max(0, bin - 1), Math.min(binCount, bin + 2)));
     }
+    const edges = [0];
+    for (let left = stepCount, edge = 0; left > 1; left--) {
+        const goal = needs[edge] + (needs[binCount] - needs[edge]) / left;
+        do edge++;
+        while (edge <= binCount - left && needs[edge] + needs[edge + 1] < 2 * goal);
+        edges.push(edge);
+    }
+    return [...edges, binCount];
+};
+
+/** The edges of least total cost, each between its neighbours' guesses, by dynamic programming. */
+const cheapestEdges = (cost: StepCost, guesses: number[]): number[] => {
+    const last = guesses.length - 1;
+    // For one edge, by place from `lowest` up: the least cost of all steps below it, and the edge before that gives it.
+    const choices = [{ lowest: 0, totals: [0], froms: [0] }];
+    for (let edge = 1; edge <= last; edge++) {
+        const { lowest: lowestFrom, totals: before } = choices[edge - 1];
+        const lowest = edge === last ? guesses[last] : guesses[edge - 1] + 1;
+        const highest = guesses[Math.min(last, edge + 1)];
+        const totals: number[] = [];
+        const froms: number[] = [];
+        for (let to = lowest; to <= highest; to++) {
+            let least = Infinity;
+            let best = 0;
+            for (let from = lowestFrom, end = Math.min(to, lowestFrom + before.length); from < end; from++) {
+                const total = before[from - lowestFrom] + cost(from, to);
+                if (total < least) {
+                    least = total;
+                    best = from;
+                }
+            }
+            totals.push(least);
+            froms.push(best);
+        }
+        choices.push({ lowest, totals, froms });
+    }
+    const edges = [...guesses];
+    for (let edge = last; edge > 0; edge--) edges[edge - 1] = choices[edge].froms[edges[edge] - choices[edge].lowest];
     return edges;
 };
 
@@ -66,6 +98,6 @@ export const placeSteps = (correction: Correction, { engine, sampleRate }: Engin
     const nyquistBin = blockSize / 2;
     const binCount = Math.min(nyquistBin, Math.floor(HIGHEST_HZ / binHz) + 1);
     const cost = stepCostOf(correction, binHz, binCount);
-    const edges = mergeBins(cost, binCount, stepCountOf(ENGINES[engine]));
+    const edges = cheapestEdges(cost, evenEdges(cost, binCount, stepCountOf(ENGINES[engine])));
     return { binHz, lastBins: [...edges.slice(1, -1).map((edge) => edge - 1), nyquistBin] };
 };

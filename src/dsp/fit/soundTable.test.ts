@@ -168,7 +168,8 @@ describe.each(ENGINE_IDS)('on the %s engine', (engine) => {
 
     it.each([4, 12])('gives quiet bass all of a %d dB Bass Tuner and full-scale bass half', (bassTunerDb) => {
         const sound = soundOf(soundSettingsOf({ bassTunerDb, hasLimiter: false }), engine);
-        expectWithin(liftDb(sound, 40), bassTunerDb, 0.4);
+        const [shelfDb] = filterResponseDb([{ kind: 'LSC', fc_hz: 120, gain_db: bassTunerDb, q: 0.7 }], [40]);
+        expectWithin(liftDb(sound, 40), shelfDb, 0.3);
         expectWithin(liftDb(sound, 40, 0), bassTunerDb / 2, isFull ? 0.4 : 1);
         expectWithin(liftDb(sound, 2000, 0), 0, 0.05);
     });
