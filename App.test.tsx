@@ -7,7 +7,11 @@ import { PermissionsAndroid, Platform } from 'react-native';
 
 import App from './App';
 import { toneGainDb } from './src/dsp/testing/render';
+import { modelOf } from './src/rules/testing/records';
 import { phoneRig } from './src/services/simulator/testing/phoneRig';
+import { deleteAllData, startUp } from './src/store/lifecycle';
+import { useHeadphoneStore } from './src/store/useHeadphoneStore';
+import { useSettingsStore } from './src/store/useSettingsStore';
 import type { AudioSnapshot } from './src/types/audio';
 
 const mockPhone = phoneRig();
@@ -24,6 +28,7 @@ jest.mock('system-audio', () => ({
             mockQuirks = {};
             return mockPhone.service.setEnabled(isEnabled);
         },
+        erase: () => mockPhone.service.erase(),
         addListener: (_: string, listener: (event: { json: string }) => void) => {
             mockListeners.add(listener);
             return { remove: () => mockListeners.delete(listener) };
@@ -59,11 +64,20 @@ const open = async () => {
     await settle();
 };
 
-// The stores outlive each render, as they outlive the activity on a phone, so the tests build on one another.
-beforeAll(() => {
+const openWithHeadphone = async () => {
+    await useSettingsStore.getState().finishOnboarding();
+    useHeadphoneStore.getState().add('Sennheiser HD 600', modelOf('hd600'));
+    await open();
+};
+
+// The stores outlive each render, as they outlive the activity on a phone.
+beforeEach(async () => {
     jest.useFakeTimers();
     jest.spyOn(Platform, 'Version', 'get').mockReturnValue(35);
     jest.spyOn(PermissionsAndroid, 'check').mockResolvedValue(false);
+    mockQuirks = {};
+    await startUp();
+    await deleteAllData();
 });
 
 test('onboarding asks for Bluetooth alone, and a picked headphone reaches the module as a basic-engine plan', async () => {
@@ -85,6 +99,8 @@ test('onboarding asks for Bluetooth alone, and a picked headphone reaches the mo
 });
 
 test('reopening mounts the app on the same stores, and every tab draws', async () => {
+    await openWithHeadphone();
+    screen.unmount();
     await open();
     expect(mockListeners.size).toBe(1);
     expect(screen.getByText('Sennheiser HD 600')).toBeOnTheScreen();
@@ -101,7 +117,7 @@ test('reopening mounts the app on the same stores, and every tab draws', async (
 });
 
 test('a screen reader can move a slider', async () => {
-    await open();
+    await openWithHeadphone();
     const strength = screen.getByRole('slider', { name: 'Correction strength' });
     fireEvent(strength, 'accessibilityAction', { nativeEvent: { actionName: 'decrement' } });
     await settle();
@@ -109,7 +125,7 @@ test('a screen reader can move a slider', async () => {
 });
 
 test('Home says what keeps the equalizer from working', async () => {
-    await open();
+    await openWithHeadphone();
     for (const [quirks, message] of [
         [{ status: 'no-control' }, /Another equalizer is in control/],
         [{ status: 'no-effect' }, /lacks the audio effect/],
