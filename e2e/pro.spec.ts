@@ -18,15 +18,58 @@ test('a purchase returns to where the Paywall was opened, and removes the ads', 
     await expect(text(page, /Ad stand-in/)).toBeHidden();
 });
 
-test('a video that is closed early or unavailable unlocks nothing', async ({ page }) => {
+test('a video that is closed early or unavailable unlocks nothing, and says so in view', async ({ page }) => {
+    await page.setViewportSize({ width: 360, height: 740 });
+    await openTab(page, 'Settings');
+    await row(page, 'Go Pro').click();
+    await choice(page, 'Pro scenes').click();
+    for (const [result, message] of [
+        ['closed', /closed before its end/],
+        ['unavailable', 'Needs a connection'],
+    ] as const) {
+        await phone.setNextVideo(page, result);
+        await button(page, /^Watch video/).click();
+        await expect(text(page, message)).toBeInViewport({ ratio: 1 });
+    }
+    await app.goBack(page);
     await openTab(page, 'Scenes');
-    await phone.setNextVideo(page, 'closed');
-    await choice(page, 'Run, needs Pro').click();
-    await button(page, /^Watch video/).click();
-    await phone.setNextVideo(page, 'unavailable');
-    await choice(page, 'Run, needs Pro').click();
-    await button(page, /^Watch video/).click();
-    await expect(text(page, 'Needs a connection')).toBeVisible();
+    await expect(choice(page, 'Run, needs Pro')).toBeVisible();
+});
+
+test('the Paywall lists what Pro adds, and restores a purchase made elsewhere', async ({ page }) => {
+    await openTab(page, 'EQ');
+    await button(page, '10 bands, needs Pro').click();
+    await expect(page.getByRole('list', { name: 'Pro adds' }).getByRole('listitem')).toHaveCount(7);
+    await button(page, 'Restore purchases').click();
+    await expect(text(page, 'No purchase was found.')).toBeInViewport();
+
+    const lifetime = JSON.stringify({ pro: true, kind: 'lifetime', expires_at: null, trial: false });
+    await page.evaluate((entry) => localStorage.setItem('billing-stand-in', entry), lifetime);
+    await button(page, 'Restore purchases').click();
+    await expect(page.getByRole('slider', { name: /band$/ })).toHaveCount(10);
+});
+
+test('what Restore said goes once it is no longer true', async ({ page }) => {
+    await openTab(page, 'Settings');
+    const restore = row(page, 'Restore purchases');
+    await restore.click();
+    await expect(restore).toContainText('No purchase was found.');
+    await app.buyPro(page, 'Monthly');
+    await expect(restore).not.toContainText('No purchase');
+    await restore.click();
+    await expect(restore).toContainText('Pro is restored.');
+    await phone.lapsePurchase(page);
+    await expect(restore).not.toContainText('restored');
+});
+
+test('a subscriber can change to Lifetime', async ({ page }) => {
+    await app.buyPro(page, 'Monthly');
+    await row(page, 'Keep Pro for good').click();
+    await expect(row(page, 'Lifetime')).toBeVisible();
+    await expect(button(page, /^(Yearly|Monthly|Watch video)/)).toHaveCount(0);
+    await row(page, 'Lifetime').click();
+    await expect(text(page, 'Pro • Lifetime')).toBeVisible();
+    await expect(row(page, 'Keep Pro for good')).toBeHidden();
 });
 
 test('a lapse locks what is over the free limits and deletes nothing', async ({ page }) => {
@@ -38,6 +81,7 @@ test('a lapse locks what is over the free limits and deletes nothing', async ({ 
 
     await phone.lapsePurchase(page);
     await expect(slider(page, '1 kHz band')).toHaveAttribute('aria-valuenow', '6');
+    await slider(page, '62 Hz band').press('ArrowUp');
     await expect(choice(page, 'One, needs Pro')).toBeVisible();
     await expect(choice(page, 'Two')).toBeVisible();
     await openTab(page, 'Headphones');
@@ -47,6 +91,7 @@ test('a lapse locks what is over the free limits and deletes nothing', async ({ 
     await app.buyPro(page);
     await openTab(page, 'EQ');
     await expect(slider(page, '2 kHz band')).toHaveAttribute('aria-valuenow', '12');
+    await expect(slider(page, '31 Hz band')).toHaveAttribute('aria-valuenow', '0.5');
     await button(page, 'Delete One').click();
     await button(page, 'Delete').click();
     await expect(choice(page, 'One')).toBeHidden();

@@ -12,7 +12,7 @@ test('offline, nothing is bought or granted and the last entitlement stays', asy
     expect(await Promise.all([loadOffers(), purchase('lifetime'), restore(), watchVideo('bass')])).toEqual([
         null,
         null,
-        null,
+        'unavailable',
         'unavailable',
     ]);
     expect((await rig.open()).grants()).toMatchObject({ entitlement: { pro: true, kind: 'monthly' }, unlocks: [] });

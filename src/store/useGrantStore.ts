@@ -1,21 +1,21 @@
 import { create } from 'zustand';
 import { persist } from 'zustand/middleware';
 
-import { NO_ENTITLEMENT, withUnlock } from '../rules/access';
+import { isPro, NO_ENTITLEMENT, withUnlock } from '../rules/access';
 import { GRANTS_SHAPE } from '../rules/stored/grantsShape';
 import { adService } from '../services/AdService';
 import { billingService } from '../services/BillingService';
 import { clockService } from '../services/ClockService';
 import { networkService } from '../services/NetworkService';
 import type { Entitlement, Feature, PurchaseKind, StoredGrants } from '../types/grants';
-import type { Offer, RewardResult } from '../types/services';
+import type { Offer, RestoreResult, RewardResult } from '../types/services';
 import { storedAs } from './persistence/storage';
 
 interface GrantStore extends StoredGrants {
     /** These give null or `unavailable` without a connection, and then change nothing. */
     loadOffers: () => Promise<Offer[] | null>;
     purchase: (kind: PurchaseKind) => Promise<Entitlement | null>;
-    restore: () => Promise<Entitlement | null>;
+    restore: () => Promise<RestoreResult>;
     refreshEntitlement: () => Promise<Entitlement | null>;
     watchVideo: (feature: Feature) => Promise<RewardResult>;
 }
@@ -43,7 +43,11 @@ export const useGrantStore = create<GrantStore>()(
                 clock_seen_at: null,
                 loadOffers: () => whenOnline(() => billingService.getOffers()),
                 purchase: (kind) => adopt(() => billingService.purchase(kind)),
-                restore: () => adopt(() => billingService.restore()),
+                restore: async () => {
+                    const entitlement = await adopt(() => billingService.restore());
+                    if (entitlement === null) return 'unavailable';
+                    return isPro(entitlement, clockService.nowMs()) ? 'restored' : 'notFound';
+                },
                 refreshEntitlement: () => adopt(() => billingService.getEntitlement()),
                 watchVideo: async (feature) => {
                     const result = (await whenOnline(() => adService.showRewarded(feature))) ?? 'unavailable';

@@ -37,6 +37,8 @@ export interface BillingService {
     getEntitlement: () => Promise<Entitlement>;
 }
 
+export type RestoreResult = 'restored' | 'notFound' | 'unavailable';
+
 export type RewardResult = 'rewarded' | 'closed' | 'unavailable';
 
 export interface AdService {

@@ -19,9 +19,11 @@ interface PageFrameProps {
     trailing?: ReactNode;
     /** The children bring their own scrolling list. */
     hasOwnList?: boolean;
+    /** Stays in view, however the page is scrolled. */
+    footer?: ReactNode;
 }
 
-export const PageFrame = ({ title, children, onBack, trailing, hasOwnList }: PageFrameProps): ReactElement => {
+export const PageFrame = ({ title, children, onBack, trailing, hasOwnList, footer }: PageFrameProps): ReactElement => {
     const { t } = useTranslation();
     const palette = usePalette();
     const paddingBottom = usePageEnd();
@@ -59,11 +61,12 @@ export const PageFrame = ({ title, children, onBack, trailing, hasOwnList }: Pag
                         <ScrollView
                             showsVerticalScrollIndicator={false}
                             keyboardShouldPersistTaps="handled"
-                            contentContainerStyle={[styles.content, { paddingBottom }]}
+                            contentContainerStyle={[styles.content, !footer && { paddingBottom }]}
                         >
                             {children}
                         </ScrollView>
                     )}
+                    {footer ? <View style={[styles.footer, { paddingBottom }]}>{footer}</View> : null}
                 </KeyboardAvoidingView>
             </SafeAreaView>
         </LinearGradient>
@@ -85,4 +88,5 @@ const styles = StyleSheet.create({
     pushedHeader: { paddingLeft: 4, flexWrap: 'nowrap' },
     title: { flexGrow: 1, flexShrink: 1 },
     content: { flexGrow: 1, gap: 12, paddingHorizontal: GUTTER },
+    footer: { paddingTop: 12, paddingHorizontal: GUTTER },
 });

@@ -1,12 +1,14 @@
-import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { FEATURES, isPro as isProAt, unlockEndMs } from '../../rules/access';
+import { STORE_ANSWER_KEYS } from '../../i18n/en/pro';
+import { FEATURES, unlockEndMs } from '../../rules/access';
 import { useAccessStore } from '../../store/useAccessStore';
 import { useGrantStore } from '../../store/useGrantStore';
 import { useSettingsStore } from '../../store/useSettingsStore';
+import type { RestoreResult } from '../../types/services';
 import { formatClock, formatDate } from '../../utils/format';
 import { ListRow } from '../rows/ListRow';
 import { RowGroup } from '../rows/RowGroup';
@@ -19,14 +21,11 @@ export const SubscriptionGroup = (): ReactElement => {
     const { isPro, nowMs } = useAccessStore();
     const hasConsent = useSettingsStore((store) => store.ad_consent);
     const change = useSettingsStore((store) => store.change);
-    const [restoreMessage, setRestoreMessage] = useState<string>();
+    const [restoreResult, setRestoreResult] = useState<RestoreResult>();
     const { kind, expires_at, trial } = grants.entitlement;
 
-    const handleRestore = async (): Promise<void> => {
-        const entitlement = await grants.restore();
-        if (entitlement === null) setRestoreMessage(t('common.needsConnection'));
-        else setRestoreMessage(t(isProAt(entitlement, nowMs) ? 'settings.restored' : 'settings.nothingToRestore'));
-    };
+    useFocusEffect(useCallback(() => () => setRestoreResult(undefined), []));
+    const isResultOutdated = restoreResult === (isPro ? 'notFound' : 'restored');
 
     return (
         <RowGroup label={t('settings.plan')}>
@@ -50,6 +49,14 @@ export const SubscriptionGroup = (): ReactElement => {
                     onPress={() => navigation.navigate('Paywall')}
                 />
             )}
+            {isPro && kind !== 'lifetime' && (
+                <ListRow
+                    icon="infinite"
+                    title={t('paywall.subscriberTitle')}
+                    subtitle={t('paywall.toLifetime')}
+                    onPress={() => navigation.navigate('Paywall')}
+                />
+            )}
             {FEATURES.map((feature) => {
                 const endMs = isPro ? null : unlockEndMs(grants, feature, nowMs);
                 return (
@@ -66,9 +73,9 @@ export const SubscriptionGroup = (): ReactElement => {
             <ListRow
                 icon="refresh"
                 title={t('settings.restore')}
-                subtitle={restoreMessage}
+                subtitle={restoreResult && !isResultOutdated ? t(STORE_ANSWER_KEYS[restoreResult]) : undefined}
                 aria-live="polite"
-                onPress={handleRestore}
+                onPress={async () => setRestoreResult(await grants.restore())}
             />
             <SwitchRow
                 icon="megaphone-outline"
