@@ -9,7 +9,7 @@ import { runScript } from './web/runScript';
 const USAGE = `Usage: npm run catalogue [-- FOLDER | --require-full]
   (nothing)       download AutoEq's data and build the catalogue from it
   FOLDER          build it from a folder in AutoEq's layout
-  --require-full  keep a full catalogue, else build one from AUTOEQ_DIR, else download`;
+  --require-full  keep a full catalogue, else build one from AUTOEQ_DIR, else download; fail on partial data`;
 
 runScript(async () => {
     const { values, positionals } = parseArgs({
@@ -17,9 +17,10 @@ runScript(async () => {
         allowPositionals: true,
     });
     if (positionals.length > 1) throw new Error(USAGE);
+    const mustBeFull = values['require-full'] ?? false;
     if (values.help) console.log(USAGE);
     // npm runs scripts in the project's root, and keeps the folder that the command was typed in as INIT_CWD.
     else if (positionals.length === 1)
-        buildCatalogue(path.resolve(process.env.INIT_CWD ?? '', positionals[0]), PLACES.assetFile);
-    else if (!(values['require-full'] && keepOrBuildCatalogue(PLACES))) downloadCatalogue(PLACES);
+        buildCatalogue(path.resolve(process.env.INIT_CWD ?? '', positionals[0]), PLACES.assetFile, mustBeFull);
+    else if (!(mustBeFull && keepOrBuildCatalogue(PLACES, mustBeFull))) downloadCatalogue(PLACES, mustBeFull);
 });

@@ -39,7 +39,11 @@ beforeAll(() => {
 
 test('fetches only the data files, as they were at the pinned commit', () => {
     downloadCatalogue({ repository, commit: pinned, assetFile });
-    expect(readAsset(assetFile)).toMatchObject({ names: ['A'], measuredCount: 1, isStarter: false });
+    expect(readAsset(assetFile)).toMatchObject({ names: ['A'], measuredCount: 1, extent: 'partial' });
+});
+
+test('a download that must be full refuses a part', () => {
+    expect(() => downloadCatalogue({ repository, commit: pinned, assetFile }, true)).toThrow('1 of 8850 results');
 });
 
 test('a failed download says what to do instead', () => {

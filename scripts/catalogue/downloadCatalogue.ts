@@ -7,7 +7,10 @@ import { DATA_PATTERNS } from './findFiles';
 import type { Places } from './places';
 
 /** Builds the asset from one commit of AutoEq, fetching only the data files. The whole repository is gigabytes. */
-export const downloadCatalogue = ({ repository, commit, assetFile }: Omit<Places, 'folders'>): void => {
+export const downloadCatalogue = (
+    { repository, commit, assetFile }: Omit<Places, 'folders'>,
+    mustBeFull = false,
+): void => {
     const folder = mkdtempSync(path.join(tmpdir(), 'autoeq-'));
     const git = (...args: string[]): void => {
         const { status, error } = spawnSync('git', ['-C', folder, ...args], { stdio: ['ignore', 2, 2] });
@@ -26,7 +29,7 @@ export const downloadCatalogue = ({ repository, commit, assetFile }: Omit<Places
         git('sparse-checkout', 'set', '--no-cone', ...DATA_PATTERNS);
         git('fetch', '--depth=1', '--filter=blob:none', 'origin', commit);
         git('checkout', '--detach', 'FETCH_HEAD');
-        buildCatalogue(folder, assetFile);
+        buildCatalogue(folder, assetFile, mustBeFull);
     } finally {
         rmSync(folder, { recursive: true, force: true });
     }

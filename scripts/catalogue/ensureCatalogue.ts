@@ -6,11 +6,12 @@ import { PLACES, type Places } from './places';
 type LocalPlaces = Pick<Places, 'assetFile' | 'folders'>;
 
 /** Keeps a usable asset, or builds one from the first folder that exists. False if there is neither. */
-export const keepOrBuildCatalogue = ({ assetFile, folders }: LocalPlaces): boolean => {
-    if (readAsset(assetFile)) return true;
+export const keepOrBuildCatalogue = ({ assetFile, folders }: LocalPlaces, mustBeFull = false): boolean => {
+    const asset = readAsset(assetFile);
+    if (asset && (!mustBeFull || asset.extent === 'full')) return true;
     for (const folder of folders) {
         if (existsSync(folder)) {
-            buildCatalogue(folder, assetFile);
+            buildCatalogue(folder, assetFile, mustBeFull);
             return true;
         }
         if (folder === process.env.AUTOEQ_DIR) console.error(`AUTOEQ_DIR is ${folder}, which does not exist.`);

@@ -13,12 +13,12 @@ const RESULT_PATH = /^results\/([^/]+)\/(?:([^/]+) )?(over-ear|in-ear|earbud)\/(
 export interface Result extends Rating {
     name: string;
     type: HeadphoneType;
+    rig: string;
     filtersPath: string;
     curvePath: string | null;
 }
 
 interface DataFiles {
-    /** Best-ranked first. */
     results: Result[];
     /** Filter files in a folder that names no type of headphone. */
     strayPaths: string[];
@@ -44,10 +44,17 @@ export const findFiles = (folder: string): DataFiles => {
         const [, source, rig = '', typeFolder, name] = match;
         const type = typeFolder.toLowerCase() as HeadphoneType;
         const curvePath = find(['measurements', source, 'data', type, rig, `${name}.csv`].filter(Boolean).join('/'));
-        results.push({ ...rateBench({ source, rig, type }), name: name.normalize(), type, filtersPath, curvePath });
+        results.push({
+            ...rateBench({ source, rig, type }),
+            name: name.normalize(),
+            type,
+            rig,
+            filtersPath,
+            curvePath,
+        });
     }
     return {
-        results: results.sort((a, b) => a.rank - b.rank),
+        results,
         strayPaths,
         targetPath: (targetFile) => find(`targets/${targetFile}.csv`),
     };

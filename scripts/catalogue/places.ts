@@ -17,3 +17,6 @@ export const PLACES: Places = {
     repository: process.env.AUTOEQ_REPOSITORY || 'https://github.com/jaakkopasanen/AutoEq.git',
     commit: process.env.AUTOEQ_COMMIT || '7ae0f56d53074872b028649617a22bbb4232feb7',
 };
+
+/** What the pinned commit holds at least. */
+export const FULL_COUNTS = { results: 8850, curves: 5672 };

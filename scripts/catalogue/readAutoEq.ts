@@ -1,7 +1,8 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { CURVE_HZ } from '../../src/catalogue/figures';
-import type { CatalogueEntry } from '../../src/catalogue/packCatalogue';
+import { productKey, splitMode } from '../../src/catalogue/products';
+import type { CatalogueEntry } from '../../src/catalogue/rankEntries';
 import { shapeTarget, type Target } from '../../src/catalogue/target';
 import { resampleCurve } from '../../src/dsp/curves/curve';
 import { findFiles, type Result } from './findFiles';
@@ -10,78 +11,77 @@ import { parseCurve } from './parseCurve';
 import { parseFilters } from './parseFilters';
 import { IN_EAR_BASS_DB } from './rigs';
 
-interface Reading {
+export interface Reading {
     entries: CatalogueEntry[];
-    /** A sentence for each file that was skipped and each guess that was made. */
-    warnings: string[];
+    /** A sentence for each file that could not be used. */
+    skipped: string[];
+    /** A sentence for each guess that was made. */
+    guesses: string[];
 }
 
-const groupByName = (results: Result[]): Result[][] => {
-    const groups = new Map<string, Result[]>();
-    for (const result of results) groups.set(result.name, [...(groups.get(result.name) ?? []), result]);
-    return [...groups.values()];
-};
-
-/** One entry for each name in a folder with AutoEq's layout. */
+/** Every result in a folder with AutoEq's layout. A bad target file throws, since thousands of results may rest on it. */
 export const readAutoEq = (folder: string, onProgress: (done: number, total: number) => void): Reading => {
     const { results, strayPaths, targetPath } = findFiles(folder);
-    const warnings = new Set(strayPaths.map((file) => `Skipped ${file}: its folder names no type of headphone.`));
-    const targets = new Map<string, Target | null>();
+    const skipped = strayPaths.map((file) => `Skipped ${file}: its folder names no type of headphone.`);
+    const guesses = new Set<string>();
+    const targets = new Map<string, Target>();
 
-    const read = <T>(file: string, parse: (bytes: Buffer) => T): T | null => {
+    const bytesOf = (file: string): Buffer => readFileSync(path.join(folder, file));
+    const readOrSkip = <T>(file: string, parse: (bytes: Buffer) => T): T | null => {
         try {
-            return parse(readFileSync(path.join(folder, file)));
+            return parse(bytesOf(file));
         } catch (error) {
-            warnings.add(`Skipped ${file}: ${(error as Error).message}.`);
+            skipped.push(`Skipped ${file}: ${(error as Error).message}.`);
             return null;
         }
     };
 
-    const readTarget = (targetFile: string, bassDb: number): Target | null => {
+    const readTarget = (targetFile: string, bassDb: number): Target => {
         const key = `${targetFile} ${bassDb}`;
-        if (!targets.has(key)) {
+        try {
             const file = targetPath(targetFile);
-            const points = file && read(file, parseCurve);
-            if (!points)
-                warnings.add(`Skipped the results that need targets/${targetFile}.csv, which is missing or unusable.`);
-            targets.set(key, points ? shapeTarget(targetFile, points, bassDb) : null);
+            if (!file) throw new Error('it is missing');
+            const target = targets.get(key) ?? shapeTarget(targetFile, parseCurve(bytesOf(file)), bassDb);
+            targets.set(key, target);
+            return target;
+        } catch (error) {
+            throw new Error(
+                `The results in ${folder} need targets/${targetFile}.csv, but ${(error as Error).message}.`,
+            );
         }
-        return targets.get(key) ?? null;
     };
 
-    const readEntry = (result: Result, resultCount: number): CatalogueEntry | null => {
-        const { name, type, source, targetFile } = result;
+    const readEntry = (result: Result): CatalogueEntry[] => {
+        const { name, type, source, rig, rank, targetFile } = result;
         const usualTarget = readTarget(targetFile, result.bassDb);
-        const correction = read(result.filtersPath, parseFilters);
-        if (!usualTarget || !correction) return null;
+        const correction = readOrSkip(result.filtersPath, parseFilters);
+        if (!correction) return [];
         if (!result.isKnown)
-            warnings.add(`${source} (${type}) is new: ranked last, and taken to aim at ${usualTarget.name}.`);
-        const points = result.curvePath && read(result.curvePath, parseCurve);
+            guesses.add(`${source} (${type}) is new: ranked last, and taken to aim at ${usualTarget.name}.`);
+        const points = result.curvePath && readOrSkip(result.curvePath, parseCurve);
         const measuredDb = points ? Array.from(resampleCurve(points, CURVE_HZ)) : null;
         // AutoEq corrected a few earbuds with the in-ear bass shelf, and only their filters tell which.
-        const otherTarget = type === 'earbud' && readTarget(targetFile, IN_EAR_BASS_DB);
         const target =
-            otherTarget && measuredDb
-                ? fitTarget(usualTarget, otherTarget, measuredDb, correction.filters)
+            type === 'earbud' && measuredDb
+                ? fitTarget(usualTarget, readTarget(targetFile, IN_EAR_BASS_DB), measuredDb, correction.filters)
                 : usualTarget;
-        return { name, type, source, target, resultCount, ...correction, measuredDb };
+        return [{ name, type, source, rig, rank, target, ...correction, measuredDb }];
     };
 
-    // The best-ranked result with a curve, else the best-ranked. Filters and curve are never from different results.
-    const pickEntry = (ranked: Result[]): CatalogueEntry[] => {
-        let withoutCurve: CatalogueEntry | null = null;
-        for (const result of ranked) {
-            if (withoutCurve && !result.curvePath) continue;
-            const entry = readEntry(result, ranked.length);
-            if (entry?.measuredDb) return [entry];
-            withoutCurve ??= entry;
-        }
-        return withoutCurve ? [withoutCurve] : [];
-    };
-
-    const entries = groupByName(results).flatMap((ranked, position, groups) => {
-        onProgress(position + 1, groups.length);
-        return pickEntry(ranked);
+    const entries = results.flatMap((result, position) => {
+        onProgress(position + 1, results.length);
+        return readEntry(result);
     });
-    return { entries, warnings: [...warnings] };
+    return { entries, skipped, guesses: [...guesses] };
+};
+
+/**
+ * Drops the over-ear results of a product whose plain name is filed as an earphone.
+ * A mode proves nothing: two pad swaps of the over-ear AudioQuest NightHawk are filed under in-ear.
+ */
+export const withoutMisfiled = (entries: CatalogueEntry[]): CatalogueEntry[] => {
+    const earphones = new Set(
+        entries.flatMap(({ name, type }) => (type !== 'over-ear' && !splitMode(name).mode ? productKey(name) : [])),
+    );
+    return entries.filter(({ name, type }) => type !== 'over-ear' || !earphones.has(productKey(name)));
 };

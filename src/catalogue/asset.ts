@@ -1,33 +1,40 @@
 import type { HeadphoneType } from '../types/catalogue';
-import type { NameIndex } from './nameIndex';
+import type { NameIndex } from './matching/nameIndex';
 import type { Target } from './target';
 
-/** Raise it with any change to this shape, the packed figures, or the way names are split and indexed. */
-export const ASSET_FORMAT = 1;
+/** Raise it with any change to this shape, the packed figures, or the way names are grouped, split and indexed. */
+export const ASSET_FORMAT = 2;
 
-/** What many models have in common, stored once. */
+/** What many versions have in common, stored once. */
 export interface Origin {
     type: HeadphoneType;
     source: string;
+    rig: string;
     estimated: boolean;
     /** A position in `targets`. */
     target: number;
 }
 
+/** The committed starter set, a build from data with something missing, or all of AutoEq. */
+export type Extent = 'starter' | 'partial' | 'full';
+
 /**
- * A model's number is its position in `names`, `originOf` and `figures`.
- * Plain and often-measured models have the lowest numbers, which settles ties in search.
+ * A product's number is its position in `productKeys`. Popular ones have the lowest, which settles ties in search.
+ * A version's number is its position in `names`, `originOf` and `figures`.
  */
 export interface CatalogueAsset {
     format: number;
-    isStarter: boolean;
+    extent: Extent;
     measuredCount: number;
     targets: Target[];
     origins: Origin[];
+    productKeys: string[];
+    /** A product's versions run from its entry, the recommended one, up to the next entry. */
+    firstVersions: number[];
     names: string[];
     originOf: number[];
     figures: string[];
-    /** Model numbers in alphabetical order. */
-    byName: number[];
     index: NameIndex;
 }
+
+export const originOf = (asset: CatalogueAsset, version: number): Origin => asset.origins[asset.originOf[version]];

@@ -1,30 +1,24 @@
 import { filterResponseDb } from '../dsp/curves/biquad';
-import type { Catalogue, CurvePoint, HeadphoneModel, ModelSummary } from '../types/catalogue';
-import { ASSET_FORMAT, type CatalogueAsset, type Origin } from './asset';
+import type { Catalogue, CurvePoint, HeadphoneModel, ModelSummary, ModelVersion } from '../types/catalogue';
+import { ASSET_FORMAT, originOf, type CatalogueAsset } from './asset';
 import { CURVE_HZ, unpackFigures } from './figures';
-import { suggestModels } from './matching/suggest';
+import { matchDeviceVersions } from './matching/matchDevice';
+import { searchVersions } from './matching/search';
 import { productKey } from './products';
-import { searchModels } from './search';
 import { levelTarget, roundDb } from './target';
 import { compareText } from './words';
 
+// No name has it, since names come from folders on Windows.
+const ID_SEPARATOR = '|';
+
 const toPoints = (curveDb: number[]): CurvePoint[] => curveDb.map((db, step) => [CURVE_HZ[step], roundDb(db)]);
 
-const originOf = (asset: CatalogueAsset, model: number): Origin => asset.origins[asset.originOf[model]];
-
-// There is one entry for each name, so the name is an id that survives any rebuild.
-const summarise = (asset: CatalogueAsset, model: number): ModelSummary => {
-    const { type, source, estimated } = originOf(asset, model);
-    return { id: asset.names[model], name: asset.names[model], type, source, estimated };
-};
-
-const decode = (asset: CatalogueAsset, model: number): HeadphoneModel => {
-    const { preampDb, filters, measuredDb } = unpackFigures(asset.figures[model]);
-    const target = asset.targets[originOf(asset, model).target];
+const decode = (asset: CatalogueAsset, version: number): Omit<HeadphoneModel, keyof ModelSummary> => {
+    const { preampDb, filters, measuredDb } = unpackFigures(asset.figures[version]);
+    const target = asset.targets[originOf(asset, version).target];
     const estimate = (): number[] =>
         Array.from(filterResponseDb(filters, CURVE_HZ), (db, step) => target.db[step] - db);
     return {
-        ...summarise(asset, model),
         preamp_db: preampDb,
         filters,
         measured: toPoints(measuredDb ?? estimate()),
@@ -33,50 +27,54 @@ const decode = (asset: CatalogueAsset, model: number): HeadphoneModel => {
     };
 };
 
-/** Does no work for each model: the index comes ready in the asset, and figures are decoded when asked for. */
+const versionsOfProduct = ({ productKeys, firstVersions }: CatalogueAsset, name: string): number[] => {
+    const product = productKeys.indexOf(productKey(name));
+    if (product < 0) return [];
+    const first = firstVersions[product];
+    return Array.from({ length: firstVersions[product + 1] - first }, (_, position) => first + position);
+};
+
+/** The index comes ready in the asset, and figures are decoded when asked for. */
 export const openCatalogue = (asset: CatalogueAsset): Catalogue => {
     if (asset.format !== ASSET_FORMAT) {
         throw new Error(`The catalogue has format ${asset.format}, not ${ASSET_FORMAT}. Run "npm run catalogue".`);
     }
-    const { index, names } = asset;
-    const summariseAll = (models: number[]): ModelSummary[] => models.map((model) => summarise(asset, model));
+    const bestOfName = new Map<string, number>();
+    asset.names.forEach((name, version) => bestOfName.has(name) || bestOfName.set(name, version));
+
+    // Ids are stored with the user's headphones, so they are made of what survives a rebuild.
+    const summarise = (version: number): ModelSummary => {
+        const name = asset.names[version];
+        const { type, source, rig, estimated } = originOf(asset, version);
+        const id = bestOfName.get(name) === version ? name : [name, source, rig, type].join(ID_SEPARATOR);
+        return { id, name, type, source, estimated };
+    };
+    const describe = (version: number): ModelVersion => {
+        const { rig, target } = originOf(asset, version);
+        return { ...summarise(version), rig, target_name: asset.targets[target].name };
+    };
+
     return {
-        isStarter: asset.isStarter,
-        names,
+        isStarter: asset.extent === 'starter',
+        names: Array.from(bestOfName.keys()),
         measuredCount: asset.measuredCount,
         sources: [...new Set(asset.origins.map(({ source }) => source))].sort((a, b) =>
             compareText(a.toLowerCase(), b.toLowerCase()),
         ),
         search: (text, type, limit) => {
-            const isWanted = (model: number): boolean => type === null || originOf(asset, model).type === type;
-            const query = text.trim();
-            const models = summariseAll(
-                query === ''
-                    ? asset.byName.filter(isWanted).slice(0, limit)
-                    : searchModels(index, names.length, query, isWanted, limit),
-            );
-            return { models, isMatch: models.length > 0, isOtherType: false };
+            const { versions, isMatch, isOtherType } = searchVersions(asset, text, type);
+            return { models: versions.slice(0, limit).map(summarise), isMatch, isOtherType };
         },
-        suggest: (deviceName) => summariseAll(suggestModels(index, names, deviceName)),
         matchDevice: (deviceName) => {
-            const models = summariseAll(suggestModels(index, names, deviceName));
-            return { models, isMatch: models.length > 0 };
+            const { versions, isMatch } = matchDeviceVersions(asset, deviceName);
+            return { models: versions.map(summarise), isMatch };
         },
-        versions: (name) => {
-            const key = productKey(name);
-            return names.flatMap((each, model) =>
-                productKey(each) === key
-                    ? {
-                          ...summarise(asset, model),
-                          rig: '',
-                          target_name: asset.targets[originOf(asset, model).target].name,
-                      }
-                    : [],
-            );
-        },
+        versions: (name) => versionsOfProduct(asset, name).map(describe),
         model: (id) => {
-            const model = names.indexOf(id);
-            return model < 0 ? null : decode(asset, model);
+            const [name] = id.split(ID_SEPARATOR);
+            const version =
+                bestOfName.get(id) ?? versionsOfProduct(asset, name).find((each) => summarise(each).id === id);
+            return version === undefined ? null : { ...summarise(version), ...decode(asset, version) };
         },
     };
 };

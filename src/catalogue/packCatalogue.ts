@@ -1,31 +1,8 @@
-import type { HeadphoneType } from '../types/catalogue';
-import { ASSET_FORMAT, type CatalogueAsset, type Origin } from './asset';
-import { packFigures, type Figures } from './figures';
-import { buildNameIndex } from './nameIndex';
-import type { Target } from './target';
-import { compareText } from './words';
-
-export interface CatalogueEntry extends Figures {
-    name: string;
-    type: HeadphoneType;
-    source: string;
-    target: Target;
-    /** How many times it has been measured, which is the data's only sign of popularity. */
-    resultCount: number;
-}
-
-const isVariant = ({ name }: CatalogueEntry): number => Number(name.includes('('));
-
-// A correction made with noise cancelling off, or in a special mode, is not how most people listen.
-const isSideMode = ({ name }: CatalogueEntry): number =>
-    Number(/\(.*(anc off|passive|wired|transparen|ambient)/i.test(name));
-
-const byStanding = (a: CatalogueEntry, b: CatalogueEntry): number =>
-    isVariant(a) - isVariant(b) ||
-    isSideMode(a) - isSideMode(b) ||
-    b.resultCount - a.resultCount ||
-    a.name.length - b.name.length ||
-    compareText(a.name, b.name);
+import { ASSET_FORMAT, type CatalogueAsset, type Extent, type Origin } from './asset';
+import { packFigures } from './figures';
+import { buildNameIndex } from './matching/nameIndex';
+import { productKey, splitMode } from './products';
+import { rankEntries, type CatalogueEntry } from './rankEntries';
 
 /** The distinct values, and the position among them of each value given. */
 const tabulate = <T>(values: T[]): { table: T[]; positions: number[] } => {
@@ -40,29 +17,32 @@ const tabulate = <T>(values: T[]): { table: T[]; positions: number[] } => {
     return { table, positions };
 };
 
-export const packCatalogue = (entries: CatalogueEntry[], isStarter: boolean): CatalogueAsset => {
-    const ranked = [...entries].sort(byStanding);
-    const names = ranked.map(({ name }) => name);
-    const sortKeys = names.map((name) => name.normalize('NFD').toLowerCase());
-    const targets = tabulate(ranked.map(({ target }) => target));
+export const packCatalogue = (entries: CatalogueEntry[], extent: Extent): CatalogueAsset => {
+    const products = rankEntries(entries);
+    const versions = products.flat();
+    const firstVersions = [0];
+    products.forEach(({ length }, product) => firstVersions.push(firstVersions[product] + length));
+    const targets = tabulate(versions.map(({ target }) => target));
     const origins = tabulate(
-        ranked.map(({ type, source, measuredDb }, model): Origin => ({
+        versions.map(({ type, source, rig, measuredDb }, version): Origin => ({
             type,
             source,
+            rig,
             estimated: measuredDb === null,
-            target: targets.positions[model],
+            target: targets.positions[version],
         })),
     );
     return {
         format: ASSET_FORMAT,
-        isStarter,
-        measuredCount: ranked.filter(({ measuredDb }) => measuredDb !== null).length,
+        extent,
+        measuredCount: new Set(versions.flatMap(({ name, measuredDb }) => (measuredDb ? name : []))).size,
         targets: targets.table,
         origins: origins.table,
-        names,
+        productKeys: products.map(([{ name }]) => productKey(name)),
+        firstVersions,
+        names: versions.map(({ name }) => name),
         originOf: origins.positions,
-        figures: ranked.map(packFigures),
-        byName: [...names.keys()].sort((a, b) => compareText(sortKeys[a], sortKeys[b]) || a - b),
-        index: buildNameIndex(names),
+        figures: versions.map(packFigures),
+        index: buildNameIndex(products.map(([{ name }]) => splitMode(name).product)),
     };
 };

@@ -58,7 +58,6 @@ export interface Catalogue {
     search: (text: string, type: HeadphoneType | null, limit: number) => SearchResult;
     /** At most five models for a device name, and none when nothing fits. */
     matchDevice: (deviceName: string) => FoundModels;
-    suggest: (deviceName: string) => ModelSummary[];
     /** Every version of the product that has this catalogue name, the recommended one first. */
     versions: (name: string) => ModelVersion[];
     model: (id: string) => HeadphoneModel | null;

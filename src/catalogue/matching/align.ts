@@ -1,74 +1,85 @@
-import { isNumber } from '../words';
+import type { QueryWord } from './readQuery';
+import { isNumeric, type Word } from './readWords';
 
-/** Which words of each side found a partner on the other. */
-interface Alignment {
-    inDevice: boolean[];
-    inModel: boolean[];
-    /** The positions of the model's paired words, in the order in which the device has them. */
-    order: number[];
-    /** How many of the device's words are initials or cut short. */
-    shortenedCount: number;
+/** Where one of the query's words lies in a name. */
+export interface Place {
+    /** The positions of the first and last of the name's words that it touches. */
+    first: number;
+    last: number;
+    /** It stops inside the last one, and the next word of the query does not carry on from there. */
+    isUnfinished: boolean;
+    /** The name has it in another spelling, which may be a mended typo. */
+    isRespelled: boolean;
+    isMended: boolean;
 }
 
-/** How many words of each side agree from these positions on, or null if they do not. */
-type Rule = (device: string[], deviceAt: number, model: string[], modelAt: number) => [number, number] | null;
+// After this many strange words the name is over: the "Pro" of "for iPhone 15 Pro" is no tier.
+const MAX_STRAY_WORDS = 2;
 
-const SHORTEST_CUT_WORD = 3;
+// Fewer letters may begin only a later word of the name: the "SE" of "HD 599 SE" is not "Sennheiser".
+const LETTERS_TO_LOOK_BACK = 3;
 
-/** The same letters, however spaced: "air pods" and "airpods". Numbers never join, since 4.50 is not 450. */
-const sameLetters: Rule = (device, deviceAt, model, modelAt) => {
-    let [deviceText, modelText] = [device[deviceAt], model[modelAt]];
-    let [deviceCount, modelCount] = [1, 1];
-    while (deviceText !== modelText) {
-        if (isNumber(deviceText)) return null;
-        if (modelText.startsWith(deviceText) && deviceAt + deviceCount < device.length) {
-            deviceText += device[deviceAt + deviceCount++];
-        } else if (deviceText.startsWith(modelText) && modelAt + modelCount < model.length) {
-            modelText += model[modelAt + modelCount++];
-        } else return null;
-    }
-    return [deviceCount, modelCount];
-};
+/** The place of each of the query's words in a name, or null. They may come in any order, and be spaced in any way. */
+export const alignWords = (query: QueryWord[], name: Word[], brandLength: number): (Place | null)[] => {
+    let line = '';
+    const starts: number[] = [];
+    const wordAt: number[] = [];
+    name.forEach(({ text }, position) => {
+        starts.push(line.length);
+        line += text;
+        while (wordAt.length < line.length) wordAt.push(position);
+    });
+    const isTaken = name.map(() => false);
+    const isBoundary = (offset: number): boolean => wordAt[offset] !== wordAt[offset - 1];
+    let cursor = 0;
 
-/** "QC" for Quiet Comfort and "NC" for Noise Cancelling. One initial counts only before the same number: "T510". */
-const initials: Rule = (device, deviceAt, model, modelAt) => {
-    const letters = device[deviceAt];
-    if (isNumber(letters)) return null;
-    for (let position = 0; position < letters.length; position++) {
-        if (model[modelAt + position]?.[0] !== letters[position]) return null;
-    }
-    const next = device[deviceAt + 1];
-    const isBeforeSameNumber = next !== undefined && isNumber(next) && next === model[modelAt + 1];
-    return letters.length > 1 || (isBeforeSameNumber && next.length > 2) ? [1, letters.length] : null;
-};
+    /** Whether a word of the query that stops at `end` is finished by those after it, as "air" is by "pods". */
+    const isCarriedOn = (at: number, end: number): boolean => {
+        const next = query[at + 1];
+        // Numbers never join, since 4.50 is not 450.
+        if (!next || isNumeric(next) || !line.startsWith(next.text, end)) return false;
+        const nextEnd = end + next.text.length;
+        return isBoundary(nextEnd) || at + 2 === query.length || isCarriedOn(at + 1, nextEnd);
+    };
 
-/** Devices cut long names short, so the last word may be unfinished. */
-const cutShort: Rule = (device, deviceAt, model, modelAt) => {
-    const word = device[deviceAt];
-    const isLast = deviceAt > 1 && deviceAt === device.length - 1;
-    return isLast && !isNumber(word) && word.length >= SHORTEST_CUT_WORD && model[modelAt].startsWith(word)
-        ? [1, 1]
-        : null;
-};
-
-/** Pairs words in any order, each at most once, and by a looser rule only where a stricter one left them over. */
-export const alignWords = (device: string[], model: string[]): Alignment => {
-    const inDevice = device.map(() => false);
-    const inModel = model.map(() => false);
-    const partners: number[] = [];
-    let shortenedCount = 0;
-    for (const rule of [sameLetters, initials, cutShort]) {
-        for (let deviceAt = 0; deviceAt < device.length; deviceAt++) {
-            for (let modelAt = 0; modelAt < model.length && !inDevice[deviceAt]; modelAt++) {
-                if (inModel[modelAt] || device[deviceAt][0] !== model[modelAt][0]) continue;
-                const counts = rule(device, deviceAt, model, modelAt);
-                if (!counts) continue;
-                inDevice.fill(true, deviceAt, deviceAt + counts[0]);
-                inModel.fill(true, modelAt, modelAt + counts[1]);
-                partners[deviceAt] = modelAt;
-                if (rule !== sameLetters) shortenedCount++;
-            }
+    const findFrom = (from: number, text: string, fits: (end: number) => boolean): number => {
+        for (let start = line.indexOf(text, from); start >= 0; start = line.indexOf(text, start + 1)) {
+            const isFree = isBoundary(start) ? !isTaken[wordAt[start]] : start === cursor;
+            if (isFree && fits(start + text.length)) return start;
         }
-    }
-    return { inDevice, inModel, order: partners.filter(Number.isInteger), shortenedCount };
+        return -1;
+    };
+
+    const place = (word: QueryWord, at: number, isUnfinished: boolean): Place | null => {
+        for (let spelling = 0; spelling < word.spellings.length; spelling++) {
+            const text = word.spellings[spelling];
+            const isMended = spelling >= word.firstMended;
+            if (!line.includes(text) || (isUnfinished && spelling > 0 && !isMended)) continue;
+            const fits = (end: number): boolean =>
+                (!isNumeric(word) || wordAt[end - text.length] === wordAt[end - 1]) &&
+                (isUnfinished || isBoundary(end) || isCarriedOn(at, end));
+            let start = findFrom(cursor, text, fits);
+            if (start < 0 && (!isUnfinished || text.length >= LETTERS_TO_LOOK_BACK)) start = findFrom(0, text, fits);
+            if (start < 0) continue;
+            cursor = start + text.length;
+            isTaken.fill(true, wordAt[start], wordAt[cursor - 1] + 1);
+            return {
+                first: wordAt[start],
+                last: wordAt[cursor - 1],
+                isUnfinished,
+                isRespelled: spelling > 0,
+                isMended,
+            };
+        }
+        return null;
+    };
+
+    let strayWords = 0;
+    return query.map((word, at) => {
+        if (strayWords >= MAX_STRAY_WORDS && word.role !== 'generation') return null;
+        const found = place(word, at, false) ?? (word.mayBeUnfinished ? place(word, at, true) : null);
+        if (found) strayWords = 0;
+        else if ((word.role === 'plain' || word.role === 'talk') && isTaken.includes(true, brandLength)) strayWords++;
+        return found;
+    });
 };

@@ -1,6 +1,3 @@
-import { splitTypedWords } from '../words';
-import { unifyWords } from '../vocabulary';
-
 // Longer than any model's name with an owner and a serial around it.
 const MAX_NAME_LENGTH = 80;
 
@@ -23,21 +20,31 @@ const NOISE = [
     /\sv?\d+(?:\.\d+){2,}/i,
     // A profile that some systems append.
     /\s(?:hands-?free|avrcp|a2dp)\b.*$/i,
+    // The link or the side behind, a copy's number, and Apple's note.
+    /(?:[-_ ](?:le|ble)|[-_ ][([][lr][)\]]|#\d+|\s[-–—]\sfind my)$/i,
 ];
 
-// An ending that may be a serial, a copy's number or a note, but may as well be the model: "WF-C500", "Ear (2)".
-const DOUBTFUL_ENDING = /(?:[([].*|\s[-–—/|]\s.*|#\d+|[-_ ](?:(?=[a-f]*\d)[0-9a-f]{4,}|0\w{3,}|[lr]))$/i;
+// Endings that may be a serial, a note or a copy's number, but may as well be the model: "WF-C500", "Evolve2 65".
+const DOUBTFUL_ENDING = /(?:\s[-–—/|]\s.*|[-_ ](?:(?=[a-f]*\d)[0-9a-f]{4,}|0\w+|[lr]))$/i;
+
+// A short number or a bracket is set aside only behind another number. In "AirPods Pro 3" it is a generation.
+const ENDING_AFTER_NUMBER = /(\d\D*?)(?:[- ]+\d+|[([].*)$/;
+const GENERATION_ENDING = /(?:gen|mk|mark|series)[^a-z]*$|generation/i;
 
 // Some makers put the model's code in brackets after its trade name.
 const BRACKETED_CODE = /\(([a-z]+-[a-z]*\d[^)]*)\)/i;
 
 /** A device's name without its link prefix, owner, address and serial: what a person would type to find it. */
 export const cleanDeviceName = (deviceName: string): string =>
-    NOISE.reduce((name, noise) => name.replace(noise, ' ').trim(), deviceName.slice(0, MAX_NAME_LENGTH));
+    NOISE.reduce((name, noise) => name.replace(noise, ' ').trim(), deviceName.slice(0, MAX_NAME_LENGTH)).replace(
+        /[_\s]+/g,
+        ' ',
+    );
 
-/** The ways to read a device name as the words of a model's: the whole of it first, then the likely parts. */
-export const readDeviceName = (deviceName: string): string[][] => {
+/** The ways to read a device's name as a model's: the whole of it first, then the likely parts. */
+export const readDeviceName = (deviceName: string): string[] => {
     const whole = cleanDeviceName(deviceName);
-    const readings = new Set([whole, whole.replace(DOUBTFUL_ENDING, ''), BRACKETED_CODE.exec(whole)?.[1] ?? whole]);
-    return [...readings].map((reading) => unifyWords(splitTypedWords(reading)));
+    const code = BRACKETED_CODE.exec(whole)?.[1] ?? whole;
+    const unnumbered = GENERATION_ENDING.test(whole) ? whole : whole.replace(ENDING_AFTER_NUMBER, '$1');
+    return [...new Set([whole, whole.replace(DOUBTFUL_ENDING, ''), unnumbered, code])];
 };

@@ -1,96 +1,79 @@
-import { isDescriptor, isTelling, OTHER_DEVICES, TIERS, unifyWords } from '../vocabulary';
-import { isNumber, splitName } from '../words';
-import { alignWords } from './align';
+import { isWrongType, type Comparison } from './compare';
+import { isNumeric, isTelling, type Role, type Word } from './readWords';
 
-const NO_MATCH = 1;
-
-/** What a word of the device's name costs when the model's name lacks it. */
-const EXTRA = { descriptor: 0.04, before: 0.15, after: 0.3 };
-
-/** What a word of the model's name costs when the device's name lacks it. Devices drop the start, seldom the end. */
-const MISSING = { brand: 0.02, variant: 0.01, descriptor: 0.03, series: 0.07, word: 0.15, tier: 0.2, number: 0.25 };
-
-// "Buds2 Pro" is nearer to "Galaxy Buds2 Pro" than to "Buds Pro 2". The brand may stand anywhere.
-const OUT_OF_ORDER = 0.1;
-const SHORTENED_WORD = 0.02;
-
-// "SoundLink Flex" is not a "SoundLink On-Ear": where each name has a word of its own, they are different products.
-const RIVAL_FACTOR = 4;
-
-// Without the brand, one word or a few letters may agree by chance ("Audi A3"), so then little else may differ.
-const CHANCE_FACTOR = 3;
-const LETTERS_TO_COUNT = 3;
-const LETTERS_TO_CONVINCE = 7;
-
-const isModelNumber = (word: string): boolean => isNumber(word) && word.length > 1;
-
-const isRising = (values: number[]): boolean => values.every((value, at) => at === 0 || value > values[at - 1]);
-
-const extraCost = (device: string[], inDevice: boolean[], isBrand: (word: string) => boolean): number => {
-    const firstShared = inDevice.indexOf(true);
-    return device.reduce((cost, word, position) => {
-        if (inDevice[position] || isDescriptor(word)) return cost;
-        if (isNumber(word) || OTHER_DEVICES.has(word)) return NO_MATCH;
-        if (position > firstShared) return cost + EXTRA.after;
-        // A word in front may be the owner, unless it is the start of a code or another maker's name.
-        const isCode = word.length <= 2 || isNumber(device[position + 1]);
-        return isCode || isBrand(word) ? NO_MATCH : cost + EXTRA.before;
-    }, 0);
+/** What a word of the query costs when the name lacks it. */
+const EXTRA: Record<Role, number> = {
+    descriptor: 12,
+    talk: 25,
+    tier: 60,
+    generation: 50,
+    number: 50,
+    code: 60,
+    plain: 90,
 };
 
-const missingCost = (model: string[], inModel: boolean[], hasBrand: boolean, isRival: boolean): number => {
-    const firstShared = inModel.indexOf(true);
-    // A device that drops its brand often drops its series with it, as "Buds Pro" does "Samsung Galaxy".
-    const seriesCost = hasBrand || isRival ? MISSING.series : 0;
-    return model.reduce((cost, word, position) => {
-        if (inModel[position]) return cost;
-        if (isDescriptor(word)) return cost + MISSING.descriptor;
-        if (isNumber(word)) return cost + MISSING.number;
-        // A generation means nothing without the word that it counts: "Soundcore 2" is no "Soundcore Life 2".
-        const next = model[position + 1];
-        if (inModel[position + 1] && isNumber(next) && !isModelNumber(next)) return NO_MATCH;
-        if (TIERS.has(word)) return cost + MISSING.tier;
-        return cost + (position < firstShared ? seriesCost : MISSING.word);
-    }, 0);
+/** What a word of the name costs when the query leaves it out. */
+const LEFT_OUT: Record<Role, number> = {
+    descriptor: 3,
+    talk: 15,
+    tier: 20,
+    generation: 15,
+    number: 6,
+    code: 5,
+    plain: 15,
 };
 
-/** How far a device's name is from a model's: 0 for the same words, and 1 for a different product. */
-export const nameDistance = (device: string[], modelName: string, isBrand: (word: string) => boolean): number => {
-    const parts = splitName(modelName);
-    const [model, variant] = [unifyWords(parts.model), unifyWords(parts.variant)];
-    const aligned = alignWords(device, [...parts.brand, ...model, ...variant]);
-    const variantAt = parts.brand.length + model.length;
-    const hasBrand = !aligned.inModel.slice(0, parts.brand.length).includes(false);
-    const inModel = aligned.inModel.slice(parts.brand.length, variantAt);
-    const inVariant = aligned.inModel.slice(variantAt);
+const COST = {
+    noBrand: 15,
+    otherBrand: 60,
+    wrongType: 20,
+    goesOn: 20,
+    unfinished: 10,
+    mended: 10,
+    outOfOrder: 8,
+    tieBreak: 1,
+};
 
-    const sharedModel = model.filter((_, position) => inModel[position]);
-    const shared = [...sharedModel, ...variant.filter((_, position) => inVariant[position])];
-    const sharedLetters = shared.join('').length;
-    const isWholeModel = sharedModel.length === model.length;
-    const isNamed = hasBrand
-        ? isWholeModel || sharedModel.some(isTelling)
-        : sharedLetters >= LETTERS_TO_COUNT &&
-          (sharedModel.some((word) => isTelling(word) && !isNumber(word)) ||
-              (isWholeModel && variant.length > 0 && !inVariant.includes(false) && !variant.every(isDescriptor)));
-    if (!isNamed) return NO_MATCH;
+const sum = (words: Word[], costs: Record<Role, number>): number =>
+    words.reduce((total, { role }) => total + costs[role], 0);
 
-    const doubt = hasBrand || (shared.length > 1 && sharedLetters >= LETTERS_TO_CONVINCE) ? 1 : CHANCE_FACTOR;
-    const extra = extraCost(device, aligned.inDevice, isBrand);
-    const isRival = extra >= EXTRA.after;
-    const missing = missingCost(model, inModel, hasBrand, isRival);
-    const extraDescriptors = device.filter((word, position) => !aligned.inDevice[position] && isDescriptor(word));
-    const costs = [
-        extra * doubt,
-        missing * (isRival ? RIVAL_FACTOR : 1) * (sharedModel.some(isModelNumber) ? 1 : doubt),
-        extraDescriptors.length * EXTRA.descriptor,
-        hasBrand ? 0 : MISSING.brand,
-        inVariant.includes(false) ? MISSING.variant : 0,
-        isRising(aligned.order.filter((position) => position >= parts.brand.length)) ? 0 : OUT_OF_ORDER,
-        aligned.shortenedCount * SHORTENED_WORD,
-    ];
-    return Math.min(
-        NO_MATCH,
-        costs.reduce((sum, cost) => sum + cost),
-    );
+// Taken off in full for a number that is next to the one asked for, so the Tune 520BT leads for a Tune 530BT.
+const CLOSE_NUMBER = 35;
+
+const numberCloseness = ({ extra, between, after }: Comparison): number => {
+    const [asked, own] = [extra, between.concat(after)].map((words) => Number(words.find(isNumeric)?.text));
+    return Math.min(asked, own) / Math.max(asked, own) || 0;
+};
+
+const placingCost = ({ query, name, places, extra }: Comparison): number => {
+    let total = 0;
+    let reached = 0;
+    places.forEach((place, at) => {
+        const word = query[at];
+        // A word counts for more in a name than in a mode, and a mode comes last.
+        if (!place) total += extra.includes(word) ? 0 : COST.tieBreak / (at + 1);
+        else {
+            if (place.isUnfinished) total += isNumeric(word) ? EXTRA.number : COST.unfinished;
+            if (place.isMended) total += COST.mended;
+            // The brand may stand anywhere: "OpenRun by Shokz".
+            if (place.first > 0 && place.first < reached) total += COST.outOfOrder;
+            if (place.isRespelled || (isNumeric(word) && word.role !== name[place.first].role)) total += COST.tieBreak;
+            reached = place.last;
+        }
+    });
+    return total;
+};
+
+/** How far a name is from the query, for ranking alone. */
+export const distance = (comparison: Comparison): number => {
+    const { query, name, hasBrand, shared, before, between, after, extra, isOverEar } = comparison;
+    const goesOn = shared.length === 0 || after.some(isTelling);
+    let total = sum(extra, EXTRA) + sum(before, LEFT_OUT) + sum(between, LEFT_OUT) + placingCost(comparison);
+    // One price however long the rest is, so that a series is listed by popularity.
+    total += goesOn ? COST.goesOn : sum(after, LEFT_OUT);
+    if (!hasBrand) total += extra.includes(query[0]) && query[0].isBrand ? COST.otherBrand : COST.noBrand;
+    else if (!goesOn) total += name.length * COST.tieBreak;
+    if (isWrongType(comparison)) total += COST.wrongType;
+    if (!isOverEar && query.some(({ text }) => text.startsWith('headphone'))) total += COST.tieBreak;
+    return total - CLOSE_NUMBER * numberCloseness(comparison);
 };

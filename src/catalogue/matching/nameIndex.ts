@@ -1,4 +1,5 @@
-import { compareText, splitName } from './words';
+import { compareText } from '../words';
+import { readProductName } from './readWords';
 
 /**
  * A suffix array over the starts of words. Names are stored without spaces, so any stretch of text that begins at a
@@ -11,16 +12,14 @@ export interface NameIndex {
     marks: string;
     /** Where each word starts in `text`, sorted by what follows from there. */
     starts: number[];
-    /** The model that each of `starts` belongs to. */
-    models: number[];
+    /** The product that each of `starts` belongs to. */
+    products: number[];
 }
 
 export const MARK = {
     insideWord: '.',
     nameStart: 'N',
     word: 'w',
-    variantStart: 'V',
-    variantWord: 'v',
     nameEnd: 'E',
 } as const;
 
@@ -33,31 +32,24 @@ export interface Hits {
     length: number;
 }
 
-const markWords = (words: string[], firstMark: string, laterMark: string): string =>
-    words
-        .map((word, position) => (position === 0 ? firstMark : laterMark).padEnd(word.length, MARK.insideWord))
-        .join('');
-
-export const buildNameIndex = (names: string[]): NameIndex => {
-    const entries: { suffix: string; start: number; model: number }[] = [];
+export const buildNameIndex = (productNames: string[]): NameIndex => {
+    const entries: { suffix: string; start: number; product: number }[] = [];
     let text = '';
     let marks = '';
-    names.forEach((name, model) => {
-        const parts = splitName(name);
-        const plainWords = [...parts.brand, ...parts.model];
-        const words = [...plainWords, ...parts.variant];
+    productNames.forEach((name, product) => {
+        const words = readProductName(name).words.map((word) => word.text);
         const line = words.join('');
         let offset = 0;
         for (const word of words) {
-            entries.push({ suffix: line.slice(offset), start: text.length + offset, model });
+            entries.push({ suffix: line.slice(offset), start: text.length + offset, product });
+            marks += (offset === 0 ? MARK.nameStart : MARK.word).padEnd(word.length, MARK.insideWord);
             offset += word.length;
         }
         text += line + NAME_SEPARATOR;
-        marks += markWords(plainWords, MARK.nameStart, MARK.word);
-        marks += markWords(parts.variant, MARK.variantStart, MARK.variantWord) + MARK.nameEnd;
+        marks += MARK.nameEnd;
     });
     entries.sort((a, b) => compareText(a.suffix, b.suffix) || a.start - b.start);
-    return { text, marks, starts: entries.map(({ start }) => start), models: entries.map(({ model }) => model) };
+    return { text, marks, starts: entries.map(({ start }) => start), products: entries.map(({ product }) => product) };
 };
 
 export const everyWord = (index: NameIndex): Hits => ({ first: 0, end: index.starts.length, length: 0 });
@@ -86,15 +78,24 @@ export const narrow = (index: NameIndex, hits: Hits, letters: string): Hits | nu
     return narrowed;
 };
 
-/** `hits` divided by their next character, leaving out the names that end here. */
+/** `hits` divided by their next letter, leaving out those that end here or go on with a digit. */
 export const branches = (index: NameIndex, hits: Hits): Hits[] => {
     const found: Hits[] = [];
-    const rest = { first: hits.first, end: hits.end, length: hits.length };
+    const rest = { first: firstReaching(index, hits, 'a'.charCodeAt(0)), end: hits.end, length: hits.length };
     while (rest.first < rest.end) {
-        const letter = index.text[index.starts[rest.first] + hits.length];
-        const end = firstReaching(index, rest, letter.charCodeAt(0) + 1);
-        if (letter !== NAME_SEPARATOR) found.push({ first: rest.first, end, length: hits.length + 1 });
+        const end = firstReaching(index, rest, index.text.charCodeAt(index.starts[rest.first] + hits.length) + 1);
+        found.push({ first: rest.first, end, length: hits.length + 1 });
         rest.first = end;
     }
     return found;
 };
+
+export const textOf = ({ text, starts }: NameIndex, { first, length }: Hits): string =>
+    text.slice(starts[first], starts[first] + length);
+
+/** Whether any of `hits` ends where a word does. With `startMark`, it must also start at such a mark. */
+export const hasWholeWord = ({ marks, starts }: NameIndex, hits: Hits | null, startMark?: string): boolean =>
+    hits !== null &&
+    starts
+        .slice(hits.first, hits.end)
+        .some((start) => marks[start + hits.length] !== MARK.insideWord && (!startMark || marks[start] === startMark));
