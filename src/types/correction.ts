@@ -16,7 +16,9 @@ export interface ImportedCorrection extends Pick<Correction, 'filters' | 'points
 
 export const IMPORT_LIMITS = {
     bytes: 2 ** 20,
-    lines: 5000,
+    lines: 50000,
+    /** Those that are neither blank nor comments. */
+    textLines: 1000,
     filters: 64,
     /** `GraphicEQ` lines, pass filters and notches, which are drawn into one curve. */
     curves: 10,

@@ -50,3 +50,14 @@ export interface MeterService {
     /** Null while nothing plays. */
     subscribe: (onReading: (reading: MeterReading | null) => void) => () => void;
 }
+
+export interface PickedFile {
+    name: string;
+    bytes: number;
+    readText: () => Promise<string>;
+}
+
+export interface FileService {
+    /** Opens the system's picker. Null when the user chooses nothing. */
+    pick: () => Promise<PickedFile | null>;
+}

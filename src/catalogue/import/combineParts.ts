@@ -11,6 +11,7 @@ import { Refused } from './Refused';
 type Curves = AcceptedImport['correction'];
 
 const CHECKED_HZ = logGrid(200);
+const ROUNDING_DB = 0.05;
 /** Ears that differ by no more than this differ by rounding. */
 const SAME_EARS_DB = 0.1;
 
@@ -46,7 +47,7 @@ const lineMostAt = (parts: Part[], { points }: Curves, hz: number, sign: number)
 };
 
 const checkGain = (db: number, hz: number, lineAtFault: () => number): void => {
-    if (db <= IMPORT_LIMITS.boostDb && db >= -IMPORT_LIMITS.cutDb) return;
+    if (db - ROUNDING_DB <= IMPORT_LIMITS.boostDb && db + ROUNDING_DB >= -IMPORT_LIMITS.cutDb) return;
     throw new Refused(db < 0 ? 'cut' : 'boost', lineAtFault(), `${formatGain(db)}, ${formatHz(hz)}`);
 };
 

@@ -12,31 +12,42 @@ export interface Command {
 const LONGEST_LINE = 200;
 
 /** What forums, chats and spreadsheets put around a line. */
-const LEADING_MARKS = /^[\s>*•"'`\u200b-\u200f-]{1,20}/;
+const LEADING_MARKS = /^(?:[\s>*•"'`\u200b-\u200f]|- ){1,20}/;
 const TRAILING_MARKS = ' \t,;"\'`\u00a0\u200b\u001a';
 
 // Old AutoEq files have no colon, and REW's title is "Filter Settings file".
 const FILTER_START = /^Filter\s*\d*\s*(?::|(?=(?:ON|OFF)\b))/i;
 const COMMAND_START =
-    /^(GraphicEQ|Preamp|Channel|Device|Stage|Include|Convolution|Copy|If|VSTPlugin|LoudnessCorrection|Notes)\s*:/i;
-const MORE_POINTS = /^[-+−–\d.,;\s]+$/;
+    /^(GraphicEQ|Preamp|Channel|Device|Stage|Include|Convolution|Copy|If|VSTPlugin|LoudnessCorrection)\s*:/i;
+const LATER_FILTER = /(?:Filter\s*\d*|GraphicEQ):/i;
+const REMARK = /^(?:;|Notes:)/i;
+/** The rest of a `GraphicEQ` that was wrapped. */
+const MORE_POINTS = /^[-+−–\d.,\s]*(?:;\s*\d|\d[\s;"'`]*$)/;
 /** The end of a filter that was wrapped onto its own line, or a filter in some other spelling. */
 const FILTER_END = /^(?:(?:Hz|dB)\s+)?(?:Gain|Q|BW Oct)\s+\S?\d/i;
-const FILTER_WORDS = /\bFc\W{0,3}\d|\bGraphicEQ\W*\d+\s|\dk?\s*k?Hz\b.*\bQ\W{0,3}\d/i;
+const FILTER_WORDS = /\bFc\W{0,3}\d|\bGraphicEQ\W*\d+\s|\d ?k?Hz\b.{1,40}\bQ\W{0,3}\d/i;
 
-const linesOf = (text: string): string[] => {
+/** The lines that are neither blank nor comments, by their numbers. */
+const textLinesOf = (text: string): Map<number, string> => {
+    const textLines = new Map<number, string>();
+    let line = 0;
+    const add = (whole: string): void => {
+        line++;
+        const trimmed = whole.trim();
+        if (trimmed !== '' && trimmed[0] !== '#') textLines.set(line, trimmed);
+        if (line > IMPORT_LIMITS.lines || textLines.size > IMPORT_LIMITS.textLines) throw new Refused('tooManyLines');
+    };
+    // Splitting by a pattern is slow on Hermes.
     const most = IMPORT_LIMITS.lines + 1;
-    const lines: string[] = [];
     for (const ended of text.trimEnd().split('\n', most)) {
-        const line = ended.trimEnd();
-        if (line.includes('\r')) lines.push(...line.split('\r', most));
-        else lines.push(line);
-        if (lines.length >= most) throw new Refused('tooManyLines');
+        const whole = ended.trimEnd();
+        if (whole.includes('\r')) whole.split('\r', most).forEach(add);
+        else add(whole);
     }
-    return lines;
+    return textLines;
 };
 
-const withoutComment = (text: string): string => (text.startsWith(';') ? '' : text.split('#', 1)[0].split('//', 1)[0]);
+const withoutComment = (text: string): string => text.split('#', 1)[0].split('//', 1)[0];
 
 const withoutTrailingMarks = (text: string): string => {
     let end = text.length;
@@ -47,19 +58,28 @@ const withoutTrailingMarks = (text: string): string => {
 /** The lines that bear on the sound. Titles and notes are passed over, unless they look like a filter gone wrong. */
 export const commandsOf = (text: string): Command[] => {
     const commands: Command[] = [];
-    linesOf(text).forEach((whole, index) => {
-        const line = index + 1;
-        const last = commands[commands.length - 1];
-        if (last?.name.toLowerCase() === 'graphiceq' && MORE_POINTS.test(whole.slice(0, 8))) {
-            last.settings += ` ${whole}`;
-            return;
-        }
-        const bare = withoutComment(whole.trimStart().replace(LEADING_MARKS, ''));
+    let openGraphicEq: Command | undefined;
+    textLinesOf(text).forEach((whole, line) => {
+        const bare = withoutComment(whole.replace(LEADING_MARKS, ''));
         if (bare === '') return;
         const head = bare.slice(0, LONGEST_LINE);
+        if (openGraphicEq && MORE_POINTS.test(head)) {
+            openGraphicEq.settings += ` ${bare}`;
+            return;
+        }
         const start = FILTER_START.exec(head) ?? COMMAND_START.exec(head);
-        if (start) commands.push({ line, name: start[1] ?? 'Filter', settings: bare.slice(start[0].length) });
-        else if (FILTER_END.test(head) || FILTER_WORDS.test(head)) throw new Refused('badFilter', line);
+        if (!start) {
+            if (FILTER_END.test(head) || (FILTER_WORDS.test(head) && !REMARK.test(head)))
+                throw new Refused('badFilter', line);
+            return;
+        }
+        const command = { line, name: start[1] ?? 'Filter', settings: bare.slice(start[0].length) };
+        openGraphicEq = /^GraphicEQ/i.test(head) ? command : undefined;
+        // In a paste that lost its line breaks, later filters would hide behind the first command.
+        const hidesFilter = command.settings.includes(':') && LATER_FILTER.test(head.slice(1));
+        if (hidesFilter || (command.name === 'Filter' && bare.trimEnd().length > LONGEST_LINE))
+            throw new Refused('badFilter', line);
+        commands.push(command);
     });
     return commands.map(({ line, name, settings }) => ({ line, name, settings: withoutTrailingMarks(settings) }));
 };

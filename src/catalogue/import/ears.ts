@@ -11,7 +11,8 @@ type Ear = (typeof EARS)[number];
 
 const CHANNELS: Record<Ear, RegExp> = { left: /\b(?:all|L|left|1)\b/i, right: /\b(?:all|R|right|2)\b/i };
 const PREAMP = new RegExp(String.raw`^(${NUMBER})\s*(?:dB)?$`, 'i');
-const EMPTY_SLOT = /^(?:ON|OFF)\s+None\b/i;
+const EMPTY_SLOT = /^(?:ON|OFF)\s+None$/i;
+const SWITCHED_OFF = /^(?:OFF|ON\s+None)\b/i;
 
 /** Follows the commands in order, and gives what each ear gets. */
 export const partsByEar = (commands: Command[]): Record<Ear, Part[]> => {
@@ -33,10 +34,8 @@ export const partsByEar = (commands: Command[]): Record<Ear, Part[]> => {
     };
 
     const addFilter = ({ line, settings }: Command): void => {
-        // A paste that lost its line breaks must not pass as one filter that is switched off.
-        if (settings.includes(':')) throw new Refused('badFilter', line);
         if (EMPTY_SLOT.test(settings)) return;
-        if (/^OFF\b/i.test(settings)) return add({ kind: 'switchedOff', line });
+        if (SWITCHED_OFF.test(settings)) return add({ kind: 'switchedOff', line });
         add(readFilter(settings.replace(/^ON\s+/i, ''), line, hasThreeDecimals));
         for (const ear of ears) {
             if (++filterCounts[ear] > IMPORT_LIMITS.filters) throw new Refused('tooManyFilters', line);
@@ -67,8 +66,6 @@ export const partsByEar = (commands: Command[]): Record<Ear, Part[]> => {
                 break;
             case 'device':
                 device = settings.toLowerCase();
-                break;
-            case 'notes':
                 break;
             case 'stage':
                 if (!/mix/i.test(settings)) throw new Refused('unsupportedCommand', line, `${name}: ${settings}`);

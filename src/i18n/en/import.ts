@@ -1,7 +1,7 @@
 import type { RefusalCause } from '../../types/correction';
 
 const BRING_FILTERS = 'Bring a ParametricEQ.txt or GraphicEQ.txt from autoeq.app or squig.link.';
-const FILTER_EXAMPLE = '“Filter 1: ON PK Fc 100 Hz Gain -3 dB Q 1.4”';
+const FILTER_EXAMPLE = 'Filter 1: ON PK Fc 100 Hz Gain -3 dB Q 1.4';
 
 const REFUSALS: Record<RefusalCause, string> = {
     tooLarge: `This is over 1 MB, far more than a correction needs. ${BRING_FILTERS}`,
@@ -12,14 +12,15 @@ const REFUSALS: Record<RefusalCause, string> = {
     json: `This is a JSON preset, such as Poweramp’s, whose filter codes are not documented. ${BRING_FILTERS}`,
     peacePreset:
         'This is Peace’s own preset, whose filter codes are not documented. Select it in Peace, then bring peace.txt from Equalizer APO’s config folder.',
-    table: `Line {{line}} starts a table. Export the filters as text for Equalizer APO, with lines like ${FILTER_EXAMPLE}.`,
+    table: `Line {{line}} starts a table. Export the filters as text for Equalizer APO, with lines like “${FILTER_EXAMPLE}”.`,
     autoEqResult:
         'Line {{line}} starts AutoEq’s table of curves. Bring the ParametricEQ.txt or GraphicEQ.txt from the same folder.',
     measurement:
         'Line {{line}} starts a measurement, not a correction. Load it in autoeq.app or squig.link, choose a target, and bring the filters that it exports.',
     noFilters: `No line starts with “Filter” or “GraphicEQ:”. ${BRING_FILTERS}`,
-    allOff: 'Every filter is switched off. Change OFF to ON for those that you want.',
-    tooManyLines: 'This has over {{limits.lines}} lines. Paste just the filters.',
+    allOff: 'Every filter is marked OFF or None. Bring a version with filters switched on.',
+    tooManyLines:
+        'This passes the limit of {{limits.textLines}} lines, or {{limits.lines}} with comments. Paste just the filters.',
     include: 'Line {{line}} points to another file, “{{found}}”. Bring that file instead.',
     unsupportedCommand:
         'Line {{line}} uses “{{found}}”, which this app cannot follow. Bring a version with only Filter or GraphicEQ lines.',
@@ -29,10 +30,10 @@ const REFUSALS: Record<RefusalCause, string> = {
     earsDiffer:
         'From line {{line}}, left and right differ by up to {{found}}, and the app corrects both alike. Paste the filters for one ear, without the Channel lines.',
     badPreamp: 'Line {{line}} is not a preamp like “Preamp: -6 dB” on a line of its own. Mend it or remove it.',
-    badFilter: `Line {{line}} cannot be read as a filter. Give each its own line, like ${FILTER_EXAMPLE}.`,
+    badFilter: `Line {{line}} cannot be read as a filter. Give each its own line, like “${FILTER_EXAMPLE}”.`,
     unknownFilter:
         'Line {{line}} has a filter that this app does not know, “{{found}}”. Bring a version made of peaks (PK) and shelves (LSC, HSC).',
-    missingValue: `Line {{line}} has no {{found}}. Copy the whole line, like ${FILTER_EXAMPLE}.`,
+    missingValue: `Line {{line}} has no {{found}}. Copy the whole line, like “${FILTER_EXAMPLE}”.`,
     badFrequency: 'Line {{line}} puts a filter at {{found}}. Use 1 to 22050 Hz.',
     badWidth: 'Line {{line}} has a width or slope that no filter can have. Use a Q from 0.01 to 100.',
     badPoint:
@@ -54,15 +55,16 @@ export const IMPORT_STRINGS = {
         chooseAnother: 'Choose another file',
         removeFile: 'Remove the file',
         paste: 'Or paste the text',
-        example: 'Filter 1: ON PK Fc 100 Hz Gain -3 dB Q 1.4',
+        pasteInstead: 'Paste text instead',
+        example: FILTER_EXAMPLE,
         filters_one: '{{count}} filter',
         filters_other: '{{count}} filters',
         points_one: '{{count}} point',
         points_other: '{{count}} points',
-        switchedOff_one: '{{count}} marked OFF',
-        switchedOff_other: '{{count}} marked OFF',
-        ownPreamp: 'The app sets its own preamp.',
-        replaces: 'It replaces the correction of {{name}}.',
+        switchedOff_one: '{{count}} switched off',
+        switchedOff_other: '{{count}} switched off',
+        ownPreamp: 'automatic preamp',
+        replaces: 'Saving replaces the earlier import, “{{name}}”.',
         name: 'Correction name',
         defaultName: 'My correction',
         refusals: REFUSALS,
