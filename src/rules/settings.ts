@@ -4,6 +4,7 @@ import type { EngineId } from '../types/sound';
 
 export const INITIAL_SETTINGS: Settings = {
     is_onboarded: false,
+    has_seen_quieter_note: false,
     engine: 'auto',
     speaker_eq: false,
     notification_style: 'detailed',

@@ -9,7 +9,7 @@ import { HeadroomCard } from '../components/eq/HeadroomCard';
 import { LockedRow } from '../components/rows/LockedRow';
 import { LoudnessCard } from '../components/eq/LoudnessCard';
 import { MasterSwitch } from '../components/home/MasterSwitch';
-import { OutputNoticeStrip } from '../components/home/OutputNoticeStrip';
+import { StatusLine } from '../components/home/StatusLine';
 import { PageFrame } from '../components/layout/PageFrame';
 import { PresetSection } from '../components/eq/PresetSection';
 import { RowGroup } from '../components/rows/RowGroup';
@@ -26,7 +26,7 @@ export const EqScreen = (): ReactElement => {
         balance === 0 ? t('eq.centre') : t(balance < 0 ? 'eq.left' : 'eq.right', { share: formatShare(balance) });
     return (
         <PageFrame title={t('eq.title')} trailing={<MasterSwitch />}>
-            {isBypassed && <OutputNoticeStrip />}
+            {isBypassed && <StatusLine />}
             <BandsCard />
             <BelowTheFold>
                 <PresetSection />

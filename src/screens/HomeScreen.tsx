@@ -1,58 +1,46 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AdBanner } from '../components/layout/AdBanner';
-import { Card } from '../components/layout/Card';
-import { CompareRow } from '../components/home/CompareRow';
-import { CorrectionCard } from '../components/headphones/CorrectionCard';
-import { HeadroomSummaryRow } from '../components/home/HeadroomSummaryRow';
-import { LocalPlayerCard } from '../components/simulator/LocalPlayerCard';
-import { MasterSwitch } from '../components/home/MasterSwitch';
 import { NoHeadphonesState } from '../components/headphones/NoHeadphonesState';
-import { OutputNoticeStrip } from '../components/home/OutputNoticeStrip';
-import { PageFrame } from '../components/layout/PageFrame';
+import { EarCheckSheet } from '../components/home/EarCheckSheet';
+import { HeadroomSummaryRow } from '../components/home/HeadroomSummaryRow';
+import { MasterSwitch } from '../components/home/MasterSwitch';
 import { PermissionBanners } from '../components/home/PermissionBanners';
-import { RowGroup } from '../components/rows/RowGroup';
-import { ServiceNotices } from '../components/home/ServiceNotices';
+import { SoundCard } from '../components/home/SoundCard';
+import { StatusLine } from '../components/home/StatusLine';
 import { StatusTiles } from '../components/home/StatusTiles';
 import { TuningNowSection } from '../components/home/TuningNowSection';
-import { useShownHeadphone } from '../hooks/useHeadphones';
-import { useAudioStore } from '../store/useAudioStore';
+import { AdBanner } from '../components/layout/AdBanner';
+import { Card } from '../components/layout/Card';
+import { PageFrame } from '../components/layout/PageFrame';
+import { RowGroup } from '../components/rows/RowGroup';
+import { LocalPlayerCard } from '../components/simulator/LocalPlayerCard';
+import { useEarCheckStore } from '../store/useEarCheckStore';
 import { useHeadphoneStore } from '../store/useHeadphoneStore';
-import { usePlayingStore } from '../store/usePlayingStore';
 
 export const HomeScreen = (): ReactElement => {
     const { t } = useTranslation();
-    const shown = useShownHeadphone();
     const hasHeadphones = useHeadphoneStore(({ headphones }) => headphones.length > 0);
-    const isCorrected = usePlayingStore(({ headphoneId }) => headphoneId !== null);
-    const isBypassed = usePlayingStore((store) => store.isBypassed);
-    const isRunning = useAudioStore(({ status }) => status === 'on');
+    const checkStep = useEarCheckStore((store) => store.step);
     return (
         <PageFrame title={t('home.title')} trailing={<MasterSwitch />}>
-            <ServiceNotices />
-            <StatusTiles />
-            {hasHeadphones && !isCorrected && <OutputNoticeStrip />}
+            <StatusLine />
             {hasHeadphones ? (
-                <CorrectionCard
-                    title={shown?.label ?? t(isBypassed ? 'home.noCorrection' : 'home.unknownOutput')}
-                    headphone={shown}
-                />
+                <SoundCard />
             ) : (
                 <Card kind="feature">
                     <NoHeadphonesState />
                 </Card>
             )}
             <LocalPlayerCard />
-            {isRunning && !isBypassed && (
-                <RowGroup>
-                    {isCorrected && <CompareRow />}
-                    <HeadroomSummaryRow />
-                </RowGroup>
-            )}
+            <StatusTiles />
             <TuningNowSection />
+            <RowGroup label={t('headroom.title')}>
+                <HeadroomSummaryRow />
+            </RowGroup>
             <PermissionBanners />
             <AdBanner />
+            {checkStep && <EarCheckSheet step={checkStep} />}
         </PageFrame>
     );
 };

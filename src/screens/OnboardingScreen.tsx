@@ -42,5 +42,5 @@ export const OnboardingScreen = (): ReactElement => {
 
 const styles = StyleSheet.create({
     welcome: { flexGrow: 1, justifyContent: 'center', gap: 16, paddingHorizontal: 4, paddingVertical: 20 },
-    finish: { marginTop: 12, minHeight: 56, borderRadius: 28 },
+    finish: { marginTop: 12 },
 });

@@ -7,6 +7,7 @@ import { Platform } from 'react-native';
 
 import { ChoiceRow } from '../components/rows/ChoiceRow';
 import { ConfirmDialog } from '../components/layout/ConfirmDialog';
+import { DismissedDevicesGroup } from '../components/settings/DismissedDevicesGroup';
 import { ListRow } from '../components/rows/ListRow';
 import { PageFrame } from '../components/layout/PageFrame';
 import { PermissionRow } from '../components/settings/PermissionRow';
@@ -28,6 +29,7 @@ export const SettingsScreen = (): ReactElement => {
     return (
         <PageFrame title={t('settings.title')}>
             <SoundSettingsGroup />
+            <DismissedDevicesGroup />
             <RowGroup label={t('settings.phone')}>
                 {PERMISSION_NAMES.map((name) => (
                     <PermissionRow key={name} name={name} actionLabel={t('permissions.grant')} />

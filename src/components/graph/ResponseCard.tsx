@@ -15,7 +15,8 @@ import { LegendKey } from './LegendKey';
 import { ResponseGraph } from './ResponseGraph';
 
 interface ResponseCardProps {
-    title: string;
+    /** An element replaces the whole header. */
+    title: string | ReactElement;
     headphone: Headphone | null;
     graphHeight: number;
     /** The controls under the graph. */
@@ -32,12 +33,16 @@ export const ResponseCard = ({ title, headphone, graphHeight, children }: Respon
     );
     return (
         <Card kind="feature">
-            <View style={styles.header}>
-                <Glyph name="pulse" size={22} />
-                <AppText type="cardTitle" role="heading" aria-level={2} style={styles.title}>
-                    {title}
-                </AppText>
-            </View>
+            {typeof title === 'string' ? (
+                <View style={styles.header}>
+                    <Glyph name="pulse" size={22} />
+                    <AppText type="cardTitle" role="heading" aria-level={2} style={styles.title}>
+                        {title}
+                    </AppText>
+                </View>
+            ) : (
+                title
+            )}
             <ResponseGraph headphone={headphone} deliveredDb={deliveredDb} height={graphHeight} />
             {children}
             {/* Last, so that its coming and going never moves a slider under the finger. */}

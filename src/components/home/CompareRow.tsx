@@ -7,6 +7,7 @@ import { comparisonSound } from '../../dsp/levels/compare';
 import { useFittedSound } from '../../hooks/useFittedSound';
 import { useHeardHeadphone } from '../../hooks/useHeadphones';
 import { useAudioStore } from '../../store/useAudioStore';
+import { useEarCheckStore } from '../../store/useEarCheckStore';
 import { SwitchRow } from '../rows/SwitchRow';
 
 const stopComparing = (): void => {
@@ -18,15 +19,16 @@ export const CompareRow = (): ReactElement => {
     const { t } = useTranslation();
     const { sound } = useFittedSound(useHeardHeadphone());
     const isComparing = useAudioStore((store) => store.isComparing);
+    // The check by ear plays its dip through the same call.
+    const isDipping = useEarCheckStore(({ step }) => step === 'dipping');
     const compare = useAudioStore((store) => store.compare);
-    // No other screen shows that the correction is set aside.
+    // No other screen has the switch that ends it.
     useFocusEffect(useCallback(() => stopComparing, []));
     return (
         <SwitchRow
-            icon="swap-horizontal"
             title={t('home.compare')}
-            subtitle={t(isComparing ? 'home.comparing' : 'home.compareHint')}
-            isOn={isComparing}
+            subtitle={t('home.compareHint')}
+            isOn={isComparing && !isDipping}
             onChange={(isOn) => compare(isOn ? comparisonSound(sound) : null)}
         />
     );

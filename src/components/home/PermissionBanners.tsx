@@ -1,28 +1,37 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { PERMISSION_NAMES, usePermissionStore } from '../../store/usePermissionStore';
+import { useMissingPermissions, useStatus } from '../../hooks/status/useStatus';
+import { usePermissionStore } from '../../store/usePermissionStore';
 import { PERMISSION_ICONS } from '../controls/icons';
 import { StatusStrip } from '../layout/StatusStrip';
 
+/** For each skipped permission that the status line does not already offer. */
 export const PermissionBanners = (): ReactElement => {
     const { t } = useTranslation();
-    const permissions = usePermissionStore();
+    const missing = useMissingPermissions();
+    const offered = useStatus().action;
+    const grant = usePermissionStore((store) => store.grant);
     const action = t('permissions.grant');
     return (
         <>
-            {PERMISSION_NAMES.filter((name) => permissions[name] !== 'granted').map((name) => (
-                <StatusStrip
-                    key={name}
-                    icon={PERMISSION_ICONS[name]}
-                    message={t(`permissions.missing.${name}`)}
-                    action={{
-                        label: action,
-                        spokenLabel: t('permissions.actionSpoken', { action, name: t(`permissions.names.${name}`) }),
-                        onPress: () => permissions.grant(name),
-                    }}
-                />
-            ))}
+            {missing
+                .filter((name) => name !== offered)
+                .map((name) => (
+                    <StatusStrip
+                        key={name}
+                        icon={PERMISSION_ICONS[name]}
+                        message={t(`status.details.${name}`)}
+                        action={{
+                            label: action,
+                            spokenLabel: t('permissions.actionSpoken', {
+                                action,
+                                name: t(`permissions.names.${name}`),
+                            }),
+                            onPress: () => grant(name),
+                        }}
+                    />
+                ))}
         </>
     );
 };

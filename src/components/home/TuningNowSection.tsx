@@ -1,55 +1,45 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useApplied } from '../../hooks/status/useApplied';
+import { appLabelsOf } from '../../rules/status/status';
 import { useAudioStore } from '../../store/useAudioStore';
-import { GroupLabel } from '../layout/GroupLabel';
+import { useEarCheckStore } from '../../store/useEarCheckStore';
 import { ListRow } from '../rows/ListRow';
-import { LiveBars } from './LiveBars';
 import { RowGroup } from '../rows/RowGroup';
-import { StatusStrip } from '../layout/StatusStrip';
-import { SwitchRow } from '../rows/SwitchRow';
+import { CompatModeRow } from './CompatModeRow';
+import { LiveBars } from './LiveBars';
 
 export const TuningNowSection = (): ReactElement => {
     const { t } = useTranslation();
-    const { status, sessions, isCompatMode, isCompatRefused, isPlayingUntuned, setCompatMode } = useAudioStore();
-    const isRunning = status === 'on';
-    const appLabels = [...new Set(sessions.map(({ app_label }) => app_label))];
-
-    const idleRow = (): ReactElement | null => {
-        if (!isRunning)
-            return <ListRow icon="power" title={t(status === 'off' ? 'home.switchedOff' : 'home.notRunning')} />;
-        if (isCompatMode)
-            return (
+    const { sessions, isCompatMode, isComparing } = useAudioStore();
+    const openCheck = useEarCheckStore((store) => store.open);
+    const isTuning = useApplied().isEqApplied || isComparing;
+    const appLabels = isTuning ? appLabelsOf(sessions) : [];
+    const isTuningPhone = isTuning && isCompatMode;
+    return (
+        <RowGroup label={t('home.tuningNow')}>
+            {isTuningPhone && (
                 <ListRow
                     icon="phone-portrait-outline"
                     title={t('home.wholePhone')}
                     subtitle={t('home.wholePhoneHint')}
                 />
-            );
-        if (isPlayingUntuned) return null;
-        return <ListRow icon="pause" title={t('home.nothingPlaying')} subtitle={t('home.nothingPlayingHint')} />;
-    };
-
-    return (
-        <>
-            <GroupLabel>{t('home.tuningNow')}</GroupLabel>
-            {isRunning && isPlayingUntuned && !isCompatMode && (
-                <StatusStrip icon="information-circle" message={t('home.untuned')} />
             )}
-            <RowGroup>
-                {appLabels.length === 0 && idleRow()}
-                {appLabels.map((label) => (
-                    <ListRow key={label} icon="musical-notes" title={label} trailing={<LiveBars />} />
-                ))}
-                <SwitchRow
-                    icon="layers-outline"
-                    title={t('home.compat')}
-                    subtitle={t('home.compatHint')}
-                    isOn={isCompatMode}
-                    onChange={setCompatMode}
+            {appLabels.map((label) => (
+                <ListRow key={label} icon="musical-notes" title={label} trailing={<LiveBars />} />
+            ))}
+            {isTuningPhone || appLabels.length > 0 ? (
+                <ListRow
+                    icon="ear-outline"
+                    title={t('earCheck.title')}
+                    subtitle={t('earCheck.hint')}
+                    onPress={openCheck}
                 />
-            </RowGroup>
-            {isCompatRefused && <StatusStrip isProblem icon="warning" message={t('home.compatRefused')} />}
-        </>
+            ) : (
+                <ListRow icon="pause" title={t('home.nothingTuned')} subtitle={t('home.nothingTunedHint')} />
+            )}
+            <CompatModeRow hint={t('home.compatHint')} />
+        </RowGroup>
     );
 };

@@ -3,12 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { engineInUse } from '../../rules/settings';
 import { useAudioStore } from '../../store/useAudioStore';
-import { useHeadphoneStore } from '../../store/useHeadphoneStore';
 import { useSettingsStore } from '../../store/useSettingsStore';
 import { joinFacts } from '../../utils/format';
 import { ChoiceRow } from '../rows/ChoiceRow';
-import { ListRow } from '../rows/ListRow';
-import { PillButton } from '../controls/PillButton';
 import { RowGroup } from '../rows/RowGroup';
 import { SwitchRow } from '../rows/SwitchRow';
 
@@ -19,8 +16,6 @@ export const SoundSettingsGroup = (): ReactElement => {
     const { engine, speaker_eq, change } = useSettingsStore();
     const usedEngine = useAudioStore((audio) => engineInUse(engine, audio));
     const isFullRefused = useAudioStore((audio) => audio.isFullEngineRefused);
-    const dismissed = useHeadphoneStore((store) => store.dismissed);
-    const clearDismissed = useHeadphoneStore((store) => store.clearDismissed);
     const engineName = joinFacts([
         engine === 'auto' && t('settings.engines.auto'),
         t(`settings.engines.${usedEngine}`),
@@ -45,23 +40,6 @@ export const SoundSettingsGroup = (): ReactElement => {
                 subtitle={t('settings.speakerEqHint')}
                 isOn={speaker_eq}
                 onChange={(isOn) => change({ speaker_eq: isOn })}
-            />
-            <ListRow
-                icon="eye-off-outline"
-                title={t('settings.dismissed')}
-                subtitle={
-                    joinFacts(dismissed.map(({ device_name }) => device_name ?? t('links.wired'))) || t('common.none')
-                }
-                trailing={
-                    dismissed.length > 0 && (
-                        <PillButton
-                            kind="tonal"
-                            label={t('settings.askAgain')}
-                            spokenLabel={t('settings.askAgainSpoken')}
-                            onPress={clearDismissed}
-                        />
-                    )
-                }
             />
         </RowGroup>
     );

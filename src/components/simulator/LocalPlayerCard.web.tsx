@@ -4,11 +4,10 @@ import { useStore } from 'zustand';
 
 import { localPlayer } from '../../services/simulator/browserPhone';
 import { MAX_FILE_MB } from '../../services/simulator/player/LocalPlayer';
-import { ButtonRow } from './ButtonRow';
 import { pickAudioFile } from './pickAudioFile';
 import { useBrowserText } from './useBrowserText';
 import { Card } from '../layout/Card';
-import { PillButton } from '../controls/PillButton';
+import { GlyphButton } from '../controls/GlyphButton';
 import { RowText } from '../rows/RowText';
 import { StatusStrip } from '../layout/StatusStrip';
 
@@ -16,37 +15,33 @@ export const LocalPlayerCard = (): ReactElement => {
     const t = useBrowserText();
     const { fileName, isPlaying, isLoading, problem } = useStore(localPlayer.store);
     return (
-        <Card>
-            <View style={styles.track}>
-                <RowText
-                    title={fileName ?? t('player.sample')}
-                    subtitle={t(isLoading ? 'player.loading' : 'player.hint')}
-                />
-            </View>
-            <ButtonRow>
-                <PillButton
-                    icon={isPlaying ? 'pause' : 'play'}
-                    label={t(isPlaying ? 'player.pause' : 'player.play')}
-                    onPress={() => (isPlaying ? localPlayer.pause() : void localPlayer.play())}
-                    style={styles.button}
-                />
-                <PillButton
-                    kind="tonal"
-                    icon="folder-open-outline"
-                    label={t('player.chooseFile')}
-                    onPress={() => pickAudioFile((file) => void localPlayer.playFile(file))}
-                    style={styles.button}
-                />
-                {fileName !== null && (
-                    <PillButton
-                        kind="tonal"
-                        icon="musical-notes-outline"
-                        label={t('player.playSample')}
-                        onPress={() => void localPlayer.playSample()}
-                        style={styles.button}
+        <>
+            <Card kind="rows">
+                <View style={styles.player}>
+                    <GlyphButton
+                        icon={isPlaying ? 'pause-circle' : 'play-circle'}
+                        size={44}
+                        label={t(isPlaying ? 'player.pause' : 'player.play')}
+                        onPress={() => (isPlaying ? localPlayer.pause() : void localPlayer.play())}
                     />
-                )}
-            </ButtonRow>
+                    <RowText
+                        title={fileName ?? t('player.sample')}
+                        subtitle={t(isLoading ? 'player.loading' : 'player.hint')}
+                    />
+                    {fileName !== null && (
+                        <GlyphButton
+                            icon="musical-notes-outline"
+                            label={t('player.playSample')}
+                            onPress={() => void localPlayer.playSample()}
+                        />
+                    )}
+                    <GlyphButton
+                        icon="folder-open-outline"
+                        label={t('player.chooseFile')}
+                        onPress={() => pickAudioFile((file) => void localPlayer.playFile(file))}
+                    />
+                </View>
+            </Card>
             {problem && (
                 <StatusStrip
                     isProblem
@@ -58,11 +53,10 @@ export const LocalPlayerCard = (): ReactElement => {
                     }
                 />
             )}
-        </Card>
+        </>
     );
 };
 
 const styles = StyleSheet.create({
-    track: { flexDirection: 'row' },
-    button: { flexGrow: 1 },
+    player: { flexDirection: 'row', alignItems: 'center', gap: 4, paddingLeft: 8, paddingRight: 4, paddingVertical: 6 },
 });

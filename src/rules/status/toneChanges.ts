@@ -1,6 +1,8 @@
 import { correctionDb } from '../../dsp/curves/correction';
 import { logGrid } from '../../dsp/curves/curve';
 import type { Correction } from '../../types/correction';
+import type { Headphone } from '../../types/library';
+import { correctionOf } from '../plan/soundSettings';
 
 type Span = readonly [fromHz: number, toHz: number];
 
@@ -45,3 +47,10 @@ export const toneChangesOf = (correction: Correction, strength: number): ToneCha
         .sort((a, b) => a.place - b.place)
         .map(({ region, db }) => ({ region, direction: db > 0 ? 'up' : 'down', isSlight: Math.abs(db) < CLEAR_DB }));
 };
+
+export const isFlat = (headphone: Headphone): boolean => {
+    const { filters, points, targetBassDb } = correctionOf(headphone);
+    return filters.length === 0 && points.length === 0 && targetBassDb === 0;
+};
+
+export const isCorrecting = (headphone: Headphone): boolean => headphone.strength > 0 && !isFlat(headphone);
