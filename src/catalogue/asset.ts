@@ -3,7 +3,7 @@ import type { NameIndex } from './matching/nameIndex';
 import type { Target } from './target';
 
 /** Raise it with any change to this shape, the packed figures, or the way names are grouped, split and indexed. */
-export const ASSET_FORMAT = 2;
+export const ASSET_FORMAT = 3;
 
 /** What many versions have in common, stored once. */
 export interface Origin {

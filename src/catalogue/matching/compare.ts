@@ -3,7 +3,7 @@ import { splitMode } from '../products';
 import { alignWords, type Place } from './align';
 import { namedVersion } from './namedVersion';
 import type { QueryWord } from './readQuery';
-import { isNumeric, readProductName, type Word } from './readWords';
+import { isNumeric, isTelling, readProductName, type Word } from './readWords';
 import { EARPHONE_WORDS, OVER_EAR_WORDS } from './vocabulary';
 
 /** What a query and one product's name have in common, and what each has of its own. */
@@ -22,6 +22,8 @@ export interface Comparison {
     before: Word[];
     between: Word[];
     after: Word[];
+    /** The query's words that name the version's mode. */
+    modeWords: Word[];
     /** The query's words that neither the name nor the version's mode has. */
     extra: QueryWord[];
     isOverEar: boolean;
@@ -35,6 +37,7 @@ export const compare = (asset: CatalogueAsset, query: QueryWord[], product: numb
 
     const isShared = name.map(() => false);
     places.forEach((place) => place && isShared.fill(true, place.first, place.last + 1));
+    const brand = name.filter((_, at) => at < brandLength && isShared[at]);
     const firstShared = Math.max(brandLength, isShared.indexOf(true, brandLength));
     const sharedEnd = Math.max(brandLength, isShared.lastIndexOf(true) + 1);
     const lacking = (from: number, to: number): Word[] => name.slice(from, to).filter((_, at) => !isShared[from + at]);
@@ -56,11 +59,12 @@ export const compare = (asset: CatalogueAsset, query: QueryWord[], product: numb
         query,
         name,
         places,
-        hasBrand: name.some(({ role }, at) => at < brandLength && isShared[at] && role !== 'descriptor'),
+        hasBrand: brand.length > 1 || brand.some((word) => isTelling(word) && !isNumeric(word)),
         shared: name.filter((_, at) => at >= brandLength && isShared[at]),
         before: lacking(brandLength, firstShared),
         between: lacking(firstShared, sharedEnd),
         after: lacking(sharedEnd, name.length),
+        modeWords: named.words,
         extra,
         isOverEar: originOf(asset, firstVersion).type === 'over-ear',
     };

@@ -25,7 +25,7 @@ const NOISE = [
 ];
 
 // Endings that may be a serial, a note or a copy's number, but may as well be the model: "WF-C500", "Evolve2 65".
-const DOUBTFUL_ENDING = /(?:\s[-–—/|]\s.*|[-_ ](?:(?=[a-f]*\d)[0-9a-f]{4,}|0\w+|[lr]))$/i;
+const DOUBTFUL_ENDING = /(?:\s[-–—/|]\s.*|[-_ ](?:(?=[a-f]*\d)[0-9a-f]{4,}|0\w+|[lr]|\(?bt\)?))$/i;
 
 // A short number or a bracket is set aside only behind another number. In "AirPods Pro 3" it is a generation.
 const ENDING_AFTER_NUMBER = /(\d\D*?)(?:[- ]+\d+|[([].*)$/;

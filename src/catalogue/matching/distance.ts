@@ -7,7 +7,8 @@ const EXTRA: Record<Role, number> = {
     talk: 25,
     tier: 60,
     generation: 50,
-    number: 50,
+    digit: 50,
+    modelNumber: 90,
     code: 60,
     plain: 90,
 };
@@ -18,7 +19,8 @@ const LEFT_OUT: Record<Role, number> = {
     talk: 15,
     tier: 20,
     generation: 15,
-    number: 6,
+    digit: 15,
+    modelNumber: 6,
     code: 5,
     plain: 15,
 };
@@ -27,6 +29,7 @@ const COST = {
     noBrand: 15,
     otherBrand: 60,
     wrongType: 20,
+    insideName: 25,
     goesOn: 20,
     unfinished: 10,
     mended: 10,
@@ -34,8 +37,7 @@ const COST = {
     tieBreak: 1,
 };
 
-const sum = (words: Word[], costs: Record<Role, number>): number =>
-    words.reduce((total, { role }) => total + costs[role], 0);
+const leftOutCost = (words: Word[]): number => words.reduce((total, { role }) => total + LEFT_OUT[role], 0);
 
 // Taken off in full for a number that is next to the one asked for, so the Tune 520BT leads for a Tune 530BT.
 const CLOSE_NUMBER = 35;
@@ -45,21 +47,30 @@ const numberCloseness = ({ extra, between, after }: Comparison): number => {
     return Math.min(asked, own) / Math.max(asked, own) || 0;
 };
 
-const placingCost = ({ query, name, places, extra }: Comparison): number => {
+const unplacedCost = ({ query, places, extra }: Comparison): number => {
+    const lastPlaced = places.map(Boolean).lastIndexOf(true);
+    return query.reduce((total, word, at) => {
+        if (places[at]) return total;
+        // A word counts for more in a name than in a mode, and a mode comes last.
+        if (!extra.includes(word)) return total + COST.tieBreak / (at + 1);
+        // People type the name first and the rest after it.
+        return total + EXTRA[word.role] + (at < lastPlaced && isTelling(word) ? COST.insideName : 0);
+    }, 0);
+};
+
+const placedCost = ({ query, name, places }: Comparison): number => {
     let total = 0;
     let reached = 0;
     places.forEach((place, at) => {
+        if (!place) return;
         const word = query[at];
-        // A word counts for more in a name than in a mode, and a mode comes last.
-        if (!place) total += extra.includes(word) ? 0 : COST.tieBreak / (at + 1);
-        else {
-            if (place.isUnfinished) total += isNumeric(word) ? EXTRA.number : COST.unfinished;
-            if (place.isMended) total += COST.mended;
-            // The brand may stand anywhere: "OpenRun by Shokz".
-            if (place.first > 0 && place.first < reached) total += COST.outOfOrder;
-            if (place.isRespelled || (isNumeric(word) && word.role !== name[place.first].role)) total += COST.tieBreak;
-            reached = place.last;
-        }
+        if (place.isUnfinished) total += isNumeric(word) ? EXTRA.digit : COST.unfinished;
+        if (place.isMended) total += COST.mended;
+        if (place.isRespelled || (isNumeric(word) && word.role !== name[place.first].role)) total += COST.tieBreak;
+        if (!isTelling(word)) return;
+        // The brand may stand anywhere: "OpenRun by Shokz".
+        if (place.first > 0 && place.first < reached) total += COST.outOfOrder;
+        reached = place.last;
     });
     return total;
 };
@@ -68,9 +79,9 @@ const placingCost = ({ query, name, places, extra }: Comparison): number => {
 export const distance = (comparison: Comparison): number => {
     const { query, name, hasBrand, shared, before, between, after, extra, isOverEar } = comparison;
     const goesOn = shared.length === 0 || after.some(isTelling);
-    let total = sum(extra, EXTRA) + sum(before, LEFT_OUT) + sum(between, LEFT_OUT) + placingCost(comparison);
+    let total = unplacedCost(comparison) + placedCost(comparison) + leftOutCost(before.concat(between));
     // One price however long the rest is, so that a series is listed by popularity.
-    total += goesOn ? COST.goesOn : sum(after, LEFT_OUT);
+    total += goesOn ? COST.goesOn : leftOutCost(after);
     if (!hasBrand) total += extra.includes(query[0]) && query[0].isBrand ? COST.otherBrand : COST.noBrand;
     else if (!goesOn) total += name.length * COST.tieBreak;
     if (isWrongType(comparison)) total += COST.wrongType;

@@ -3,7 +3,7 @@ import { findCandidates, versionsOf, type Candidate, type FoundVersions } from '
 import type { Comparison } from './compare';
 import { readDeviceName } from './deviceName';
 import { readExactly, type QueryWord } from './readQuery';
-import { isMark, isNumeric, isTelling, type Word } from './readWords';
+import { isLongNumber, isMark, isNumeric, isTelling, type Word } from './readWords';
 import { OTHER_DEVICES, SHOP_TALK } from './vocabulary';
 
 const MAX_SUGGESTIONS = 5;
@@ -31,8 +31,7 @@ const isBeyondChance = (comparison: Comparison): boolean => {
     if (shared.length === 0 || !query.some(isTelling) || extra.some(({ text }) => OTHER_DEVICES.has(text)))
         return false;
     const isWholeModel = before.length + after.length === 0;
-    if (hasBrand)
-        return isWholeModel || shared.some((word) => isName(word) || (isNumeric(word) && word.text.length > 1));
+    if (hasBrand) return isWholeModel || shared.some((word) => isName(word) || isLongNumber(word));
     if (before.some(isTelling) || extra.some((word) => isTelling(word) && !isNumeric(word))) {
         return isConvincing(comparison) && shared.some(isName);
     }
@@ -50,9 +49,8 @@ const isRelative = ({ comparison: { query, before, between, after, extra } }: Ca
     const lacking = between.concat(after);
     if (own.includes(query[0])) return false;
     if (before.length + lacking.length === 0) return true;
-    const isGeneration = (word: QueryWord): boolean => isNumeric(word) && word.text.length === 1;
     return (
-        own.every((word) => isGeneration(word) || (lacking.length === 0 && isMark(word))) &&
+        own.every((word) => (isNumeric(word) && !isLongNumber(word)) || (lacking.length === 0 && isMark(word))) &&
         lacking.filter(isTelling).every(isMark)
     );
 };

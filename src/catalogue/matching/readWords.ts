@@ -9,7 +9,10 @@ export type Role =
     | 'tier'
     /** "II", "Mk 2", "Gen 2", "2nd generation" and "2.0", whose text is "2". */
     | 'generation'
-    | 'number'
+    /** A lone digit, which counts generations: the 2 of "Buds2". */
+    | 'digit'
+    /** The 600 of "HD 600", or the 2 of "T2". */
+    | 'modelNumber'
     /** Letters that make no word: "HD", "XM", "SE". */
     | 'code'
     | 'plain';
@@ -32,7 +35,7 @@ const SPECIFICATIONS = [
     String.raw`\d+(?:[.,]\d)?[ -]?(?:ohms?|ω|mm|db|hours?|hrs?|pack|pcs|mics?|h (?:playtime|battery))`,
     String.raw`(?:bluetooth|bt) ?v?[4-6]\.\d|7\.1|ipx?\d\d?|sm-?r\d{3}\w*`,
     '(?:in|on|over|around|open)[ -]?(?:the[ -])?ears?|(?:open|closed)[ -]?back|semi[ -]open',
-    '(?:usb|type)[ -]?c|hi[ -]?res|active noise|anc o(?:n|ff)',
+    '(?:usb|type)[ -]?c|hi[ -]?res|active noise|extra bass|anc o(?:n|ff)',
     '(?:x|plus) +(?:mass)?drop|(?:mass)?drop +(?:x|plus)',
 ].join('|');
 
@@ -61,9 +64,9 @@ const isDigit = (letter = ''): boolean => letter >= '0' && letter <= '9';
 
 export const isYear = (text: string): boolean => text.length === 4 && text >= '2010' && text <= '2039';
 
-const roleOf = (text: string, isJoined: boolean, touchesDigit: boolean): Role => {
-    if (isYear(text) && !isJoined) return 'descriptor';
-    if (isDigit(text[0])) return 'number';
+const roleOf = (text: string, joinedTo: Word | null, touchesDigit: boolean): Role => {
+    if (isYear(text) && !joinedTo) return 'descriptor';
+    if (isDigit(text[0])) return text.length > 1 || joinedTo?.role === 'code' ? 'modelNumber' : 'digit';
     // Names are in Latin letters, so a word in another script is an owner or a translated descriptor.
     if (text[0] > 'z') return 'talk';
     if (TIERS.has(text)) return 'tier';
@@ -89,7 +92,7 @@ export const readWords = (text: string): Word[] => {
             words.push({ text: NUMERALS.get(generation) ?? generation, role: 'generation', isJoined });
         } else {
             const touchesDigit = isDigit(folded[match.index - 1]) || isDigit(folded[previousEnd]);
-            const role = roleOf(match[0], isJoined, touchesDigit);
+            const role = roleOf(match[0], isJoined ? words[words.length - 1] : null, touchesDigit);
             words.push({ text: match[0], role: role === 'plain' && END_OF_NAME.test(gap) ? 'talk' : role, isJoined });
         }
     }
@@ -107,13 +110,14 @@ export const readProductName = (name: string): ProductName => {
     return { words: brandWords.concat(read(name.slice(brand.length))), brandLength: brandWords.length };
 };
 
-export const isNumeric = ({ role }: Word): boolean => role === 'number' || role === 'generation';
+export const isNumeric = ({ role }: Word): boolean =>
+    role === 'modelNumber' || role === 'digit' || role === 'generation';
 
 /** Whether this word alone, added, dropped or changed, makes another model. */
 export const isMark = (word: Word): boolean => isNumeric(word) || word.role === 'tier' || word.role === 'code';
 
-/** The 600 of "HD 600" or the 2 of "T2", but not the 2 of "Buds2", which counts generations. */
-export const isModelNumber = (word: Word, at: number, words: Word[]): boolean =>
-    word.role === 'number' && (word.text.length > 1 || (word.isJoined && words[at - 1].role === 'code'));
+export const isModelNumber = ({ role }: Word): boolean => role === 'modelNumber';
+
+export const isLongNumber = (word: Word): boolean => isNumeric(word) && word.text.length > 1;
 
 export const isTelling = ({ role }: Word): boolean => role !== 'descriptor';

@@ -28,8 +28,10 @@ const findRows = (asset: CatalogueAsset, text: string): Rows => {
     const query = readTyped(asset.index, text);
     const { judged, othersWith } = findCandidates(asset, query);
     const asked = judged.filter(({ verdict }) => verdict === 'same' || verdict === 'series');
-    const longer = judged.filter(({ verdict }) => verdict === 'longer');
-    const isFamily = longer.length >= (query.some(isNumeric) ? FAMILY_SIZE.ofNumber : FAMILY_SIZE.ofWords);
+    const longer = judged.filter(({ verdict }) => verdict === 'longer' || verdict === 'cutShort');
+    const isFamily =
+        longer.filter(({ verdict }) => verdict === 'cutShort').length >= FAMILY_SIZE.ofNumber ||
+        (!query.some(isNumeric) && longer.length >= FAMILY_SIZE.ofWords);
 
     if (asked.length === 0 && !isFamily) {
         const near = judged.filter((candidate) => candidate.verdict === 'other' && sharesAName(candidate));

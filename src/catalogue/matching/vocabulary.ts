@@ -4,7 +4,7 @@ const wordSet = (words: string): Set<string> => new Set(words.split(' '));
 export const DESCRIPTORS = wordSet(
     'headphone headphones headset headsets earphone earphones earbud earbuds iem iems ear in on true truly tw tws ' +
         'wireless wired bluetooth ble usb audio stereo handsfree gaming noise cancelling canceling cancellation ' +
-        'edition series gen generation mk version by and the with for my new',
+        'edition series gen generation mk version by and the with for my new dr dre',
 );
 
 export const COLOURS = wordSet(
@@ -20,15 +20,24 @@ export const SHOP_TALK = wordSet(
         'hybrid adaptive driver drivers closed isolating isolation sound surround bass foldable portable ' +
         'lightweight waterproof mic microphone cable detachable case charging magsafe lightning rgb lightspeed ' +
         'original genuine official renewed refurbished used latest model best buy cheap price review sale color ' +
-        'colour eq equalizer autoeq harman preset profile settings correction amazon linsoul drop massdrop dr dre',
+        'colour eq equalizer autoeq harman preset profile settings correction amazon linsoul drop massdrop ' +
+        'ai xbox android iphone',
 );
 
 /** Words that every brand uses for a tier. They tell two models apart, but name none. */
 export const TIERS = wordSet('pro plus max mini air ultra lite sport sports active core evo neo one');
 
 /** Words that rule out an over-ear, and words that rule out anything else. */
-export const EARPHONE_WORDS = wordSet('earphone earphones earbud earbuds iem iems inear tw tws');
+export const EARPHONE_WORDS = wordSet('earphone earphones earbud earbuds iem iems inear true tw tws');
 export const OVER_EAR_WORDS = wordSet('overear onear aroundear');
+
+/** Descriptors that contradict each other: any two of one list, unless they are in the same set. */
+export const OPPOSITES = [
+    ['closed closedback', 'open openback'],
+    ['wired', 'wireless bluetooth'],
+    ['overear aroundear', 'onear'],
+    ['headphone headphones', 'earbuds'],
+].map((sets) => sets.map(wordSet));
 
 /** Words that say the device is something else. */
 export const OTHER_DEVICES = wordSet(
@@ -60,7 +69,6 @@ export const OTHER_SPELLINGS = new Map(
         two: '2',
         three: '3',
         soundcore: 'anker',
-        xiaomi: 'redmi',
         shokz: 'aftershokz',
         aftershokz: 'shokz',
         letshuoer: 'shuoer',

@@ -26,7 +26,7 @@ export const WaysOutCard = ({ title, onImport, onUseFlat }: WaysOutCardProps): R
                 </AppText>
             </View>
             <View style={styles.actions}>
-                <PillButton label={t('import.title')} onPress={onImport} style={styles.action} />
+                <PillButton kind="tonal" label={t('import.title')} onPress={onImport} style={styles.action} />
                 <PillButton kind="tonal" label={t('search.useFlat')} onPress={onUseFlat} style={styles.action} />
             </View>
         </Card>
