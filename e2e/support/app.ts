@@ -100,7 +100,7 @@ export const drag = async (page: Page, control: Locator, right: number, down: nu
 /** Touches the graph at a frequency and reads the values that it shows, by curve name. */
 export const readGraph = async (page: Page, hz: number): Promise<Record<string, number>> => {
     const { width } = (await graph(page).boundingBox())!;
-    const x = 30 + ((width - 32) * Math.log(hz / 20)) / Math.log(1000);
+    const x = 30 + ((width - 41) * Math.log(hz / 20)) / Math.log(1000);
     const readout = graph(page).getByTestId('graph-readout');
     let values: Record<string, number> = {};
     await expect(async () => {

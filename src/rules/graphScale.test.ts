@@ -16,9 +16,17 @@ test('a dive at the extremes does not stretch the range, but one in the middle d
     expect(rangeOf((hz) => (hz < 1000 ? 17 : -21))).toEqual({ lowDb: -25, highDb: 20 });
 });
 
+test('the result stays in view when the lowest or the highest band is cut', () => {
+    for (const isCut of [(hz: number) => hz < 33, (hz: number) => hz > 15000]) {
+        const resultDb = curveOf((hz) => (isCut(hz) ? -22 : 0));
+        expect(dbRangeOf({ measuredDb: null, targetDb: null, resultDb }).lowDb).toBe(-25);
+    }
+});
+
 test('the grid thins out over a wide range, and keeps its zero', () => {
     expect(dbLinesOf(PLOT)).toEqual([-10, -5, 0, 5, 10]);
-    expect(dbLinesOf({ ...PLOT, lowDb: -25, highDb: 20 })).toEqual([-20, -10, 0, 10, 20]);
+    expect(dbLinesOf({ ...PLOT, height: 120, lowDb: -25, highDb: 20 })).toEqual([-20, -10, 0, 10, 20]);
+    expect(dbLinesOf({ ...PLOT, height: 100, lowDb: -35, highDb: 25 })).toEqual([-20, 0, 20]);
 });
 
 test('a path runs from edge to edge at its level', () => {

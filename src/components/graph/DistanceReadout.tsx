@@ -1,8 +1,11 @@
+import { useCallback } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useCurveSource, useLiveCurves } from '../../hooks/useCurves';
+import { useCurveSource, useLiveCurves } from '../../hooks/graph/useCurves';
+import type { CurveListener } from '../../hooks/graph/useCurves';
+import { useReadout } from '../../hooks/slider/useReadout';
 import { usePalette } from '../../theme/paperTheme';
 import type { Headphone } from '../../types/library';
 import { formatAmount } from '../../utils/format';
@@ -16,12 +19,15 @@ interface DistanceReadoutProps {
 export const DistanceReadout = ({ headphone }: DistanceReadoutProps): ReactElement | null => {
     const { t } = useTranslation();
     const palette = usePalette();
-    const amounts = useLiveCurves(
-        useCurveSource(headphone),
-        ({ distance }) => distance && [distance.beforeDb, distance.afterDb].map(formatAmount),
+    const source = useCurveSource(headphone);
+    const [distance, showDistance] = useReadout(source(null).distance);
+    const follow = useCallback<CurveListener>(
+        (curves, isDragging) => showDistance(curves.distance, isDragging),
+        [showDistance],
     );
-    if (!amounts) return null;
-    const [before, after] = amounts;
+    useLiveCurves(source, follow);
+    if (!distance) return null;
+    const [before, after] = [distance.beforeDb, distance.afterDb].map(formatAmount);
     return (
         <View accessible role="group" aria-label={t('graph.distanceSpoken', { before, after })} style={styles.row}>
             <AppText type="caption" isMuted style={styles.label}>

@@ -1,37 +1,41 @@
-import { memo } from 'react';
+import { memo, useMemo } from 'react';
 import type { ReactElement } from 'react';
+import Animated, { useAnimatedProps, useSharedValue } from 'react-native-reanimated';
 import { Path } from 'react-native-svg';
 
-import { useLiveCurves } from '../../hooks/useCurves';
-import type { CurveSource } from '../../hooks/useCurves';
+import { useLiveCurves } from '../../hooks/graph/useCurves';
+import type { CurveListener, CurveSource } from '../../hooks/graph/useCurves';
 import { pathOf } from '../../rules/graphScale';
 import type { Plot } from '../../rules/graphScale';
+import { rememberLast } from '../../utils/rememberLast';
 import type { CurveLine, Pen } from './curveLines';
 
 interface GraphCurveProps extends Pen, Pick<CurveLine, 'id' | 'db'> {
-    plot: Plot;
-}
-
-const Curve = ({ id, plot, db, ...pen }: GraphCurveProps): ReactElement => (
-    <Path
-        testID={`curve-${id}`}
-        d={pathOf(plot, db)}
-        fill="none"
-        strokeLinecap="round"
-        strokeLinejoin="round"
-        {...pen}
-    />
-);
-
-export const GraphCurve = memo(Curve);
-
-interface LiveResultCurveProps extends Pen {
     source: CurveSource;
     plot: Plot;
 }
 
-/** The only part of the graph that each step of a drag redraws. */
-export const LiveResultCurve = ({ source, ...curve }: LiveResultCurveProps): ReactElement => {
-    const [resultDb] = useLiveCurves(source, (curves) => [curves.resultDb]);
-    return <Curve id="result" db={resultDb} {...curve} />;
+const AnimatedPath = Animated.createAnimatedComponent(Path);
+
+/** A drag redraws it without a render, and only if it moves. */
+const Curve = ({ id, db, source, plot, ...pen }: GraphCurveProps): ReactElement => {
+    const path = useSharedValue(() => pathOf(plot, db));
+    const follow = useMemo((): CurveListener => {
+        const draw = rememberLast((curveDb: ArrayLike<number>) => path.set(pathOf(plot, curveDb)));
+        return (curves) => draw((id !== 'delivered' && curves[`${id}Db`]) || db);
+    }, [db, id, path, plot]);
+    useLiveCurves(source, follow);
+    const animatedProps = useAnimatedProps(() => ({ d: path.get() }));
+    return (
+        <AnimatedPath
+            testID={`curve-${id}`}
+            animatedProps={animatedProps}
+            fill="none"
+            strokeLinecap="round"
+            strokeLinejoin="round"
+            {...pen}
+        />
+    );
 };
+
+export const GraphCurve = memo(Curve);

@@ -6,14 +6,13 @@ import { dbLinesOf, xOfHz, yOfDb } from '../../rules/graphScale';
 import type { Plot } from '../../rules/graphScale';
 import { usePalette } from '../../theme/paperTheme';
 import { FONT } from '../../theme/typography';
-import { formatShortHz, formatWhole } from '../../utils/format';
+import { formatHz, formatShortHz, formatWhole } from '../../utils/format';
 
 interface GraphGridProps {
     plot: Plot;
 }
 
 const LINES_HZ = [20, 50, 100, 200, 500, 1000, 2000, 5000, 10000, 20000];
-const LABELS_HZ = [20, 50, 100, 200, 500, 1000, 2000, 5000, 20000];
 
 const Grid = ({ plot }: GraphGridProps): ReactElement => {
     const palette = usePalette();
@@ -31,20 +30,11 @@ const Grid = ({ plot }: GraphGridProps): ReactElement => {
                     {db === 0 ? '0 dB' : formatWhole(db)}
                 </Text>
             ))}
-            {LABELS_HZ.map((hz, index) => {
-                const isLast = index === LABELS_HZ.length - 1;
-                return (
-                    <Text
-                        key={hz}
-                        {...lettering}
-                        x={xOfHz(plot, hz)}
-                        y={top + height + 16}
-                        textAnchor={isLast ? 'end' : 'middle'}
-                    >
-                        {isLast ? `${formatShortHz(hz)}Hz` : formatShortHz(hz)}
-                    </Text>
-                );
-            })}
+            {LINES_HZ.map((hz, index) => (
+                <Text key={hz} {...lettering} x={xOfHz(plot, hz)} y={top + height + 16} textAnchor="middle">
+                    {index === 0 ? formatHz(hz) : formatShortHz(hz)}
+                </Text>
+            ))}
         </G>
     );
 };

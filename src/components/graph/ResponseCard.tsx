@@ -4,6 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { deliveredCurve } from '../../dsp/curves/graphCurves';
+import { useCurveSource } from '../../hooks/graph/useCurves';
+import { useApplied } from '../../hooks/status/useApplied';
 import { useFittedSound } from '../../hooks/useFittedSound';
 import { usePalette } from '../../theme/paperTheme';
 import type { Headphone } from '../../types/library';
@@ -26,10 +28,13 @@ interface ResponseCardProps {
 export const ResponseCard = ({ title, headphone, graphHeight, children }: ResponseCardProps): ReactElement => {
     const { t } = useTranslation();
     const palette = usePalette();
+    const source = useCurveSource(headphone);
+    const { isEqApplied, headphoneId } = useApplied();
+    const isApplied = isEqApplied && headphoneId === (headphone?.id ?? null);
     const { model, soundSettings, variant, sound, sampleRate } = useFittedSound(headphone);
     const deliveredDb = useMemo(
-        () => deliveredCurve(model, soundSettings, variant, sound, sampleRate),
-        [model, soundSettings, variant, sound, sampleRate],
+        () => (isApplied ? deliveredCurve(model, soundSettings, variant, sound, sampleRate) : null),
+        [isApplied, model, soundSettings, variant, sound, sampleRate],
     );
     return (
         <Card kind="feature">
@@ -43,7 +48,13 @@ export const ResponseCard = ({ title, headphone, graphHeight, children }: Respon
             ) : (
                 title
             )}
-            <ResponseGraph headphone={headphone} deliveredDb={deliveredDb} height={graphHeight} />
+            <ResponseGraph
+                source={source}
+                soleName={t(headphone?.imported ? 'graph.correctionAndEq' : 'graph.eqOnly')}
+                isUnapplied={!isApplied}
+                deliveredDb={deliveredDb}
+                height={graphHeight}
+            />
             {children}
             {/* Last, so that its coming and going never moves a slider under the finger. */}
             {deliveredDb && <LegendKey name={t('graph.deliveredNote')} {...deliveredPen(palette)} />}

@@ -22,20 +22,25 @@ export const deliveredPen = (palette: Palette): Pen => ({
     strokeDasharray: '8 4 1 4',
 });
 
-/** In drawing order. Width and dash tell them apart without colour. */
-export const curveLines = (
-    { measuredDb, targetDb, resultDb }: GraphCurves,
-    isEstimated: boolean,
+export const deliveredLine = (db: ArrayLike<number>, palette: Palette, t: TFunction): CurveLine => ({
+    id: 'delivered',
+    name: t('graph.delivered'),
+    pen: deliveredPen(palette),
+    db,
+});
+
+export const resultPen = (palette: Palette, isUnapplied = false): Pen => ({
+    stroke: isUnapplied ? palette.track : palette.accent,
+    strokeWidth: 2.5,
+});
+
+/** In drawing order. Width and dash tell them from the result without colour. */
+export const modelLines = (
+    { measuredDb, targetDb, isEstimated }: GraphCurves,
     palette: Palette,
     t: TFunction,
 ): CurveLine[] => {
-    const result: CurveLine = {
-        id: 'result',
-        name: t(measuredDb ? 'graph.result' : 'graph.eqOnly'),
-        pen: { stroke: palette.accent, strokeWidth: 2.5 },
-        db: resultDb,
-    };
-    if (!measuredDb || !targetDb) return [result];
+    if (!measuredDb || !targetDb) return [];
     return [
         {
             id: 'measured',
@@ -50,6 +55,5 @@ export const curveLines = (
             pen: { stroke: palette.targetCurve, strokeWidth: 4.5, strokeDasharray: '0.1 7' },
             db: targetDb,
         },
-        result,
     ];
 };

@@ -2,7 +2,9 @@ import type { CurvePoint, HeadphoneModel } from '../../types/catalogue';
 import type { EngineId, SoundSettings } from '../../types/sound';
 import { bandCurveDb } from './bands';
 import { filterResponseDb } from './biquad';
-import { GRAPH_HZ, deliveredCurve, graphCurves } from './graphCurves';
+import { addCurves } from './curve';
+import { GRAPH_HZ, correctionCurves, deliveredCurve, graphCurves } from './graphCurves';
+import { layersDb } from './layers';
 import { toneGainDb } from '../testing/render';
 import { TEST_RATE } from '../testing/signals';
 import { CORRECTIONS, EVERYDAY, soundOf, soundSettingsOf } from '../testing/soundSettings';
@@ -39,6 +41,39 @@ describe('graphCurves', () => {
         expectCurve(resultDb, (point) => MEASURED_DB[point] + bandsDb[point]);
     });
 
+    it("moves the target with the headphone's bass, so that the result still lands on it", () => {
+        const { targetDb, distance } = graphCurves(MODEL, soundSettingsOf({ filters, targetBassDb: 4 }), EVERYDAY);
+        expect(targetDb![0] - TARGET_DB[0]).toBeCloseTo(4, 1);
+        expect(targetDb![150] - TARGET_DB[150]).toBeCloseTo(0, 1);
+        expect(distance!.afterDb).toBeCloseTo(0, 5);
+    });
+
+    it('stays the sum of the layers that the engine is asked for, as one setting after another changes', () => {
+        const night = { scene: 'night', loudnessStep: 3 } as const;
+        const changes: Partial<SoundSettings>[] = [
+            { filters },
+            {
+                points: [
+                    [100, 3],
+                    [1000, -2],
+                ],
+            },
+            { targetBassDb: -3 },
+            { strength: 0.4 },
+            { bands: [3, 3, 0, -2, 0, 0, 4, 0, 0, -6] },
+            { isFiveBand: true },
+            { bassTunerDb: 5 },
+        ];
+        let settings = soundSettingsOf({});
+        for (const change of changes) {
+            settings = { ...settings, ...change };
+            for (const variant of [EVERYDAY, night]) {
+                const sumDb = addCurves(Object.values(layersDb(settings, variant, GRAPH_HZ)));
+                expectCurve(graphCurves(null, settings, variant).resultDb, (point) => sumDb[point]);
+            }
+        }
+    });
+
     it('does not count level as distance', () => {
         const soundSettings = soundSettingsOf({ filters, bands: Array(10).fill(6), balance: 0.4 });
         expect(graphCurves(MODEL, soundSettings, EVERYDAY).distance!.afterDb).toBeCloseTo(0, 5);
@@ -55,8 +90,15 @@ describe('graphCurves', () => {
             EVERYDAY,
         );
         expectCurve(resultDb, () => 2 + 20 * Math.log10(0.5));
-        expect(rest).toEqual({ measuredDb: null, targetDb: null, distance: null });
+        expect(rest).toEqual({ measuredDb: null, isEstimated: false, targetDb: null, distance: null });
     });
+});
+
+test('an import is previewed over the measurement in place of its own correction, or alone', () => {
+    const imported = { filters: [], points: [[1000, 2]] as CurvePoint[], targetBassDb: 0 };
+    expectCurve(correctionCurves(MODEL, imported).resultDb, (point) => MEASURED_DB[point] + 2);
+    expectCurve(correctionCurves(MODEL, imported).targetDb!, (point) => TARGET_DB[point]);
+    expectCurve(correctionCurves(null, imported).resultDb, () => 2);
 });
 
 describe('deliveredCurve', () => {

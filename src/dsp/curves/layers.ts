@@ -26,6 +26,9 @@ export const loudnessStepOf = (soundSettings: SoundSettings, { scene, loudnessSt
 export const sceneCurveDb = (scene: SceneId, frequenciesHz: ArrayLike<number>): Float64Array =>
     bandCurveDb(SCENE_BANDS_DB[scene], false, frequenciesHz);
 
+export const bassTunerCurveDb = (gainDb: number, frequenciesHz: ArrayLike<number>): Float64Array =>
+    filterResponseDb([{ kind: 'LSC', fc_hz: BASS_TUNER_HZ, gain_db: gainDb, q: BASS_TUNER_Q }], frequenciesHz);
+
 /** The layers that the user sets. */
 export const settingLayersDb = (
     { strength, bands, isFiveBand, bassTunerDb, ...correction }: SoundSettings,
@@ -33,10 +36,7 @@ export const settingLayersDb = (
 ): Record<Exclude<Layer, 'scene' | 'loudness'>, Float64Array> => ({
     correction: correctionDb(correction, strength, frequenciesHz),
     bands: bandCurveDb(bands, isFiveBand, frequenciesHz),
-    bassTuner: filterResponseDb(
-        [{ kind: 'LSC', fc_hz: BASS_TUNER_HZ, gain_db: bassTunerDb, q: BASS_TUNER_Q }],
-        frequenciesHz,
-    ),
+    bassTuner: bassTunerCurveDb(bassTunerDb, frequenciesHz),
 });
 
 /** Every layer of the EQ in one variant. Their sum is the curve that the engine is asked for. */
