@@ -142,7 +142,7 @@ test.describe('with both permissions', () => {
         await phone.hidePlayerSession(page);
         await phone.refuseGlobalEffect(page);
         await button(page, 'Play').click();
-        await expect(text(page, /YouTube and Tidal need Compatibility mode/)).toBeVisible();
+        await expect(text(page, /Compatibility mode for apps like YouTube/)).toBeVisible();
         await toggle(page, 'Compatibility mode').click();
         await expect(text(page, "Compatibility mode isn't supported on this device")).toBeVisible();
         await expect(toggle(page, 'Compatibility mode')).not.toBeChecked();

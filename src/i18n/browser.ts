@@ -2,7 +2,7 @@
 export const BROWSER_STRINGS = {
     player: {
         appName: 'Browser player',
-        hint: 'A browser can tune only this player.',
+        hint: 'Browsers tune only this player',
         sample: 'Built-in sample',
         loading: 'Loading…',
         play: 'Play',

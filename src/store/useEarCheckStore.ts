@@ -9,7 +9,7 @@ export type EarCheckStep = 'ready' | 'dipping' | 'asking' | 'passed' | 'failed';
 interface EarCheckStore {
     /** Null while no check is open. */
     step: EarCheckStep | null;
-    /** The listener heard no dip, on this connection and in this mode. */
+    /** The listener heard no dip. It holds until the output or mode changes, or the equalizer restarts. */
     hasFailed: boolean;
     open: () => void;
     dip: (sound: Sound) => Promise<void>;
@@ -27,8 +27,10 @@ export const useEarCheckStore = create<EarCheckStore>()((set, get) => {
         await endDip();
         if (get().step === 'dipping') set({ step: 'asking' });
     };
-    useAudioStore.subscribe(({ connection, isCompatMode }, before) => {
-        if (connection !== before.connection || isCompatMode !== before.isCompatMode) set({ hasFailed: false });
+    useAudioStore.subscribe(({ connection, status, isCompatMode }, before) => {
+        const isInterrupted = connection !== before.connection || status !== before.status;
+        if (isInterrupted) void get().close();
+        if (isInterrupted || isCompatMode !== before.isCompatMode) set({ hasFailed: false });
     });
     return {
         step: null,

@@ -27,7 +27,7 @@ export const SoundCard = (): ReactElement => {
                     <StrengthSlider headphone={headphone} />
                 </View>
             )}
-            {notice === null && (isCorrected || isComparing) && (
+            {(isCorrected || isComparing) && (
                 <View style={styles.compare}>
                     <CompareRow />
                 </View>

@@ -43,7 +43,7 @@ export const StatusLine = (): ReactElement => {
         >
             <View accessible role={isProblem ? 'alert' : undefined} aria-live="polite" style={styles.statement}>
                 <View style={styles.headline}>
-                    <Glyph name={ICONS[tone]} size={18} color={isProblem ? palette.danger : undefined} />
+                    <Glyph name={ICONS[tone]} size={16} color={isProblem ? palette.danger : undefined} />
                     <AppText type="rowTitle" style={styles.headlineText}>
                         {t(`status.headlines.${headline}`, { apps })}
                     </AppText>
@@ -64,10 +64,10 @@ const styles = StyleSheet.create({
         alignItems: 'center',
         alignContent: 'center',
         justifyContent: 'flex-end',
-        gap: 6,
+        gap: 4,
         minHeight: 80,
-        paddingLeft: 16,
-        paddingRight: 12,
+        paddingLeft: 15,
+        paddingRight: 10,
         paddingVertical: 9,
         borderRadius: RADIUS.card,
         borderWidth: 1,

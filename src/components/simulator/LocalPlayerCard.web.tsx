@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 
 import { localPlayer } from '../../services/simulator/browserPhone';
 import { MAX_FILE_MB } from '../../services/simulator/player/LocalPlayer';
+import { usePalette } from '../../theme/paperTheme';
 import { pickAudioFile } from './pickAudioFile';
 import { useBrowserText } from './useBrowserText';
 import { Card } from '../layout/Card';
@@ -13,6 +14,7 @@ import { StatusStrip } from '../layout/StatusStrip';
 
 export const LocalPlayerCard = (): ReactElement => {
     const t = useBrowserText();
+    const palette = usePalette();
     const { fileName, isPlaying, isLoading, problem } = useStore(localPlayer.store);
     return (
         <>
@@ -21,6 +23,7 @@ export const LocalPlayerCard = (): ReactElement => {
                     <GlyphButton
                         icon={isPlaying ? 'pause-circle' : 'play-circle'}
                         size={44}
+                        color={palette.accent}
                         label={t(isPlaying ? 'player.pause' : 'player.play')}
                         onPress={() => (isPlaying ? localPlayer.pause() : void localPlayer.play())}
                     />

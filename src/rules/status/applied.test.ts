@@ -1,7 +1,13 @@
 import { appliedOf } from './applied';
 import type { ServiceFacts } from './applied';
 
-const RUNNING: ServiceFacts = { status: 'on', isPlayingUntuned: false, isComparing: false, planProblem: null };
+const RUNNING: ServiceFacts = {
+    status: 'on',
+    isPlayingUntuned: false,
+    isComparing: false,
+    planProblem: null,
+    hasFailedCheck: false,
+};
 const CORRECTED = { headphoneId: 'a', isBypassed: false };
 const NOTHING = { isEqApplied: false, headphoneId: null };
 
@@ -24,6 +30,7 @@ describe('appliedOf', () => {
         { status: 'no-effect' },
         { isPlayingUntuned: true },
         { isComparing: true },
+        { hasFailedCheck: true },
         { planProblem: 'damaged' },
         { planProblem: 'newer' },
     ])('gives nothing under %j', (change) => {

@@ -1,6 +1,12 @@
 import type { AudioSnapshot } from '../../types/audio';
 
-export type ServiceFacts = Pick<AudioSnapshot, 'status' | 'isPlayingUntuned' | 'isComparing' | 'planProblem'>;
+export interface ServiceFacts extends Pick<
+    AudioSnapshot,
+    'status' | 'isPlayingUntuned' | 'isComparing' | 'planProblem'
+> {
+    /** The listener did not hear the dip of the check by ear. */
+    hasFailedCheck: boolean;
+}
 
 /** What the plan calls for on the present output. */
 export interface Planned {
@@ -17,10 +23,11 @@ export interface Applied {
 
 /** How much of the planned sound reaches the ear now, or will as soon as something plays. */
 export const appliedOf = (
-    { status, isPlayingUntuned, isComparing, planProblem }: ServiceFacts,
+    { status, isPlayingUntuned, isComparing, planProblem, hasFailedCheck }: ServiceFacts,
     { headphoneId, isBypassed }: Planned,
 ): Applied => {
     const hasPlan = planProblem === null || planProblem === 'unsaved';
-    const isEqApplied = status === 'on' && hasPlan && !isBypassed && !isPlayingUntuned && !isComparing;
+    const reachesEar = status === 'on' && !isPlayingUntuned && !hasFailedCheck;
+    const isEqApplied = reachesEar && hasPlan && !isBypassed && !isComparing;
     return { isEqApplied, headphoneId: isEqApplied ? headphoneId : null };
 };

@@ -74,6 +74,7 @@ describe('statusOf', () => {
             planProblem: fc.constantFrom(null, 'damaged', 'newer'),
             isPlayingUntuned: fc.boolean(),
             isComparing: fc.boolean(),
+            hasFailedCheck: fc.boolean(),
             isCompatMode: fc.boolean(),
         });
         const property = fc.property(services, (service) => {

@@ -15,7 +15,6 @@ export interface StatusFacts
     /** That headphone's correction is neither flat nor at 0%. */
     hasCorrection: boolean;
     isChecking: boolean;
-    hasFailedCheck: boolean;
     hasSeenQuieterNote: boolean;
     missingPermissions: PermissionName[];
 }
