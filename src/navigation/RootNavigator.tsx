@@ -8,6 +8,7 @@ import { PendingOutputSheet } from '../components/headphones/PendingOutputSheet'
 import { CreditsScreen } from '../screens/CreditsScreen';
 import { HeadphoneDetailScreen } from '../screens/HeadphoneDetailScreen';
 import { HeadphoneSearchScreen } from '../screens/HeadphoneSearchScreen';
+import { ImportCorrectionScreen } from '../screens/ImportCorrectionScreen';
 import { OnboardingScreen } from '../screens/OnboardingScreen';
 import { PaywallScreen } from '../screens/PaywallScreen';
 import { useSettingsStore } from '../store/useSettingsStore';
@@ -18,7 +19,7 @@ import { MainTabsNavigator } from './MainTabsNavigator';
 const Stack = createNativeStackNavigator<RootRoutes>();
 
 // The match sheet waits behind these, and comes back if they end without an answer.
-const UNINTERRUPTED: string[] = ['Onboarding', 'HeadphoneSearch', 'Paywall'] satisfies (keyof RootRoutes)[];
+const UNINTERRUPTED: string[] = ['Onboarding', 'HeadphoneSearch', 'ImportCorrection', 'Paywall'] satisfies (keyof RootRoutes)[];
 
 export const RootNavigator = (): ReactElement => {
     const { t } = useTranslation();
@@ -43,7 +44,8 @@ export const RootNavigator = (): ReactElement => {
                     <>
                         <Stack.Screen name="Tabs" component={MainTabsNavigator} />
                         <Stack.Screen name="HeadphoneSearch" component={HeadphoneSearchScreen} />
-                        <Stack.Screen name="HeadphoneDetail" component={HeadphoneDetailScreen} />
+                        <Stack.Screen name="ImportCorrection" component={ImportCorrectionScreen} />
+<Stack.Screen name="HeadphoneDetail" component={HeadphoneDetailScreen} />
                         <Stack.Screen name="Credits" component={CreditsScreen} />
                         <Stack.Screen
                             name="Paywall"

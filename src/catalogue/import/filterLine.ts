@@ -37,6 +37,7 @@ const GAIN = new RegExp(String.raw`\bGain ?(${NUMBER})(?: ?dB)?`, 'i');
 const Q = new RegExp(String.raw`\bQ ?(${NUMBER})`, 'i');
 const BANDWIDTH = new RegExp(String.raw`\bBW Oct ?(${NUMBER})`, 'i');
 const SLOPE = new RegExp(String.raw`^([LH]SC?) ?(${NUMBER}) ?dB`, 'i');
+const WORDS_AFTER_Q = /(\bQ ?[\d.,]+) \D+$/i;
 const REMARKS = /\bT60 target [\d.,]+ ?ms|\([^()]*\)/gi;
 
 const NYQUIST_HZ = DESIGN_RATE / 2;
@@ -65,7 +66,7 @@ const typeNamed = (name: string): FilterType | undefined => TYPE_NAMES.find(([, 
 /** Takes each value out of the line. What is left must be a type's name, so that nothing goes unread. */
 const writtenFilterOf = (settings: string, line: number, hasThreeDecimals: boolean): WrittenFilter => {
     const slope = SLOPE.exec(settings)?.[2];
-    let rest = settings.replace(SLOPE, '$1');
+    let rest = settings.replace(SLOPE, '$1').replace(WORDS_AFTER_Q, '$1');
     const take = (pattern: RegExp): (string | undefined)[] => {
         const [, ...groups] = pattern.exec(rest) ?? [];
         rest = rest.replace(pattern, '');

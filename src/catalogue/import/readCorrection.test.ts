@@ -30,6 +30,7 @@ test.each(
         'Notepad, with a byte-order mark': `\ufeff${SHELF_LINE}\r\n${PEAK_LINE}`,
         'carriage returns alone': PLAIN.replace(/\n/g, '\r'),
         'a forum post': `My settings:\n\`\`\`\n${PLAIN.replace(/^/gm, '> ').replace(/-/g, '−')}\n\`\`\`\nEnjoy!`,
+        'remarks after each filter': `${SHELF_LINE} more bass\n${PEAK_LINE} (was -4 dB)`,
         'a spreadsheet': PLAIN.replace(/^.+$/gm, '"$&",,'),
         'lower case and tabs': PLAIN.toLowerCase().replace(/ /g, '\t'),
         'no spaces before units': PLAIN.replace(/ (Hz|dB)/g, '$1'),
