@@ -19,7 +19,12 @@ import { MainTabsNavigator } from './MainTabsNavigator';
 const Stack = createNativeStackNavigator<RootRoutes>();
 
 // The match sheet waits behind these, and comes back if they end without an answer.
-const UNINTERRUPTED: string[] = ['Onboarding', 'HeadphoneSearch', 'ImportCorrection', 'Paywall'] satisfies (keyof RootRoutes)[];
+const UNINTERRUPTED: string[] = [
+    'Onboarding',
+    'HeadphoneSearch',
+    'ImportCorrection',
+    'Paywall',
+] satisfies (keyof RootRoutes)[];
 
 export const RootNavigator = (): ReactElement => {
     const { t } = useTranslation();
@@ -45,7 +50,7 @@ export const RootNavigator = (): ReactElement => {
                         <Stack.Screen name="Tabs" component={MainTabsNavigator} />
                         <Stack.Screen name="HeadphoneSearch" component={HeadphoneSearchScreen} />
                         <Stack.Screen name="ImportCorrection" component={ImportCorrectionScreen} />
-<Stack.Screen name="HeadphoneDetail" component={HeadphoneDetailScreen} />
+                        <Stack.Screen name="HeadphoneDetail" component={HeadphoneDetailScreen} />
                         <Stack.Screen name="Credits" component={CreditsScreen} />
                         <Stack.Screen
                             name="Paywall"

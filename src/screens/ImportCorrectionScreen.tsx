@@ -65,10 +65,21 @@ export const ImportCorrectionScreen = ({
                         trailing={<GlyphButton icon="close" label={t('import.removeFile')} onPress={removeFile} />}
                     />
                 ) : null}
-                <ListRow icon="folder-open-outline" title={t(file ? 'import.chooseAnother' : 'import.chooseFile')} onPress={chooseFile} />
+                <ListRow
+                    icon="folder-open-outline"
+                    title={t(file ? 'import.chooseAnother' : 'import.chooseFile')}
+                    onPress={chooseFile}
+                />
             </RowGroup>
             {file ? (
-                refusal && <StatusStrip isProblem icon="alert-circle" message={refusal} action={{ label: t('import.pasteInstead'), onPress: removeFile }} />
+                refusal && (
+                    <StatusStrip
+                        isProblem
+                        icon="alert-circle"
+                        message={refusal}
+                        action={{ label: t('import.pasteInstead'), onPress: removeFile }}
+                    />
+                )
             ) : (
                 <TextField
                     multiline
@@ -92,7 +103,11 @@ export const ImportCorrectionScreen = ({
                         <CorrectionPreview model={headphone?.model ?? null} correction={accepted.correction} />
                         <AppText type="caption" isMuted aria-live="polite" style={styles.summary}>
                             {joinFacts([
-                                ...COUNTS.map((kind) => accepted.counts[kind] > 0 && t(`import.${kind}`, { count: accepted.counts[kind] })),
+                                ...COUNTS.map(
+                                    (kind) =>
+                                        accepted.counts[kind] > 0 &&
+                                        t(`import.${kind}`, { count: accepted.counts[kind] }),
+                                ),
                                 t('import.ownPreamp'),
                             ])}
                         </AppText>
@@ -104,7 +119,10 @@ export const ImportCorrectionScreen = ({
                         error={problem && t(`names.${problem}`, { limit: HEADPHONE_NAME_LIMIT })}
                     />
                     {headphone?.imported && (
-                        <StatusStrip icon="swap-horizontal" message={t('import.replaces', { name: headphone.imported.name })} />
+                        <StatusStrip
+                            icon="swap-horizontal"
+                            message={t('import.replaces', { name: headphone.imported.name })}
+                        />
                     )}
                 </>
             )}

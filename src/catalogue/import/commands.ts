@@ -23,9 +23,15 @@ const LATER_FILTER = /(?:Filter\s*\d*|GraphicEQ):/i;
 const REMARK = /^(?:;|Notes:)/i;
 /** The rest of a `GraphicEQ` that was wrapped. */
 const MORE_POINTS = /^[-+−–\d.,\s]*(?:;\s*\d|\d[\s;"'`]*$)/;
-/** The end of a filter that was wrapped onto its own line, or a filter in some other spelling. */
-const FILTER_END = /^(?:(?:Hz|dB)\s+)?(?:Gain|Q|BW Oct)\s+\S?\d/i;
-const FILTER_WORDS = /\bFc\W{0,3}\d|\bGraphicEQ\W*\d+\s|\d ?k?Hz\b.{1,40}\bQ\W{0,3}\d/i;
+/** Wrapped, misspelt or from a table. */
+const STRAY_FILTER_SIGNS = [
+    /^(?:(?:Hz|dB)\s+)?(?:Gain|Q|BW Oct)\s+\S?\d/i,
+    /\b(?:Fc|Peaking|LowShelf|HighShelf)\W{0,9}\d|\bGraphicEQ\W*\d+\s/i,
+    /\d ?k?Hz\b.{1,40}\bQ\W{0,3}\d|\d; ?\d+ \S?\d/i,
+];
+
+const isStrayFilter = (text: string): boolean =>
+    !REMARK.test(text) && STRAY_FILTER_SIGNS.some((sign) => sign.test(text));
 
 /** The lines that are neither blank nor comments, by their numbers. */
 const textLinesOf = (text: string): Map<number, string> => {
@@ -69,8 +75,7 @@ export const commandsOf = (text: string): Command[] => {
         }
         const start = FILTER_START.exec(head) ?? COMMAND_START.exec(head);
         if (!start) {
-            if (FILTER_END.test(head) || (FILTER_WORDS.test(head) && !REMARK.test(head)))
-                throw new Refused('badFilter', line);
+            if (isStrayFilter(head)) throw new Refused('badFilter', line);
             return;
         }
         const command = { line, name: start[1] ?? 'Filter', settings: bare.slice(start[0].length) };

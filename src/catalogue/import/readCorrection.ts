@@ -29,7 +29,7 @@ export const readCorrection = (text: string): ImportReading => {
     } catch (error) {
         if (!(error instanceof Refused)) throw error;
         const { refusal } = error;
-        const mayBeOtherFormat = refusal.cause === 'noFilters' || refusal.cause === 'tooManyLines';
+        const mayBeOtherFormat = ['noFilters', 'badFilter', 'tooManyLines'].includes(refusal.cause);
         return { refusal: (mayBeOtherFormat && recogniseLookAlike(text)) || refusal };
     }
 };

@@ -29,6 +29,8 @@ test.each([
     ['Filter 2: ON LSC Fc 90 Hz Gain 3 dB Q 1.2.3', 'badFilter'],
     ['Filtre 2: ON PK Fc 90 Hz Gain 3 dB Q 1', 'badFilter'],
     ['Band 2: 90 Hz, +3 dB, Q 1.2', 'badFilter'],
+    ['| Peaking | 90 Hz | 1.2 | 3 dB |', 'badFilter'],
+    ['x400 -2; 500 -3', 'badFilter'],
     ['Q 0.5', 'badFilter'],
     [`Filter 2: OFF None ${PEAK}`, 'badFilter'],
     [`Channel: all ${PEAK}`, 'badFilter'],

@@ -50,5 +50,12 @@ export const useImportSource = (): ImportSource => {
         isPicking.current = false;
         if (chosen) setFile(chosen);
     };
-    return { pasted, file, reading: file?.reading ?? pastedReading, setPasted, chooseFile, removeFile: () => setFile(null) };
+    return {
+        pasted,
+        file,
+        reading: file?.reading ?? pastedReading,
+        setPasted,
+        chooseFile,
+        removeFile: () => setFile(null),
+    };
 };
