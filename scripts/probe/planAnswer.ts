@@ -6,7 +6,7 @@ import { planWording } from '../../src/i18n/planWording';
 import { BALANCE_RANGE, BASS_TUNER_RANGE, INITIAL_EQ } from '../../src/rules/eq';
 import { INITIAL_LIBRARY, STRENGTH_RANGE, withHeadphoneChange, withNewHeadphone } from '../../src/rules/library';
 import { fitOf, fitOrderOf } from '../../src/rules/plan/fits';
-import { lookUp } from '../../src/rules/plan/lookUp';
+import { lookUp, NO_TRIGGERS } from '../../src/rules/plan/lookUp';
 import { outlinePlan } from '../../src/rules/plan/planOutline';
 import { bandsSchema } from '../../src/rules/stored/eqShape';
 import { within } from '../../src/rules/stored/fields';
@@ -39,7 +39,7 @@ const CONDITIONS: Conditions = {
     connection: 1,
     // Here Night loudness adds nothing.
     volumeDb: INITIAL_EQ.reference_volume_db,
-    trigger: { key: null, count: 0 },
+    trigger: NO_TRIGGERS,
 };
 
 /** A Pro user who has set all this, for one headphone on the jack. */
