@@ -21,6 +21,12 @@ export const tour = async (page: Page, inspect: (place: string) => Promise<void>
     await button(page, 'Add one').click();
     await field(page, 'Search headphones').fill('zzyzx');
     await at('no results', button(page, 'Use flat correction'));
+    await row(page, 'Import a correction').click();
+    await field(page, 'Or paste the text').fill('Include: mine.txt');
+    await at('refused import', page.getByRole('alert'));
+    await field(page, 'Or paste the text').fill('Filter: ON PK Fc 500 Hz Gain 4 dB Q 1');
+    await at('import', app.graph(page));
+    await app.goBack(page);
     await field(page, 'Search headphones').fill('hd 600');
     await at('search', row(page, app.HD_600));
     await app.pickModel(page, app.HD_600);

@@ -51,6 +51,7 @@ export const PaywallScreen = ({ navigation, route }: NativeStackScreenProps<Root
         // The user may have gone back while the store was answering.
         else if (navigation.isFocused()) navigation.goBack();
     };
+    const handleWatch = async (): Promise<void> => handleAnswer(await watchVideo(feature));
     const handleRetry = (): void => {
         setSetback(undefined);
         retry();
@@ -81,9 +82,9 @@ export const PaywallScreen = ({ navigation, route }: NativeStackScreenProps<Root
                         icon={notice === 'unavailable' ? 'cloud-offline' : 'alert-circle'}
                         message={t(STORE_ANSWER_KEYS[notice])}
                         action={
-                            notice === 'unavailable' || offers === null
-                                ? { label: t('common.retry'), onPress: handleRetry }
-                                : undefined
+                            notice === 'notFound' && offers
+                                ? undefined
+                                : { label: t('common.retry'), onPress: notice === 'closed' ? handleWatch : handleRetry }
                         }
                     />
                 )
@@ -137,7 +138,7 @@ export const PaywallScreen = ({ navigation, route }: NativeStackScreenProps<Root
                         <ListRow
                             icon="play"
                             title={t('paywall.watch', { feature: t(`features.${feature}`) })}
-                            onPress={async () => handleAnswer(await watchVideo(feature))}
+                            onPress={handleWatch}
                         />
                     </Card>
                 </>
