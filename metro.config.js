@@ -1,3 +1,4 @@
+const { execFileSync } = require('node:child_process');
 const { existsSync } = require('node:fs');
 const path = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
@@ -14,6 +15,11 @@ const ZOD_LOCALES = path.join(__dirname, 'node_modules/zod/v4/locales/index.');
 const ALIASES = { '@expo/vector-icons/MaterialCommunityIcons': '@expo/vector-icons/Ionicons' };
 
 buildWorklet();
+
+// Expo's own commands come straight here, and must not bundle a catalogue in an older layout.
+execFileSync(process.execPath, [require.resolve('tsx/cli'), path.join(__dirname, 'scripts/catalogue/prepare.ts')], {
+    stdio: ['ignore', 'ignore', 'inherit'],
+});
 
 const config = getDefaultConfig(__dirname);
 
