@@ -2,6 +2,7 @@ import { toneGainDb } from '../../dsp/testing/render';
 import { modelOf } from '../../rules/testing/records';
 import { appRig } from '../testing/appRig';
 import { FORMAT_1, format1Texts } from '../testing/format1';
+import { FORMAT_2, format2Texts } from '../testing/format2';
 
 const { headphones: LIBRARY, ...OTHERS } = FORMAT_1;
 const setAside = (texts: Map<string, string>) =>
@@ -39,6 +40,16 @@ test('stored format 1 migrates whole, and is rewritten only once', async () => {
         expect(app.storage()).toMatchObject({ status: 'ready', hasSetAside: false, hasRestored: false });
         expect(rig.disk.writeCount > 0).toBe(isFirst);
     }
+});
+
+test('stored format 2 opens whole, and is not rewritten', async () => {
+    const { headphones: library, ...others } = FORMAT_2;
+    const rig = appRig(format2Texts());
+    const app = rig.launch();
+    await app.loadUserData();
+    await rig.pass();
+    expect(app.readUserData()).toMatchObject({ library, ...others });
+    expect(Object.fromEntries(rig.disk.texts)).toEqual(format2Texts());
 });
 
 test('an unlinked format-1 headphone gets no link, and a format-1 "last heard" is no pick', async () => {
