@@ -40,10 +40,7 @@ export const HeadphoneDetailScreen = ({
             trailing={isInUse && <Badge isFilled label={t('headphones.inUse')} />}
         >
             <UseNowStrip headphone={headphone} />
-            <CorrectionCard
-                title={(headphone.model ?? headphone.imported)?.name ?? t('headphones.flat')}
-                headphone={headphone}
-            />
+            <CorrectionCard headphone={headphone} />
             <CorrectionGroup headphone={headphone} />
             <RenameField key={headphone.label} headphone={headphone} />
             <ConnectionGroup headphone={headphone} />

@@ -54,7 +54,6 @@ interface HeadphoneStore extends Library {
     remove: (id: string) => void;
     dismissRoute: (route: Route) => void;
     clearDismissal: (linkKey: string) => void;
-    clearDismissed: () => void;
 }
 
 export const useHeadphoneStore = create<HeadphoneStore>()(
@@ -100,7 +99,6 @@ export const useHeadphoneStore = create<HeadphoneStore>()(
                 remove: (id) => edit(withoutHeadphone(get(), id)),
                 dismissRoute: (route) => edit(withDismissal(get(), route, clockService.nowMs())),
                 clearDismissal: (linkKey) => edit(withoutDismissal(get(), linkKey)),
-                clearDismissed: () => edit({ dismissed: [] }),
             };
         },
         storedAs<Library, HeadphoneStore>('headphones', LIBRARY_SHAPE),

@@ -10,15 +10,16 @@ import { StrengthSlider } from './StrengthSlider';
 import { TargetBassSlider } from './TargetBassSlider';
 
 interface CorrectionCardProps {
-    title: string;
-    headphone: Headphone | null;
+    headphone: Headphone;
 }
 
 const GRAPH_HEIGHT = 210;
 
-export const CorrectionCard = ({ title, headphone }: CorrectionCardProps): ReactElement => {
+export const CorrectionCard = ({ headphone }: CorrectionCardProps): ReactElement => {
     const { t } = useTranslation();
-    const creditOf = ({ model, imported }: Headphone): string => {
+    const { model, imported } = headphone;
+    const title = (model ?? imported)?.name ?? t('headphones.flat');
+    const creditText = (): string => {
         if (!model) return imported ? t('detail.importCredit', { name: imported.name }) : t('detail.flatCredit');
         const names = { target: model.target_name, source: model.source };
         const credit = imported
@@ -28,16 +29,14 @@ export const CorrectionCard = ({ title, headphone }: CorrectionCardProps): React
     };
     return (
         <ResponseCard title={title} headphone={headphone} graphHeight={GRAPH_HEIGHT}>
-            {headphone && (
-                <View style={styles.controls}>
-                    <StrengthSlider headphone={headphone} />
-                    <TargetBassSlider headphone={headphone} />
-                    <DistanceReadout headphone={headphone} />
-                    <AppText type="caption" isMuted>
-                        {creditOf(headphone)}
-                    </AppText>
-                </View>
-            )}
+            <View style={styles.controls}>
+                <StrengthSlider headphone={headphone} />
+                <TargetBassSlider headphone={headphone} />
+                <DistanceReadout headphone={headphone} />
+                <AppText type="caption" isMuted>
+                    {creditText()}
+                </AppText>
+            </View>
         </ResponseCard>
     );
 };

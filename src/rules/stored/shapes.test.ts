@@ -40,5 +40,7 @@ test('the most headphones, each with the largest import, stay within what Androi
         links: Array(4).fill({ kind: 'bluetooth', key: 'bluetooth:00:11:22:AA:BB:CC', name: 'x'.repeat(248) }),
     };
     // One value may have 2 MB, and all 6 MB: the key, its copy, one set aside, and room to rewrite one.
-    expect(bytesOf({ ...INITIAL_LIBRARY, headphones: Array(HEADPHONE_LIMIT).fill(largest) })).toBeLessThan((6 * 2 ** 20) / 4);
+    expect(bytesOf({ ...INITIAL_LIBRARY, headphones: Array(HEADPHONE_LIMIT).fill(largest) })).toBeLessThan(
+        (6 * 2 ** 20) / 4,
+    );
 });

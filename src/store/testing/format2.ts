@@ -13,7 +13,11 @@ export const FORMAT_2 = {
                 imported: {
                     name: 'From a forum',
                     filters: [{ kind: 'PK', fc_hz: 2500, gain_db: -3.5, q: 1.41 }],
-                    points: [[20, 2], [500, 0], [19871, -1.5]],
+                    points: [
+                        [20, 2],
+                        [500, 0],
+                        [19871, -1.5],
+                    ],
                 },
                 target_bass_db: -2.5,
                 links: [
@@ -52,11 +56,21 @@ export const FORMAT_2 = {
     settings: { ...FORMAT_1.settings, has_seen_quieter_note: true },
 };
 
-const CHECKSUMS: Record<string, number> = {};
+const CHECKSUMS: Record<string, number> = {
+    headphones: 4115669510,
+    usage: 2728524929,
+    eq: 2757556576,
+    scenes: 3710495151,
+    grants: 1183680714,
+    settings: 2573283289,
+};
 
 export const format2Texts = (): Record<string, string> =>
     Object.fromEntries(
         Object.entries(FORMAT_2).flatMap(([key, state]) =>
-            [key, `last-good/${key}`].map((name) => [name, JSON.stringify({ state, version: 2, checksum: CHECKSUMS[key] })]),
+            [key, `last-good/${key}`].map((name) => [
+                name,
+                JSON.stringify({ state, version: 2, checksum: CHECKSUMS[key] }),
+            ]),
         ),
     );
