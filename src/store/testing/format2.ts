@@ -53,7 +53,14 @@ export const FORMAT_2 = {
     eq: FORMAT_1.eq,
     scenes: { ...FORMAT_1.scenes, hold: { ...FORMAT_1.scenes.hold, released: true } },
     grants: { ...FORMAT_1.grants, clock_seen_at: '2027-01-06T09:30:00.000Z' },
-    settings: { ...FORMAT_1.settings, has_seen_quieter_note: true },
+    settings: {
+        is_onboarded: true,
+        has_seen_quieter_note: true,
+        engine: 'full',
+        speaker_eq: true,
+        notification_style: 'discreet',
+        ad_consent: true,
+    },
 };
 
 const CHECKSUMS: Record<string, number> = {
@@ -62,7 +69,7 @@ const CHECKSUMS: Record<string, number> = {
     eq: 2757556576,
     scenes: 3710495151,
     grants: 1183680714,
-    settings: 2573283289,
+    settings: 2832664759,
 };
 
 export const format2Texts = (): Record<string, string> =>
