@@ -10,6 +10,7 @@ import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { PAPER_SETTINGS } from './src/components/controls/Glyph';
+import { TapShield } from './src/components/layout/TapShield';
 import { PhoneFrame } from './src/components/simulator/PhoneFrame';
 import { useStartUp } from './src/hooks/useStartUp';
 import { RootNavigator } from './src/navigation/RootNavigator';
@@ -36,6 +37,7 @@ const App = (): ReactElement | null => {
                 <PaperProvider theme={isLight ? LIGHT_THEME : DARK_THEME} settings={PAPER_SETTINGS}>
                     <StatusBar style={isLight ? 'dark' : 'light'} />
                     <PhoneFrame>{isStarted ? <RootNavigator /> : <UnusableDataScreen onRetry={retry} />}</PhoneFrame>
+                    <TapShield />
                 </PaperProvider>
             </SafeAreaProvider>
         </GestureHandlerRootView>

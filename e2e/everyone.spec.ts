@@ -5,19 +5,21 @@ import * as app from './support/app';
 import { tour } from './support/tour';
 
 const CONTROLS = ['button', 'switch', 'radio', 'tab', 'slider', 'textbox'] as const;
-const LEAST_TARGET = 47.5;
+// Ten faders share one row, so that they show the curve.
+const LEAST = { target: 47.5, faderWidth: 28 };
 
 const smallTargets = async (page: Page) => {
     const controls = CONTROLS.map((role) => page.getByRole(role)).reduce((all, some) => all.or(some));
     return controls.evaluateAll(
         (elements, least) =>
             elements
-                .filter(
-                    (element) =>
-                        Math.min(element.getBoundingClientRect().width, element.getBoundingClientRect().height) < least,
-                )
+                .filter((element) => {
+                    const { width, height } = element.getBoundingClientRect();
+                    const isFader = element.ariaOrientation === 'vertical';
+                    return height < least.target || width < (isFader ? least.faderWidth : least.target);
+                })
                 .map((element) => element.ariaLabel ?? element.textContent),
-        LEAST_TARGET,
+        LEAST,
     );
 };
 

@@ -82,10 +82,10 @@ export const savePreset = async (page: Page, name: string) => {
     await expect(choice(page, name.trim())).toBeChecked();
 };
 
-/** Presses on the control's middle and moves by shares of its own size. The button stays down. */
+/** Holds the control, or a slider's thumb, and moves to shares of its size from its middle. The button stays down. */
 export const startDrag = async (page: Page, control: Locator, right: number, down: number) => {
     await control.evaluate((element) => element.scrollIntoView({ block: 'center' }));
-    await control.hover();
+    await control.or(control.getByTestId('thumb')).last().hover();
     const box = (await control.boundingBox())!;
     const [x, y] = [box.x + box.width / 2, box.y + box.height / 2];
     await page.mouse.down();

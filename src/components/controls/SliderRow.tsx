@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useSlider } from '../../hooks/useSlider';
-import type { SliderOptions } from '../../hooks/useSlider';
+import { useSlider } from '../../hooks/slider/useSlider';
+import type { SliderOptions } from '../../hooks/slider/useSlider';
 import { AppText } from './AppText';
 import { SliderTrack } from './SliderTrack';
 
@@ -16,7 +16,7 @@ export const SliderRow = (options: SliderOptions): ReactElement => {
                 </AppText>
                 <AppText type="button">{options.format(slider.shownValue)}</AppText>
             </View>
-            <SliderTrack slider={slider} range={options.range} />
+            <SliderTrack slider={slider} />
         </View>
     );
 };

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { BAND_CENTRES_HZ, BAND_RANGE } from '../../dsp/curves/bands';
-import { useSlider } from '../../hooks/useSlider';
+import { useSlider } from '../../hooks/slider/useSlider';
 import { useEqStore } from '../../store/useEqStore';
 import { formatGain, formatHz, formatShortHz, formatSigned } from '../../utils/format';
 import { AppText } from '../controls/AppText';
@@ -13,10 +13,10 @@ import { SliderTrack } from '../controls/SliderTrack';
 interface BandFaderProps {
     band: number;
     gainDb: number;
-    height: number;
+    isNarrow: boolean;
 }
 
-const Fader = ({ band, gainDb, height }: BandFaderProps): ReactElement => {
+const Fader = ({ band, gainDb, isNarrow }: BandFaderProps): ReactElement => {
     const { t } = useTranslation();
     const { slideBand, setBand } = useEqStore.getState();
     const hz = BAND_CENTRES_HZ[band];
@@ -31,13 +31,14 @@ const Fader = ({ band, gainDb, height }: BandFaderProps): ReactElement => {
         },
         true,
     );
+    const lettering = { maxFontSizeMultiplier: isNarrow ? 1 : 1.5, style: isNarrow && styles.narrow };
     return (
         <View style={styles.column}>
-            <AppText type="readout" aria-hidden maxFontSizeMultiplier={1.5}>
+            <AppText type="readout" aria-hidden {...lettering}>
                 {formatSigned(slider.shownValue)}
             </AppText>
-            <SliderTrack slider={slider} range={BAND_RANGE} height={height} />
-            <AppText type="readout" isMuted aria-hidden maxFontSizeMultiplier={1.5}>
+            <SliderTrack slider={slider} />
+            <AppText type="readout" isMuted aria-hidden {...lettering}>
                 {formatShortHz(hz)}
             </AppText>
         </View>
@@ -47,5 +48,7 @@ const Fader = ({ band, gainDb, height }: BandFaderProps): ReactElement => {
 export const BandFader = memo(Fader);
 
 const styles = StyleSheet.create({
-    column: { width: '20%', alignItems: 'center', gap: 4 },
+    column: { flex: 1, alignItems: 'center', gap: 4 },
+    // Wider than its column, so that a long figure never wraps.
+    narrow: { width: 40, textAlign: 'center', fontSize: 11, letterSpacing: -0.5 },
 });

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { SliderOptions } from '../../hooks/useSlider';
+import type { SliderOptions } from '../../hooks/slider/useSlider';
 import { useEqStore } from '../../store/useEqStore';
 import { AppText } from '../controls/AppText';
 import { SliderRow } from '../controls/SliderRow';

@@ -1,8 +1,10 @@
+import { useLayoutEffect } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { SCRIM } from '../../theme/colors';
+import { raiseTapShield, TapShield } from './TapShield';
 
 interface OverlayProps {
     label: string;
@@ -13,6 +15,10 @@ interface OverlayProps {
 /** The scrim under every sheet and dialog. Unlike Paper's portal, a window keeps focus and screen readers inside it. */
 export const Overlay = ({ label, onClose, children }: OverlayProps): ReactElement => {
     const isStill = useReducedMotion();
+    useLayoutEffect(() => {
+        raiseTapShield();
+        return raiseTapShield;
+    }, []);
     return (
         <Modal
             aria-label={label}
@@ -25,6 +31,7 @@ export const Overlay = ({ label, onClose, children }: OverlayProps): ReactElemen
             <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
                 <View style={styles.room}>{children}</View>
             </KeyboardAvoidingView>
+            <TapShield />
         </Modal>
     );
 };

@@ -2,6 +2,8 @@ export const EQ_STRINGS = {
     eq: {
         title: 'Equalizer',
         band: '{{frequency}} band',
+        regions: { bass: 'Bass', mids: 'Mid', treble: 'Treble' },
+        bandsHint: 'These bands apply to all your headphones.',
         tenBands: '10 bands',
         tenBandsHint: 'Finer control, from 31 Hz to 16 kHz',
         presets: 'Presets',
@@ -19,7 +21,7 @@ export const EQ_STRINGS = {
         bassTuner: 'Bass Tuner',
         bassTunerHint: 'Lifts the bass below 120 Hz, and less when it is already loud',
         loudness: 'Night loudness',
-        loudnessHint: 'Keeps bass and treble full at low volume',
+        loudnessHint: 'Adds up to 6 dB of bass as you turn the volume down',
         reference: 'Reference volume',
         referenceHint: 'Your usual listening level, where 0 dB is full volume.',
         loudnessNow: 'At {{volume}} now, the bass is lifted by {{lift}}.',
