@@ -1,62 +1,76 @@
-import { isSameEngine, nextUpdate, restingAt } from './gain/ramp';
-import type { RampState } from './gain/ramp';
-import type { Sound } from '../../types/sound';
+import { UPDATE_MS } from '../../dsp/effect/engines';
+import type { Effect } from '../../types/sound';
+import { bypassOf, heldUnder } from './gain/levels';
+import { ducked, heardEffect, rampFromBypass, rampStep } from './gain/ramp';
+import type { LevelRequest, Ramp } from './gain/ramp';
+import { writesBetween } from './gain/valley';
 import type { EffectSink, WallClock } from './ports';
+import { Timer } from './Timer';
 
-export interface EffectRequest {
-    /** Null is bypass. */
-    sound: Sound | null;
-    withheldDb: number;
-}
+const isSameEngine = (a: Effect, b: Effect): boolean =>
+    a.frameMs === b.frameMs && a.preEq.length === b.preEq.length && a.postEq.length === b.postEq.length;
 
-/** Moves the live effect toward the latest request, at the pace of the ramps. */
+/** The effect's level without its tone. */
+const flatUnder = (effect: Effect): Effect => heldUnder(bypassOf(effect), effect);
+
+/** Brings the live effect to the latest request. It is one effect, standing for all that the player passes through. */
 export class EffectDriver {
-    private request: EffectRequest | null = null;
-    private live: RampState | null = null;
-    private isWaiting = false;
+    private request: LevelRequest | null = null;
+    private ramp: Ramp | null = null;
+    /** The share of the level that the last mode still holds. */
+    private leavingMode: Ramp | null = null;
+    private live: Effect | null = null;
+    private readonly pause: Timer;
 
     constructor(
-        private readonly clock: WallClock,
+        clock: WallClock,
         private readonly sink: EffectSink,
-    ) {}
+        private readonly onIdle: () => void,
+    ) {
+        this.pause = new Timer(clock, () => this.want(this.request));
+    }
 
-    /** Null glides to bypass and then releases the effect. */
-    want(request: EffectRequest | null): void {
+    get isIdle(): boolean {
+        return this.ramp === null;
+    }
+
+    /** Null ramps to bypass and then releases the effect. A duck and Compare do not wait for the next update. */
+    want(request: LevelRequest | null): void {
         this.request = request;
-        if (!this.isWaiting) this.step();
+        const last = this.ramp ?? (request && rampFromBypass(request));
+        if (!last) return;
+        const isDue = !this.pause.isRunning;
+        const moved = isDue ? rampStep(last, request) : last;
+        this.ramp = request ? { ...moved, effect: ducked(moved.effect, request) } : moved;
+        if (isDue) this.stepLeavingMode();
+        const heard = heardEffect(this.ramp, request);
+        const hasPlayed = this.play(this.leavingMode ? flatUnder(heard) : heard);
+        if (!isDue) return;
+        if (hasPlayed || this.leavingMode || last.glideUpdatesLeft) this.pause.restart(UPDATE_MS);
+        else if (!request) this.release();
     }
 
-    private step(): void {
-        const { sound, withheldDb } = this.request ?? { sound: null, withheldDb: 0 };
-        if (!this.live) {
-            if (sound) this.create(restingAt(sound, withheldDb));
-            return;
-        }
-        // As on a phone, an effect for another engine has to glide out first.
-        const isLeaving = !this.request || (sound !== null && !isSameEngine(this.live.effect, sound.effect));
-        const update = isLeaving ? nextUpdate(this.live, null, 0) : nextUpdate(this.live, sound, withheldDb);
-        this.live = update.state;
-        if (update.writes.length > 0) {
-            this.sink({ kind: 'write', writes: update.writes });
-            this.wait(update.waitMs);
-        } else if (sound && isLeaving) {
-            this.create(restingAt(sound, withheldDb));
-        } else if (isLeaving) {
-            this.live = null;
-            this.sink({ kind: 'release' });
-        }
+    /** On a phone the two modes cross-fade: the level stays, and the tone is away until the old one has ramped out. */
+    changeMode(): void {
+        if (this.live) this.leavingMode = { effect: flatUnder(this.live) };
     }
 
-    private create(state: RampState): void {
-        this.live = state;
-        this.sink({ kind: 'create', effect: state.effect });
+    private stepLeavingMode(): void {
+        const next = this.leavingMode && rampStep(this.leavingMode, null);
+        this.leavingMode = next?.effect.inputGainDb.some((db) => db < 0) ? next : null;
     }
 
-    private wait(delayMs: number): void {
-        this.isWaiting = true;
-        this.clock.after(delayMs, () => {
-            this.isWaiting = false;
-            this.step();
-        });
+    private play(effect: Effect): boolean {
+        const writes = this.live && isSameEngine(this.live, effect) ? writesBetween(this.live, effect) : null;
+        if (writes?.length === 0) return false;
+        this.live = effect;
+        this.sink(writes ? { kind: 'write', writes } : { kind: 'create', effect });
+        return true;
+    }
+
+    private release(): void {
+        this.ramp = this.live = null;
+        this.sink({ kind: 'release' });
+        this.onIdle();
     }
 }

@@ -3,12 +3,12 @@ import { createStore } from 'zustand/vanilla';
 import type { StoreApi } from 'zustand/vanilla';
 
 import type { AudioSession } from '../../types/audio';
-import type { Conditions } from '../../types/plan';
+import type { Conditions, Route } from '../../types/plan';
 import type { PermissionName, PermissionState } from '../../types/services';
 import { deviceSchema, routeOf } from './devices';
 import type { Device } from './devices';
 import type { TextStorage, WallClock } from './ports';
-import { StoredJson } from './StoredJson';
+import { StoredDocument } from './StoredDocument';
 
 export const MIN_VOLUME_DB = -60;
 
@@ -21,7 +21,8 @@ const flag = z.boolean().catch(false);
 // Each field falls back by itself, so an empty object gives a new phone.
 const settingsSchema = z.object({
     device: deviceSchema.catch({ kind: 'wired' }),
-    connection: z.int().min(0).catch(0),
+    /** Only in format 1. The service counts on from it. */
+    connection: z.int().min(0).optional().catch(undefined),
     volumeDb: z.number().min(MIN_VOLUME_DB).max(0).catch(DEFAULT_VOLUME_DB),
     clockOffsetMs: z.int().catch(0),
     bluetooth: permission,
@@ -45,7 +46,10 @@ export interface PhoneStateValues extends PhoneSettings {
     playing: AudioSession | null;
     /** The phone's own controls cover the app. */
     isPanelOpen: boolean;
+    isPageHidden: boolean;
 }
+
+export const isAppInFront = ({ isPanelOpen, isPageHidden }: PhoneStateValues): boolean => !isPanelOpen && !isPageHidden;
 
 /** The simulated phone around the app: its output, volume, clock, permissions and quirks. */
 export class PhoneState {
@@ -55,23 +59,26 @@ export class PhoneState {
         private readonly clock: WallClock,
         storage: TextStorage,
     ) {
-        const stored = new StoredJson(storage, 'simulated-phone/handset');
-        const settings = settingsSchema.safeParse(stored.read()).data ?? settingsSchema.parse({});
-        this.store = createStore<PhoneStateValues>(() => ({ ...settings, playing: null, isPanelOpen: false }));
-        this.store.subscribe((state) => stored.write(settingsSchema.parse(state)));
+        const stored = new StoredDocument(storage, 'simulated-phone/handset', (json) => settingsSchema.parse(json));
+        const settings = stored.value ?? settingsSchema.parse({});
+        this.store = createStore<PhoneStateValues>(() => ({ ...settings, playing: null, isPanelOpen: false, isPageHidden: false }));
+        this.store.subscribe((state) => stored.save(settingsSchema.parse(state)));
     }
 
     get state(): PhoneStateValues {
         return this.store.getState();
     }
 
+    get route(): Route {
+        return routeOf(this.state.device, this.state.bluetooth === 'granted');
+    }
+
     set(change: Partial<PhoneStateValues>): void {
         this.store.setState(change);
     }
 
-    /** Connecting the present device again stands for unplugging it and plugging it back in. */
     connect(device: Device): void {
-        this.set({ device, connection: this.state.connection + 1 });
+        this.set({ device });
     }
 
     nowMs(): number {
@@ -88,27 +95,17 @@ export class PhoneState {
     }
 
     requestPermission(name: PermissionName): PermissionState {
-        if (this.state[name] === 'unasked') this.setPermission(name, 'granted');
+        if (this.state[name] === 'unasked') this.set({ [name]: 'granted' });
         return this.permission(name);
     }
 
     /** Refusing also takes back a grant. Afterwards the app has to ask again. */
     refusePermission(name: PermissionName, isRefused: boolean): void {
-        if (isRefused !== (this.state[name] === 'refused')) this.setPermission(name, isRefused ? 'refused' : 'unasked');
+        if (isRefused !== (this.state[name] === 'refused')) this.set({ [name]: isRefused ? 'refused' : 'unasked' });
     }
 
-    conditions(): Omit<Conditions, 'trigger'> {
-        const { device, bluetooth, connection, volumeDb } = this.state;
+    time(): Pick<Conditions, 'nowMs' | 'utcOffsetMinutes'> {
         const nowMs = this.nowMs();
-        const route = routeOf(device, bluetooth === 'granted');
-        return { nowMs, utcOffsetMinutes: this.clock.utcOffsetMinutes(nowMs), route, connection, volumeDb };
-    }
-
-    /** An address that appears or is hidden makes the same headphone a new route, as it does on Android. */
-    private setPermission(name: PermissionName, answer: PhoneSettings[PermissionName]): void {
-        const { device, connection } = this.state;
-        const next = { ...this.state, [name]: answer };
-        const hasMoved = routeOf(device, next.bluetooth === 'granted').key !== this.conditions().route.key;
-        this.set({ ...next, connection: hasMoved ? connection + 1 : connection });
+        return { nowMs, utcOffsetMinutes: this.clock.utcOffsetMinutes(nowMs) };
     }
 }

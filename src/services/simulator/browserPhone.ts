@@ -7,14 +7,15 @@ import { LocalPlayer } from './player/LocalPlayer';
 import type { TextStorage, WallClock } from './ports';
 import { SimulatedAudioService } from './SimulatedAudioService';
 
-const TICK_MS = 1000;
-
 const PLAYER_SESSION: AudioSession = { session_id: 1, package: 'browser', app_label: BROWSER_STRINGS.player.appName };
 
 const clock: WallClock = {
     nowMs: () => Date.now(),
     utcOffsetMinutes,
-    after: (delayMs, onDue) => setTimeout(onDue, delayMs),
+    after: (delayMs, onDue) => {
+const timer = setTimeout(onDue, delayMs);
+return () => clearTimeout(timer);
+},
 };
 
 // Where a browser forbids storage, even naming `localStorage` throws, so it is looked up at each use.
@@ -36,7 +37,4 @@ phoneState.store.subscribe(({ volumeDb, isPanelOpen }, before) => {
     if (before.isPanelOpen && !isPanelOpen) document.dispatchEvent(new Event('visibilitychange'));
 });
 localPlayer.store.subscribe(({ isPlaying }) => phoneState.set({ playing: isPlaying ? PLAYER_SESSION : null }));
-document.addEventListener('visibilitychange', () => {
-    if (document.hidden) void simulatedAudio.compare(null);
-});
-setInterval(() => simulatedAudio.tick(), TICK_MS);
+document.addEventListener('visibilitychange', () => phoneState.set({ isPageHidden: document.hidden }));

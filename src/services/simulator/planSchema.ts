@@ -2,10 +2,10 @@
 import { z } from 'zod';
 
 import { cutoffsSchema, gainSchema, levelsSchema } from '../../dsp/effect/effectSchema';
-import type { PlanProblem } from '../../types/audio';
 import { PLAN_VERSION, type Plan } from '../../types/plan';
 import { DAY_MINUTES } from '../../rules/plan/sceneChoice';
 import { SCENE_IDS } from '../../types/sound';
+import { PlanError } from './PlanError';
 
 const sceneId = z.enum(SCENE_IDS);
 const count = z.int().min(0);
@@ -87,11 +87,9 @@ const planSchema: z.ZodType<Plan> = z.object({
 
 const newerSchema = z.object({ version: z.number().gt(PLAN_VERSION) });
 
-export type PlanReading = { plan: Plan; problem: null } | { plan: null; problem: Exclude<PlanProblem, 'unsaved'> };
-
-/** Takes parsed JSON. */
-export const readPlan = (document: unknown): PlanReading => {
-    if (newerSchema.safeParse(document).success) return { plan: null, problem: 'newer' };
+/** Takes parsed JSON, and throws a PlanError when it is damaged or newer. */
+export const parsePlan = (document: unknown): Plan => {
     const { data } = planSchema.safeParse(document);
-    return data ? { plan: data, problem: null } : { plan: null, problem: 'damaged' };
+    if (!data) throw new PlanError(newerSchema.safeParse(document).success ? 'newer' : 'damaged');
+    return data;
 };

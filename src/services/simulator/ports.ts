@@ -6,7 +6,8 @@ export interface WallClock {
     nowMs: () => number;
     /** Minutes east of UTC at that moment. */
     utcOffsetMinutes: (atMs: number) => number;
-    after: (delayMs: number, onDue: () => void) => void;
+    /** Returns what cancels it. */
+    after: (delayMs: number, onDue: () => void) => () => void;
 }
 
 /** The part of `localStorage` in use. Any call may throw. */

@@ -1,4 +1,6 @@
-import type { Choice, Plan } from '../../types/plan';
+import type { AudioSnapshot } from '../../types/audio';
+import type { PlanStrings } from '../../types/plan';
+import type { Selection } from './Selection';
 
 export interface Notice {
     title: string;
@@ -17,24 +19,32 @@ export interface Surfaces {
 }
 
 interface Standing {
-    isOn: boolean;
-    isPending: boolean;
+    isRunning: boolean;
+    isAsking: boolean;
     mayNotify: boolean;
 }
 
 export const NO_SURFACES: Surfaces = { status: null, question: null, isTileOn: false, tileLabel: null, toast: null };
 
+const warningOf = (strings: PlanStrings, snapshot: AudioSnapshot, hasSound: boolean): string | undefined => {
+    if (snapshot.status === 'no-effect') return strings.noEffect;
+    if (snapshot.status === 'no-control') return strings.noControl;
+    return snapshot.isPlayingUntuned && hasSound ? strings.playingUncorrected : undefined;
+};
+
 export const surfacesOf = (
-    plan: Plan | null,
-    choice: Choice | null,
-    { isOn, isPending, mayNotify }: Standing,
+    strings: PlanStrings | undefined,
+    { choice, sound }: Selection,
+    snapshot: AudioSnapshot,
+    { isRunning, isAsking, mayNotify }: Standing,
 ): Omit<Surfaces, 'toast'> => {
-    if (!plan || !choice) return { status: null, question: null, isTileOn: isOn, tileLabel: null };
-    const { notificationTitle, offAction, askTitle, askText, tileOn, tileOff } = plan.strings;
+    if (!strings || !choice) return { status: null, question: null, isTileOn: isRunning, tileLabel: null };
+    const { notificationTitle, offAction, askTitle, askText, tileOn, tileOff } = strings;
+    const text = warningOf(strings, snapshot, sound !== null) ?? choice.statusText;
     return {
-        status: isOn && mayNotify ? { title: notificationTitle, text: choice.statusText, offAction } : null,
-        question: isPending && mayNotify ? { title: askTitle, text: askText } : null,
-        isTileOn: isOn,
-        tileLabel: isOn ? tileOn : tileOff,
+        status: isRunning && mayNotify ? { title: notificationTitle, text, offAction } : null,
+        question: isAsking && mayNotify ? { title: askTitle, text: askText } : null,
+        isTileOn: isRunning,
+        tileLabel: isRunning ? tileOn : tileOff,
     };
 };

@@ -1,73 +1,54 @@
-// Moves a live effect from one sound to the next. Ramp.kt does the same, and the shared vectors hold both to it.
-//
-// A driver creates its effect from `restingAt(sound, withheldDb).effect` and keeps that state. Whenever the request changes,
-// and it is not already waiting, it calls `nextUpdate` with the latest request, makes the writes in order (`applyWrite`
-// in writes.ts does so on a plain Effect), keeps `update.state`, waits `update.waitMs` and calls again.
-// An update without writes ends the loop, and the effect may then be released if the request was Off. A sound for another
-// engine takes a new effect, which is the driver's business. `withheldDb` comes from withheldGain.ts, and is 0 for Off.
-import { UPDATE_MS } from '../../../dsp/effect/engines';
-import { withFlatEq } from '../../../dsp/effect/flatEq';
+// Moves the level from one sound to the next. Ramp.kt does the same, and the shared vectors hold both to it.
 import type { Effect, Sound } from '../../../types/sound';
-import { speechGainDb } from './gains';
-import { turnedDown, valleyBetween } from './valley';
-import { changedParts, type Write } from './writes';
+import { bypassOf, eachEar, heldUnder, riseDb, shifted } from './levels';
+import type { EarsDb } from './levels';
 
-const RAMP_UPDATES = 20;
-/** A larger rise is spread over a second. */
-const JUMP_DB = 3;
-/** Keeps rounding from adding an update to a ramp. */
-const ARRIVED_DB = 1e-6;
+/** Just under 4 dB a second. */
+const RISE_PER_UPDATE_DB = 0.19;
+const GLIDE_UPDATES = 6;
 
-export interface RampState {
+export interface LevelRequest {
+    sound: Sound;
+    withheldDb: EarsDb;
+    /** The sounds of the output that the audio may be moving to. */
+    ceilings: Sound[];
+    compared: Sound | null;
+}
+
+export interface Ramp {
+    /** What plays but for Compare. */
     effect: Effect;
-    levelDb: number;
-    /** The rise per update while a ramp runs, else 0. */
-    riseDb: number;
+    glideUpdatesLeft?: number;
 }
 
-export interface Update {
-    writes: Write[];
-    state: RampState;
-    waitMs: number;
-}
+export const ducked = (effect: Effect, { ceilings, withheldDb }: LevelRequest): Effect =>
+    ceilings.reduce((lowest, ceiling) => heldUnder(lowest, shifted(ceiling.effect, withheldDb)), effect);
 
-export type Goal = Pick<Sound, 'effect' | 'levelDb'>;
-
-export const bypassOf = (effect: Effect): Goal => ({
-    effect: { ...withFlatEq(effect), inputGainDb: [0, 0], limiter: null },
-    levelDb: 0,
+/** Where On starts. */
+export const rampFromBypass = (request: LevelRequest): Ramp => ({
+    effect: ducked(bypassOf(request.sound.effect), request),
+    glideUpdatesLeft: GLIDE_UPDATES,
 });
 
-export const isSameEngine = (a: Effect, b: Effect): boolean =>
-    a.frameMs === b.frameMs && a.preEq.length === b.preEq.length && a.postEq.length === b.postEq.length;
-
-export const restingAt = ({ effect, levelDb }: Goal, withheldDb: number): RampState => ({
-    effect: { ...effect, inputGainDb: turnedDown(effect.inputGainDb, -withheldDb) },
-    levelDb: levelDb + withheldDb,
-    riseDb: 0,
-});
-
-/** The larger rise of the level and of speech, which gains the whole preamp when a bass boost ends. */
-const gapDbOf = (now: RampState, target: RampState): number => {
-    const levelGapDb = target.levelDb - now.levelDb;
-    // Compare's two sounds are matched in level, and a ramp between them would spoil that.
-    if (Math.abs(levelGapDb) < ARRIVED_DB) return 0;
-    return Math.max(levelGapDb, speechGainDb(target.effect) - speechGainDb(now.effect));
+/**
+ * One update toward the request, or toward bypass for null. Tone and falls come at once and only the input gain
+ * ramps. On glides down flat first, since the tone needs its whole preamp.
+ */
+export const rampStep = ({ effect, glideUpdatesLeft = 0 }: Ramp, request: LevelRequest | null): Ramp => {
+    const goal = request ? ducked(shifted(request.sound.effect, request.withheldDb), request) : bypassOf(effect);
+    const isGliding = glideUpdatesLeft > 0 && request?.compared === null;
+    if (!isGliding) return { effect: heldUnder(goal, effect, RISE_PER_UPDATE_DB) };
+    const gapDb = riseDb(effect, goal);
+    const fallDb = eachEar((ear) => Math.min(0, gapDb[ear]) / (glideUpdatesLeft + 1));
+    return { effect: shifted(effect, fallDb), glideUpdatesLeft: glideUpdatesLeft - 1 };
 };
 
-/** The tone changes at once and only the input gain ramps, which keeps a ramp to one write an update. */
-const stepToward = (now: RampState, goal: Goal, withheldDb: number): RampState => {
-    const target = restingAt(goal, withheldDb);
-    const gapDb = gapDbOf(now, target);
-    const riseDb = Math.max(now.riseDb, gapDb / RAMP_UPDATES);
-    const isGradual = (now.riseDb > 0 || gapDb > JUMP_DB) && gapDb > riseDb + ARRIVED_DB;
-    return isGradual ? { ...restingAt(goal, withheldDb - gapDb + riseDb), riseDb } : target;
-};
-
-/** The sound is for this effect's engine, or null for bypass. */
-export const nextUpdate = (now: RampState, wanted: Sound | null, withheldDb: number): Update => {
-    const state = stepToward(now, wanted ?? bypassOf(now.effect), withheldDb);
-    const valley = valleyBetween(now.effect, state.effect);
-    const writes = [...changedParts(now.effect, valley), ...changedParts(valley, state.effect)];
-    return { writes, state, waitMs: writes.length === 0 ? 0 : UPDATE_MS };
+/** Compare swaps in and out at once, as far under its own level as the ramp is under the plan's. */
+export const heardEffect = ({ effect }: Ramp, request: LevelRequest | null): Effect => {
+    if (!request?.compared) return effect;
+    const { sound, compared } = request;
+    // The app may have matched it to a louder sound that has just ended.
+    const excessDb = Math.max(0, compared.levelDb - sound.levelDb);
+    const lagDb = riseDb(sound.effect, effect);
+    return shifted(compared.effect, eachEar((ear) => Math.min(0, lagDb[ear]) - excessDb));
 };

@@ -1,13 +1,7 @@
-import { MAX_GAIN_DB } from '../../../dsp/effect/effectSchema';
 import type { CompressorBand, Effect, EqBand, LimiterSettings } from '../../../types/sound';
-
-/** The lowest gain that the effect accepts. */
-const SILENT_DB = -MAX_GAIN_DB;
-
-export const turnedDown = ([left, right]: Effect['inputGainDb'], byDb: number): Effect['inputGainDb'] => [
-    Math.max(SILENT_DB, left - byDb),
-    Math.max(SILENT_DB, right - byDb),
-];
+import { shifted } from './levels';
+import { changedParts } from './writes';
+import type { Write } from './writes';
 
 /** A stage that is switched off neither compresses nor adds gain. */
 const quieterLimiter = <Stage extends LimiterSettings>(stage: Stage, other: Stage | undefined): Stage => ({
@@ -46,10 +40,10 @@ const lowerBands = (from: EqBand[], to: EqBand[]): EqBand[] =>
  * The state to pass through between two effects. Every write on the way in lowers the first, and every state on the
  * way out is at most the second, so nothing in between is louder than both.
  */
-export const valleyBetween = (from: Effect, to: Effect): Effect => {
+const valleyBetween = (from: Effect, to: Effect): Effect => {
     const isMoving = !hasSameCutoffs(from.preEq, to.preEq) || !hasSameCutoffs(from.postEq, to.postEq);
     const duckDb = isMoving ? overshootDb(from.preEq, to.preEq) + overshootDb(from.postEq, to.postEq) : 0;
-    const [left, right] = turnedDown(to.inputGainDb, duckDb);
+    const [left, right] = shifted(to, [-duckDb, -duckDb]).inputGainDb;
     return {
         frameMs: from.frameMs,
         inputGainDb: [Math.min(from.inputGainDb[0], left), Math.min(from.inputGainDb[1], right)],
@@ -60,4 +54,9 @@ export const valleyBetween = (from: Effect, to: Effect): Effect => {
             ? quieterLimiter(from.limiter, to.limiter ?? undefined)
             : to.limiter && quieterLimiter(to.limiter, undefined),
     };
+};
+
+export const writesBetween = (from: Effect, to: Effect): Write[] => {
+    const valley = valleyBetween(from, to);
+    return [...changedParts(from, valley), ...changedParts(valley, to)];
 };

@@ -1,36 +1,39 @@
-// WithheldGain.kt does the same, and the shared vectors hold both to it.
-import type { Sound } from '../../../types/sound';
-import { broadbandGainDb, largestRiseDb, speechGainDb } from './gains';
-import { bypassOf, type Goal } from './ramp';
+// The gain kept back from each ear, 0 or less, so that nothing gets louder unasked. WithheldGain.kt is the twin.
+import type { Effect } from '../../../types/sound';
+import { bypassOf, eachEar, riseDb } from './levels';
+import type { EarsDb } from './levels';
 
-/**
- * The level alone understates a rise: when a boost ends, all that lay outside it gains the whole preamp. So speech
- * counts too, and the preamp given back, as far as some frequency really rises by it.
- */
-const riseDb = (from: Goal, to: Goal): number => {
-    const givenBackDb = broadbandGainDb(to.effect) - broadbandGainDb(from.effect);
-    const heardDb = Math.max(to.levelDb - from.levelDb, speechGainDb(to.effect) - speechGainDb(from.effect));
-    // Comparing band by band is slow, and this runs at every tick.
-    if (givenBackDb <= heardDb) return heardDb;
-    return Math.max(heardDb, Math.min(givenBackDb, largestRiseDb(from.effect, to.effect)));
+export const MUTED_DB = -80;
+export const NONE_WITHHELD: EarsDb = [0, 0];
+
+/** A null effect is bypass. */
+const riseBetween = (from: Effect | null, to: Effect | null): EarsDb => {
+    const either = from ?? to;
+    return either ? riseDb(from ?? bypassOf(either), to ?? bypassOf(either)) : [0, 0];
 };
 
-/**
- * The attenuation (0 or less) to keep when the plan's sound changes while something plays. A null sound is bypass.
- *
- * An automatic change is held to what was heard before it. The user's own change adds no hold and keeps the old one,
- * less the attenuation that the new sound brings by itself. The driver resets the hold to 0 when playback pauses, the
- * volume is touched, the route changes or the effect is switched off.
- */
-export const withheldAfter = (
-    withheldDb: number,
-    before: Sound | null,
-    after: Sound | null,
-    isAutomatic: boolean,
-): number => {
-    const either = before ?? after;
-    if (either === null || (withheldDb === 0 && !isAutomatic)) return withheldDb;
-    const from = before ?? bypassOf(either.effect);
-    const to = after ?? bypassOf(either.effect);
-    return Math.min(0, isAutomatic ? withheldDb - riseDb(from, to) : withheldDb + Math.max(0, riseDb(to, from)));
+/** The user's change withholds nothing more, and the attenuation that it brings takes the place of what was withheld. */
+export const withheldAfterEdit = (withheldDb: EarsDb, before: Effect | null, after: Effect | null): EarsDb => {
+    if (withheldDb.every((db) => db === 0)) return withheldDb;
+    const fallDb = riseBetween(after, before);
+    return eachEar((ear) => Math.min(0, withheldDb[ear] + Math.max(0, fallDb[ear])));
+};
+
+const heardRiseDb = (soundRiseDb: number, fromVolumeDb: number, toVolumeDb: number): number => {
+    const stepDb = toVolumeDb - fromVolumeDb;
+    if (stepDb < 0) return Math.min(0, soundRiseDb);
+    // Unmuting only undoes the loudness that muting brought.
+    return fromVolumeDb <= MUTED_DB ? Math.min(stepDb, Math.max(0, soundRiseDb)) : stepDb;
+};
+
+/** Any other change keeps the level where it was, but for what a step up in volume releases. */
+export const withheldAfterEvent = (
+    withheldDb: EarsDb,
+    before: Effect | null,
+    after: Effect | null,
+    fromVolumeDb: number,
+    toVolumeDb: number,
+): EarsDb => {
+    const risesDb = riseBetween(before, after);
+    return eachEar((ear) => Math.min(0, withheldDb[ear] - risesDb[ear] + heardRiseDb(risesDb[ear], fromVolumeDb, toVolumeDb)));
 };

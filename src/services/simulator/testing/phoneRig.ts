@@ -6,6 +6,8 @@ import { SimulatedAudioService } from '../SimulatedAudioService';
 
 export const NOON_MS = Date.UTC(2030, 0, 1, 12);
 
+const STILL_MS = 500;
+
 export const memoryStorage = (): TextStorage & { texts: Map<string, string> } => {
     const texts = new Map<string, string>();
     return {
@@ -19,13 +21,14 @@ export const memoryStorage = (): TextStorage & { texts: Map<string, string> } =>
 /** A simulated phone in UTC whose time moves only with `pass`. A second one on the same storage is a restart. */
 export const phoneRig = (storage: TextStorage = memoryStorage(), startMs = NOON_MS) => {
     let nowMs = startMs;
-    const timers: { dueMs: number; onDue: () => void }[] = [];
+    let timers: { dueMs: number; onDue: () => void }[] = [];
     const clock: WallClock = {
         nowMs: () => nowMs,
         utcOffsetMinutes: () => 0,
         after: (delayMs, onDue) => {
-            timers.push({ dueMs: nowMs + delayMs, onDue });
-            timers.sort((a, b) => a.dueMs - b.dueMs);
+            const timer = { dueMs: nowMs + delayMs, onDue };
+            timers = [...timers, timer].sort((a, b) => a.dueMs - b.dueMs);
+            return () => void (timers = timers.filter((each) => each !== timer));
         },
     };
     const commands: (EffectCommand & { atMs: number })[] = [];
@@ -36,7 +39,6 @@ export const phoneRig = (storage: TextStorage = memoryStorage(), startMs = NOON_
         effect = effectAfter(effect, command);
     });
 
-    /** Runs the timers that fall due, but leaves it to the caller to `tick` the service. */
     const pass = (ms: number) => {
         const endMs = nowMs + ms;
         while (timers.length > 0 && timers[0].dueMs <= endMs) {
@@ -53,9 +55,11 @@ export const phoneRig = (storage: TextStorage = memoryStorage(), startMs = NOON_
         storage,
         commands,
         pass,
+        effectNow: (): Effect | null => effect,
         /** What the audio passes through once any ramp has ended. */
         settledEffect: (): Effect | null => {
-            pass(3000);
+            do pass(STILL_MS);
+            while (nowMs - (commands.at(-1)?.atMs ?? 0) < STILL_MS);
             return effect;
         },
         setPlaying: (isPlaying: boolean) =>
