@@ -6,7 +6,7 @@ import { chooseScene, triggerAfter } from './sceneChoice';
 
 export const NO_TRIGGERS: TriggerMemory = { key: null, count: 0, endCounts: {}, unlockEndedMs: null };
 
-const linkedOutput = ({ outputs }: PlanPeriod, route: Route): PlanOutput | undefined =>
+const linkedOutput = (outputs: PlanOutput[], route: Route): PlanOutput | undefined =>
     outputs.find(({ key }) => key !== null && key === route.key) ??
     outputs.find((output) => isLinkedByName(output, route));
 
@@ -27,8 +27,10 @@ export const lookUp = (rules: PlanRules, conditions: Conditions): Choice => {
     const isLinkable = route.kind !== 'speaker' && route.kind !== 'other';
 
     const pickedId = period.pick?.connection === connection ? period.pick.headphoneId : null;
-    const picked = period.outputs.find(({ headphoneId }) => headphoneId === pickedId);
-    const known = (isLinkable && (picked ?? linkedOutput(period, route))) || null;
+    const pickedOutputs = period.outputs.filter(({ headphoneId }) => headphoneId === pickedId);
+    // A lost state counts connections afresh, so the number alone could be another output's.
+    const picked = route.key === null ? pickedOutputs.at(0) : linkedOutput(pickedOutputs, route);
+    const known = (isLinkable && (picked ?? linkedOutput(period.outputs, route))) || null;
     const output = picked || known?.isAuto ? known : null;
     const isSpeaker = route.kind === 'speaker' || (route.isLoudspeaker === true && !known);
 

@@ -1,10 +1,12 @@
-import { readFileSync } from 'node:fs';
+import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 const FOLDER = join(__dirname, '../../../modules/system-audio/testing');
 
 /** The files that the Kotlin tests read too. */
 export const readShared = (name: string) => JSON.parse(readFileSync(join(FOLDER, name), 'utf8'));
+
+export const listShared = (folder: string) => readdirSync(join(FOLDER, folder)).map((name) => `${folder}/${name}`);
 
 /** The stored plan, with the value at each dotted path replaced. */
 export const planWith = (changes: Record<string, unknown> = {}) => {

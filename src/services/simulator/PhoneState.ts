@@ -61,7 +61,12 @@ export class PhoneState {
     ) {
         const stored = new StoredDocument(storage, 'simulated-phone/handset', (json) => settingsSchema.parse(json));
         const settings = stored.value ?? settingsSchema.parse({});
-        this.store = createStore<PhoneStateValues>(() => ({ ...settings, playing: null, isPanelOpen: false, isPageHidden: false }));
+        this.store = createStore<PhoneStateValues>(() => ({
+            ...settings,
+            playing: null,
+            isPanelOpen: false,
+            isPageHidden: false,
+        }));
         this.store.subscribe((state) => stored.save(settingsSchema.parse(state)));
     }
 

@@ -35,7 +35,8 @@ export class Selection {
         const { plan, state } = this.storage;
         const { route, volumeDb } = this;
         const connection = state.connection + (hasMoved ? 1 : 0);
-        this.choice = plan && lookUp(plan, { ...this.phone.time(), route, connection, volumeDb, trigger: state.trigger });
+        this.choice =
+            plan && lookUp(plan, { ...this.phone.time(), route, connection, volumeDb, trigger: state.trigger });
         this.sound = plan && this.choice && chosenSound(plan, this.choice);
         this.storage.update({
             routeKey: route.key,

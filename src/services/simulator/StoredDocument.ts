@@ -26,7 +26,7 @@ export class StoredDocument<Value> {
     }
 
     /** A null value removes the document. */
-    save(value = this.value): void {
+    save(value: Value | null = this.value): void {
         try {
             if (value === null) this.storage.removeItem(this.key);
             else this.storage.setItem(this.key, JSON.stringify(value));

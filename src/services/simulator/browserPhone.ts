@@ -13,9 +13,9 @@ const clock: WallClock = {
     nowMs: () => Date.now(),
     utcOffsetMinutes,
     after: (delayMs, onDue) => {
-const timer = setTimeout(onDue, delayMs);
-return () => clearTimeout(timer);
-},
+        const timer = setTimeout(onDue, delayMs);
+        return () => clearTimeout(timer);
+    },
 };
 
 // Where a browser forbids storage, even naming `localStorage` throws, so it is looked up at each use.

@@ -12,7 +12,7 @@ test('opens a plan stored in format 1', () => {
 
 test.each(checks)('$name: $problem', ({ set, problem }) => {
     if (problem) expect(() => parsePlan(planWith(set))).toThrow(problem);
-else expect(() => parsePlan(planWith(set))).not.toThrow();
+    else expect(() => parsePlan(planWith(set))).not.toThrow();
 });
 
 test.each([[null], ['plan'], [[]], [{}]])('%j is damaged', (document) => {

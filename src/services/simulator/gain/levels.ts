@@ -1,5 +1,6 @@
 // How loud an effect's settings make a quiet signal. Levels.kt is the twin.
 import { MAX_GAIN_DB } from '../../../dsp/effect/effectSchema';
+import { withFlatEq } from '../../../dsp/effect/flatEq';
 import type { Effect, EqBand } from '../../../types/sound';
 
 export type EarsDb = [left: number, right: number];
@@ -61,17 +62,10 @@ export const shifted = (effect: Effect, byDb: EarsDb): Effect => ({
 /** The effect, with each ear turned down until it is at most `allowedDb` louder than the ceiling. */
 export const heldUnder = (effect: Effect, ceiling: Effect, allowedDb = 0): Effect => {
     const overDb = riseDb(ceiling, effect);
-    return shifted(effect, eachEar((ear) => (overDb[ear] > allowedDb + ROUNDING_DB ? allowedDb - overDb[ear] : 0)));
+    return shifted(
+        effect,
+        eachEar((ear) => (overDb[ear] > allowedDb + ROUNDING_DB ? allowedDb - overDb[ear] : 0)),
+    );
 };
 
-const flatten = (bands: EqBand[]): EqBand[] => bands.map(([cutoffHz]) => [cutoffHz, 0]);
-
-/** Changes nothing. The cutoffs stay, so reaching it needs no duck. */
-export const bypassOf = ({ frameMs, preEq, postEq }: Effect): Effect => ({
-    frameMs,
-    inputGainDb: [0, 0],
-    preEq: flatten(preEq),
-    postEq: flatten(postEq),
-    mbc: null,
-    limiter: null,
-});
+export const bypassOf = (effect: Effect): Effect => ({ ...withFlatEq(effect), inputGainDb: [0, 0], limiter: null });

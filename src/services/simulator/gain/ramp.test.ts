@@ -1,27 +1,41 @@
 import * as fc from 'fast-check';
 import type { Effect, EqBand, Sound } from '../../../types/sound';
-import { withheldAfter } from './withheldGain';
-import { UPDATE_MS } from '../../../dsp/effect/engines';
-import { nextUpdate, restingAt } from './ramp';
-import { updatesBetween } from '../testing/drive';
 import { readShared } from '../../../rules/testing/vectors';
+import { statesBetween } from '../testing/drive';
+import { shifted, type EarsDb } from './levels';
+import { heardEffect, rampFromBypass, rampStep, type Ramp } from './ramp';
+import { writesBetween } from './valley';
+import { NONE_WITHHELD, withheldAfterEdit, withheldAfterEvent } from './withheldGain';
 import { applyWrites, type Write } from './writes';
+
+interface RampStep {
+    sound: string | null;
+    compared?: string;
+    ceilings?: string[];
+    withheldDb?: EarsDb;
+    updates: number;
+    inputGainDb: EarsDb;
+    gainsDb: number[];
+}
 
 interface Vectors {
     sounds: Record<string, Sound>;
-    cases: { from: string; requests: { sound: string | null; withheldDb: number; updates: string[] }[] }[];
+    writes: { from: string; to: string; shiftDb: number; writes: string }[];
+    ramps: { from: string | null; steps: RampStep[] }[];
     holds: {
-        withheldDb: number;
+        withheldDb: EarsDb;
         before: string | null;
         after: string | null;
-        isAutomatic: boolean;
-        expectDb: number;
+        volumesDb: [number, number] | null;
+        expectDb: EarsDb;
     }[];
 }
 
-const { sounds, cases, holds }: Vectors = readShared('vectors/ramps.json');
+const { sounds, ...vectors }: Vectors = readShared('vectors/levels.json');
 
-const soundNamed = (name: string | null): Sound | null => (name === null ? null : sounds[name]);
+const soundNamed = (name?: string | null): Sound | null => (name ? sounds[name] : null);
+
+const near = (values: number[]) => values.map((value) => expect.closeTo(value, 2.7));
 
 const numbers = (...values: number[]) => values.map((value) => Math.round(value * 1000) / 1000).join(' ');
 
@@ -38,21 +52,37 @@ const textOf = (write: Write): string => {
     }
 };
 
-test.each(cases)('$name', ({ from, requests }) => {
-    let state = restingAt(sounds[from], 0);
-    for (const { sound, withheldDb, updates } of requests) {
-        for (const expected of updates) {
-            const update = nextUpdate(state, soundNamed(sound), withheldDb);
-            expect(update.writes.map(textOf).join('; ')).toBe(expected);
-            expect(applyWrites(state.effect, update.writes)).toEqual(update.state.effect);
-            expect(update.waitMs).toBe(update.writes.length > 0 ? UPDATE_MS : 0);
-            state = update.state;
-        }
+test.each(vectors.writes)('$name', ({ from, to, shiftDb, writes: expected }) => {
+    const goal = shifted(sounds[to].effect, [shiftDb, shiftDb]);
+    const writes = writesBetween(sounds[from].effect, goal);
+    expect(writes.map(textOf).join('; ')).toBe(expected);
+    expect(applyWrites(sounds[from].effect, writes)).toEqual(goal);
+});
+
+test.each(vectors.ramps)('$name', ({ from, steps }) => {
+    let ramp: Ramp | null = soundNamed(from);
+    for (const { withheldDb = NONE_WITHHELD, ceilings = [], ...step } of steps) {
+        const sound = soundNamed(step.sound);
+        const request = sound && {
+            sound,
+            withheldDb,
+            ceilings: ceilings.map((name) => sounds[name]),
+            compared: soundNamed(step.compared),
+        };
+        ramp ??= rampFromBypass(request!);
+        for (let update = 0; update < step.updates; update++) ramp = rampStep(ramp, request);
+        const { inputGainDb, preEq } = heardEffect(ramp, request);
+        expect(inputGainDb).toEqual(near(step.inputGainDb));
+        expect(preEq.map(([, gainDb]) => gainDb)).toEqual(near(step.gainsDb));
     }
 });
 
-test.each(holds)('$name', ({ withheldDb, before, after, isAutomatic, expectDb }) => {
-    expect(withheldAfter(withheldDb, soundNamed(before), soundNamed(after), isAutomatic)).toBeCloseTo(expectDb);
+test.each(vectors.holds)('$name', ({ withheldDb, before, after, volumesDb, expectDb }) => {
+    const [from, to] = [before, after].map((name) => soundNamed(name)?.effect ?? null);
+    const heldDb = volumesDb
+        ? withheldAfterEvent(withheldDb, from, to, ...volumesDb)
+        : withheldAfterEdit(withheldDb, from, to);
+    expect(heldDb).toEqual(near(expectDb));
 });
 
 describe('between any two sounds', () => {
@@ -93,23 +123,16 @@ describe('between any two sounds', () => {
     const isUnder = (stateDb: number[], endDb: number[]) => stateDb.every((db, index) => db <= endDb[index] + 1e-9);
     const ascend = (bands: EqBand[]) => bands.every(([hz], index) => index === 0 || hz > bands[index - 1][0]);
 
-    test('every state lies under one end at all frequencies, cutoffs ascend, and it ends within a second', () => {
+    test('every write leaves it under one end at all frequencies, and its cutoffs ascending', () => {
         const property = fc.property(sound, sound, (from, to) => {
-            const updates = updatesBetween(from, to);
             const endsDb = [from.effect, to.effect].map(gainsDb);
-            let effect = from.effect;
-            const faulty = updates
-                .flatMap(({ writes }) => writes)
-                .filter((write) => {
-                    effect = applyWrites(effect, [write]);
-                    const stateDb = gainsDb(effect);
-                    return (
-                        !endsDb.some((endDb) => isUnder(stateDb, endDb)) || ![effect.preEq, effect.postEq].every(ascend)
-                    );
-                });
+            const states = statesBetween(from, to);
+            const faulty = states.filter((effect) => {
+                const stateDb = gainsDb(effect);
+                return !endsDb.some((endDb) => isUnder(stateDb, endDb)) || ![effect.preEq, effect.postEq].every(ascend);
+            });
             expect(faulty).toEqual([]);
-            expect(effect).toEqual(to.effect);
-            expect(updates.length * UPDATE_MS).toBeLessThanOrEqual(1000);
+            expect(states.at(-1)).toEqual(to.effect);
         });
         fc.assert(property, { seed: 1, numRuns: 500 });
     });

@@ -50,5 +50,8 @@ export const heardEffect = ({ effect }: Ramp, request: LevelRequest | null): Eff
     // The app may have matched it to a louder sound that has just ended.
     const excessDb = Math.max(0, compared.levelDb - sound.levelDb);
     const lagDb = riseDb(sound.effect, effect);
-    return shifted(compared.effect, eachEar((ear) => Math.min(0, lagDb[ear]) - excessDb));
+    return shifted(
+        compared.effect,
+        eachEar((ear) => Math.min(0, lagDb[ear]) - excessDb),
+    );
 };

@@ -35,5 +35,7 @@ export const withheldAfterEvent = (
     toVolumeDb: number,
 ): EarsDb => {
     const risesDb = riseBetween(before, after);
-    return eachEar((ear) => Math.min(0, withheldDb[ear] - risesDb[ear] + heardRiseDb(risesDb[ear], fromVolumeDb, toVolumeDb)));
+    return eachEar((ear) =>
+        Math.min(0, withheldDb[ear] - risesDb[ear] + heardRiseDb(risesDb[ear], fromVolumeDb, toVolumeDb)),
+    );
 };

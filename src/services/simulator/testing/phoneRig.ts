@@ -1,6 +1,7 @@
 import type { Effect } from '../../../types/sound';
 import { effectAfter } from '../effectAfter';
 import { PhoneState } from '../PhoneState';
+import type { PhoneStateValues } from '../PhoneState';
 import type { EffectCommand, TextStorage, WallClock } from '../ports';
 import { SimulatedAudioService } from '../SimulatedAudioService';
 
@@ -8,18 +9,27 @@ export const NOON_MS = Date.UTC(2030, 0, 1, 12);
 
 const STILL_MS = 500;
 
-export const memoryStorage = (): TextStorage & { texts: Map<string, string> } => {
+export const memoryStorage = () => {
     const texts = new Map<string, string>();
-    return {
+    const storage = {
         texts,
-        getItem: (key) => texts.get(key) ?? null,
-        setItem: (key, text) => void texts.set(key, text),
-        removeItem: (key) => void texts.delete(key),
+        isFull: false,
+        getItem: (key: string) => texts.get(key) ?? null,
+        setItem: (key: string, text: string) => {
+            if (storage.isFull) throw new Error('No space left.');
+            texts.set(key, text);
+        },
+        removeItem: (key: string) => void texts.delete(key),
     };
+    return storage;
 };
 
 /** A simulated phone in UTC whose time moves only with `pass`. A second one on the same storage is a restart. */
-export const phoneRig = (storage: TextStorage = memoryStorage(), startMs = NOON_MS) => {
+export const phoneRig = (
+    storage: TextStorage = memoryStorage(),
+    startMs = NOON_MS,
+    start: Partial<PhoneStateValues> = {},
+) => {
     let nowMs = startMs;
     let timers: { dueMs: number; onDue: () => void }[] = [];
     const clock: WallClock = {
@@ -34,6 +44,7 @@ export const phoneRig = (storage: TextStorage = memoryStorage(), startMs = NOON_
     const commands: (EffectCommand & { atMs: number })[] = [];
     let effect: Effect | null = null;
     const phoneState = new PhoneState(clock, storage);
+    phoneState.set(start);
     const service = new SimulatedAudioService(phoneState, clock, storage, (command) => {
         commands.push({ ...command, atMs: nowMs });
         effect = effectAfter(effect, command);
