@@ -106,7 +106,8 @@ test.each([1, 2, 3])(`${STEPS} random actions keep every promise (seed %d)`, asy
         const snapshot = await rig.service.read();
         const { route, connection } = snapshot;
         const data = app.readUserData();
-        const { nowMs, volumeDb } = phoneState.conditions();
+        const nowMs = phoneState.nowMs();
+        const { volumeDb } = phoneState.state;
         const access = accessAt(data.grants, nowMs);
         const { headphones, picked } = data.library;
 

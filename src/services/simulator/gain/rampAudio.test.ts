@@ -18,8 +18,8 @@ const aWeighting = (hz: number) =>
     [20.6, 20.6, 107.7, 737.9, 12194, 12194].reduce((gain, poleHz) => gain / Math.hypot(hz, poleHz), 1e8 * hz ** 4);
 
 /** A-weighted, as the rule is. */
-const PINK = shapedNoise(1, (hz) => (hz >= 20 && hz <= 20000 ? aWeighting(hz) / Math.sqrt(hz) : 0), -30, WINDOW);
-const SPEECH = shapedNoise(1, (hz) => (hz >= 300 && hz <= 3400 ? 1 / Math.sqrt(hz) : 0), -30, WINDOW);
+const PINK = shapedNoise(1, (hz) => aWeighting(hz) ** 2, -30, WINDOW);
+const SPEECH = shapedNoise(1, (hz) => (hz >= 300 && hz <= 3400 ? 1 : 0), -30, WINDOW);
 
 const listener = (first: Effect, noise: Float32Array) => {
     const processor = new EffectProcessor(first, TEST_RATE, 1);
