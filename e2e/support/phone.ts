@@ -2,6 +2,7 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
 import { BROWSER_STRINGS } from '../../src/i18n/browser';
+import { SETTLE_MS } from '../../src/services/simulator/RefreshTimer';
 import type { PermissionName, RewardResult } from '../../src/types/services';
 
 const WORDS = BROWSER_STRINGS.phone;
@@ -48,12 +49,17 @@ const fillAndPress = (page: Page, field: string, text: string, button: string) =
 const setSwitch = (page: Page, name: string, isOn: boolean) =>
     inPhone(page, () => control(page, 'switch', name).setChecked(isOn));
 
-export const connectBluetooth = (page: Page, name: string) =>
-    fillAndPress(page, WORDS.deviceName, name, WORDS.connect.bluetooth);
-export const connectUsb = (page: Page, name: string) => fillAndPress(page, WORDS.deviceName, name, WORDS.connect.usb);
-export const connectCar = (page: Page, name: string) => fillAndPress(page, WORDS.deviceName, name, WORDS.connect.car);
-export const connectWired = (page: Page) => press(page, WORDS.connect.wired);
-export const useSpeaker = (page: Page) => press(page, WORDS.connect.speaker);
+/** Coming back to the app makes the service read the output at once. With the panel left open, it has to settle. */
+const connect = async (page: Page, kind: keyof typeof WORDS.connect, name = '') => {
+    await fillAndPress(page, WORDS.deviceName, name, WORDS.connect[kind]);
+    if (await phonePanel(page).isVisible()) await page.waitForTimeout(SETTLE_MS);
+};
+
+export const connectBluetooth = (page: Page, name: string) => connect(page, 'bluetooth', name);
+export const connectUsb = (page: Page, name: string) => connect(page, 'usb', name);
+export const connectCar = (page: Page, name: string) => connect(page, 'car', name);
+export const connectWired = (page: Page) => connect(page, 'wired');
+export const useSpeaker = (page: Page) => connect(page, 'speaker');
 
 /** Moves the clock forward to the next "HH:mm". */
 export const setClock = (page: Page, time: string) => fillAndPress(page, WORDS.time, time, WORDS.setClock);
