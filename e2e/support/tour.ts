@@ -36,7 +36,18 @@ export const tour = async (page: Page, inspect: (place: string) => Promise<void>
     await button(page, 'Cancel').click();
     await app.goBack(page);
     await button(page, 'Play').click();
-    await at('Home', app.text(page, 'Browser player'));
+    await at('Home', app.text(page, 'Correcting Browser player'));
+    await button(page, /^Change headphones or version/).click();
+    await at('change sheet', row(page, 'Find another model'));
+    await button(page, 'Close').click();
+    await button(page, 'Got it').click();
+    await row(page, 'Check by ear').click();
+    await at('check by ear', button(page, 'Start'));
+    await button(page, 'Start').click();
+    await button(page, 'No').click();
+    await at('failed check', button(page, 'Check again'));
+    await button(page, 'Close').click();
+    await at('Home with a problem', app.text(page, 'Not reaching your ears'));
     await button(page, 'Pause').click();
 
     await phone.connectBluetooth(page, 'LE_WH-1000XM4');

@@ -7,7 +7,8 @@ import { soundOf, soundSettingsOf } from '../dsp/testing/soundSettings';
 import type { SceneId, SoundSettings } from '../types/sound';
 import { accessAt, FEATURES, withUnlock } from './access';
 import { BALANCE_RANGE, BASS_TUNER_RANGE, sliderBands } from './eq';
-import { canAddHeadphone, STRENGTH_RANGE } from './library';
+import { addRefusal } from './headphones/slots';
+import { STRENGTH_RANGE } from './library';
 import { BUILT_IN_PRESETS, canSavePreset, FLAT_PRESET, PRESET_NAME_LIMIT } from './presets';
 import { allowedScenes } from './scenes';
 import { dataOf, DONGLE, FREE, libraryOf, NOON_MS, PRO, WIRED } from './testing/records';
@@ -58,7 +59,7 @@ test('ten presets, four of them free', () => {
 
 test('the free tier has two headphones, three saved presets and two scenes', () => {
     const libraries = [libraryOf({ a: WIRED }), libraryOf({ a: WIRED, b: DONGLE })];
-    expect(libraries.map((library) => canAddHeadphone(library, FREE))).toEqual([true, false]);
+    expect(libraries.map(({ headphones }) => addRefusal(headphones, FREE))).toEqual([null, 'needsPro']);
     expect([2, 3].map((count) => canSavePreset(Array(count).fill(FLAT_PRESET), FREE))).toEqual([true, false]);
     expect(allowedScenes(FREE)).toEqual(['everyday', 'commute']);
 });
