@@ -1,4 +1,4 @@
-import { configureFonts, MD3DarkTheme, MD3LightTheme, useTheme } from 'react-native-paper';
+import { configureFonts, DefaultTheme, useTheme } from 'react-native-paper';
 import type { MD3Theme } from 'react-native-paper';
 
 import { DARK_PALETTE, LIGHT_PALETTE } from './colors';
@@ -9,12 +9,14 @@ export interface AppTheme extends MD3Theme {
     palette: Palette;
 }
 
-const themeOf = (base: MD3Theme, palette: Palette): AppTheme => ({
-    ...base,
+// Both grow from the default theme, since importing either of Paper's others bundles all of Paper.
+const themeOf = (palette: Palette): AppTheme => ({
+    ...DefaultTheme,
+    dark: palette === DARK_PALETTE,
     palette,
     fonts: configureFonts({ config: { fontFamily: FONT.medium, fontWeight: 'normal', letterSpacing: 0 } }),
     colors: {
-        ...base.colors,
+        ...DefaultTheme.colors,
         primary: palette.accent,
         onPrimary: palette.onAccent,
         background: palette.page,
@@ -22,18 +24,20 @@ const themeOf = (base: MD3Theme, palette: Palette): AppTheme => ({
         surfaceVariant: palette.card,
         onSurface: palette.text,
         onSurfaceVariant: palette.mutedText,
+        surfaceDisabled: palette.wash,
+        onSurfaceDisabled: palette.track,
         outline: palette.outline,
         outlineVariant: palette.outline,
         error: palette.danger,
         secondaryContainer: palette.tint,
         onSecondaryContainer: palette.accent,
-        elevation: { ...base.colors.elevation, level3: palette.page },
+        elevation: { ...DefaultTheme.colors.elevation, level3: palette.page },
         // `Overlay` paints the scrim, which must also lie behind the keyboard.
         backdrop: palette.clear,
     },
 });
 
-export const DARK_THEME = themeOf(MD3DarkTheme, DARK_PALETTE);
-export const LIGHT_THEME = themeOf(MD3LightTheme, LIGHT_PALETTE);
+export const DARK_THEME = themeOf(DARK_PALETTE);
+export const LIGHT_THEME = themeOf(LIGHT_PALETTE);
 
 export const usePalette = (): Palette => useTheme<AppTheme>().palette;
