@@ -124,16 +124,15 @@ test('the second half of a double tap reaches nothing under a dialog or in a she
     await app.button(page, 'Save preset').click();
     await app.field(page, 'Preset name').fill('Mine');
     // Scrolls a locked preset under the button.
-    const { x, y } = await placeIn(app.button(page, 'Save'));
-    await page.locator('[role="radio"][aria-label^="Classical"]').evaluate(
-        (chip, save) => {
-            let page = chip.parentElement!;
-            while (getComputedStyle(page).overflowY !== 'auto') page = page.parentElement!;
-            page.scrollTop += chip.getBoundingClientRect().top + 24 - save.y;
-            if (!document.elementsFromPoint(save.x, save.y).includes(chip)) throw new Error('The chip is elsewhere.');
-        },
-        { x, y },
-    );
+    const save = await placeIn(app.button(page, 'Save'));
+    const isCovering = await page.locator('[role="radio"][aria-label*="Pro"]').evaluateAll((chips, { x, y }) => {
+        const chip = chips.find((each) => each.getBoundingClientRect().right > x)!;
+        let page = chip.parentElement!;
+        while (getComputedStyle(page).overflowY !== 'auto') page = page.parentElement!;
+        page.scrollTop += chip.getBoundingClientRect().top + 24 - y;
+        return document.elementsFromPoint(x, y).includes(chip);
+    }, save);
+    expect(isCovering).toBe(true);
     await doubleTap(page, app.button(page, 'Save'));
     await expect(app.choice(page, 'Mine')).toBeChecked();
     await expect(app.paywall(page)).toBeHidden();
