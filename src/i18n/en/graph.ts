@@ -9,7 +9,7 @@ export const GRAPH_STRINGS = {
         correctionAndEq: 'Correction and your EQ',
         unapplied: 'Not applied',
         delivered: 'Delivered',
-        deliveredNote: 'Delivered: what this phone can really do, where it cannot follow the result.',
+        deliveredNote: 'Delivered: as close as this phone gets',
         distance: 'Distance from target',
         distanceSpoken: 'Distance from target: {{before}} before, {{after}} after',
         credit: 'Target: {{target}}. Measured by {{source}}, corrected by AutoEq.',
