@@ -106,7 +106,7 @@ test('with reduced motion, the live indicator stands still', async ({ page }) =>
         await page.emulateMedia({ reducedMotion });
         await page.reload();
         await app.button(page, 'Play').click();
-        await expect(app.text(page, 'Correcting Browser player')).toBeVisible();
+        await expect(page.getByTestId('live-bars')).toBeVisible();
         const seen = new Set<string>();
         for (let look = 0; look < 8; look++) {
             await page.waitForTimeout(130);
