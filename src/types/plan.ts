@@ -79,6 +79,7 @@ export interface PlanStrings {
     playingUncorrected?: string;
     noControl?: string;
     noEffect?: string;
+    stopped?: string;
 }
 
 export interface PlanWording {

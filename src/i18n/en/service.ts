@@ -18,6 +18,7 @@ export const SERVICE_STRINGS = {
             playingUncorrected: 'Not correcting what is playing. Tap to fix.',
             noControl: 'Not correcting: another equalizer has control.',
             noEffect: 'Not correcting: this phone lacks the audio effect.',
+            stopped: 'Stopped by the system. Tap to start it again.',
         },
     },
 } as const;

@@ -72,6 +72,7 @@ const strings = z.object({
     playingUncorrected: z.string().optional(),
     noControl: z.string().optional(),
     noEffect: z.string().optional(),
+    stopped: z.string().optional(),
 });
 
 const planSchema: z.ZodType<Plan> = z.object({

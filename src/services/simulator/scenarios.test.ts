@@ -46,7 +46,8 @@ const run = async (steps: object[]) => {
     const check = async ({ bassDb, midDb, rightMidDb, snapshot, fitKeys, ...others }: Record<string, never>) => {
         const effect = rig.effectNow();
         const { status, question, isTileOn, tileLabel } = rig.service.surfaces.getState();
-        const shade = { notification: status?.text ?? null, isAsking: question !== null, isTileOn, tileLabel };
+        const notice = { notification: status?.text ?? null, notificationTitle: status?.title };
+        const shade = { ...notice, isAsking: question !== null, isTileOn, tileLabel };
         expect({ ...recent, ...shade, published, hasEffect: effect !== null }).toMatchObject({
             refusals: [],
             ...others,

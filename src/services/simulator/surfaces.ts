@@ -26,25 +26,36 @@ interface Standing {
 
 export const NO_SURFACES: Surfaces = { status: null, question: null, isTileOn: false, tileLabel: null, toast: null };
 
-const warningOf = (strings: PlanStrings, snapshot: AudioSnapshot, hasSound: boolean): string | undefined => {
-    if (snapshot.status === 'no-effect') return strings.noEffect;
-    if (snapshot.status === 'no-control') return strings.noControl;
-    return snapshot.isPlayingUntuned && hasSound ? strings.playingUncorrected : undefined;
+/** Names the profile only while nothing keeps it from being heard. A stored plan may lack the words for a warning. */
+const statusNotice = (
+    strings: PlanStrings,
+    { choice, sound }: Selection,
+    { status, isPlayingUntuned }: AudioSnapshot,
+): Surfaces['status'] => {
+    const { offAction, stopped } = strings;
+    if (!choice || status === 'off') return null;
+    if (status === 'stopped') return stopped ? { title: strings.tileOff, text: stopped, offAction } : null;
+    // A headphone without a sound has not been fitted yet, which opening the app mends.
+    const isUncorrected = sound ? isPlayingUntuned : choice.output !== null;
+    const warnings = {
+        'no-effect': strings.noEffect,
+        'no-control': strings.noControl,
+        on: isUncorrected ? strings.playingUncorrected : undefined,
+    };
+    return { title: strings.notificationTitle, text: warnings[status] ?? choice.statusText, offAction };
 };
 
 export const surfacesOf = (
     strings: PlanStrings | undefined,
-    { choice, sound }: Selection,
+    selection: Selection,
     snapshot: AudioSnapshot,
     { isRunning, isAsking, mayNotify }: Standing,
 ): Omit<Surfaces, 'toast'> => {
-    if (!strings || !choice) return { status: null, question: null, isTileOn: isRunning, tileLabel: null };
-    const { notificationTitle, offAction, askTitle, askText, tileOn, tileOff } = strings;
-    const text = warningOf(strings, snapshot, sound !== null) ?? choice.statusText;
+    if (!strings) return { status: null, question: null, isTileOn: isRunning, tileLabel: null };
     return {
-        status: isRunning && mayNotify ? { title: notificationTitle, text, offAction } : null,
-        question: isAsking && mayNotify ? { title: askTitle, text: askText } : null,
+        status: mayNotify ? statusNotice(strings, selection, snapshot) : null,
+        question: isAsking && mayNotify ? { title: strings.askTitle, text: strings.askText } : null,
         isTileOn: isRunning,
-        tileLabel: isRunning ? tileOn : tileOff,
+        tileLabel: isRunning ? strings.tileOn : strings.tileOff,
     };
 };
