@@ -22,7 +22,7 @@ const COMMAND_START =
 const LATER_FILTER = /(?:Filter\s*\d*|GraphicEQ):/i;
 const REMARK = /^(?:;|Notes:)/i;
 /** The rest of a `GraphicEQ` that was wrapped. */
-const MORE_POINTS = /^[-+−–\d.,\s]*(?:;\s*\d|\d[\s;"'`]*$)/;
+const MORE_POINTS = /^[-+−‐-—\d.,\s]*(?:;\s*\d|\d[\s;"'`]*$)/;
 /** Wrapped, misspelt or from a table. */
 const STRAY_FILTER_SIGNS = [
     /^(?:(?:Hz|dB)\s+)?(?:Gain|Q|BW Oct)\s+\S?\d/i,

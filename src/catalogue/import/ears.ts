@@ -14,6 +14,12 @@ const PREAMP = new RegExp(String.raw`^(${NUMBER})\s*(?:dB)?$`, 'i');
 const EMPTY_SLOT = /^(?:ON|OFF)\s+None$/i;
 const SWITCHED_OFF = /^(?:OFF|ON\s+None)\b/i;
 
+/** Sliders left at 0 dB may be for any channel or device, since nothing is lost with them. */
+const shapesSound = (part: Part): boolean =>
+    part.kind === 'graphicEq'
+        ? part.points.some((point) => point[1] !== 0)
+        : part.kind === 'gainFilter' || part.kind === 'passFilter';
+
 /** Follows the commands in order, and gives what each ear gets. */
 export const partsByEar = (commands: Command[]): Record<Ear, Part[]> => {
     const parts: Record<Ear, Part[]> = { left: [], right: [] };
@@ -26,7 +32,7 @@ export const partsByEar = (commands: Command[]): Record<Ear, Part[]> => {
     let pointRoom: number = IMPORT_LIMITS.writtenPoints;
 
     const add = (part: Part): void => {
-        if (part.kind !== 'switchedOff' && part.kind !== 'preamp') {
+        if (shapesSound(part)) {
             if (ears.length === 0) throw new Refused('otherChannel', part.line, channel);
             if (device !== 'all' && device !== (usedDevice ??= device)) throw new Refused('twoDevices', part.line);
         }
@@ -51,7 +57,7 @@ export const partsByEar = (commands: Command[]): Record<Ear, Part[]> => {
             case 'graphiceq': {
                 const points = readGraphicEq(settings, line, pointRoom);
                 pointRoom -= points.length;
-                add({ kind: 'graphicEq', line, points });
+                if (points.length > 0) add({ kind: 'graphicEq', line, points });
                 break;
             }
             case 'preamp': {

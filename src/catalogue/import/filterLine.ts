@@ -24,15 +24,19 @@ const TYPE_NAMES: [FilterType, RegExp][] = [
     ['PK', /^(?:PK|PEQ|Modal|Peak|Peaking|Bell)$/i],
     ['LSC', /^(?:LSC?[ _]?Q?|Low[ _-]?shelf)$/i],
     ['HSC', /^(?:HSC?[ _]?Q?|High[ _-]?shelf)$/i],
-    ['lowPass', /^(?:LP ?Q?|Low[ _-]?pass)$/i],
-    ['highPass', /^(?:HP ?Q?|High[ _-]?pass)$/i],
+    ['lowPass', /^(?:LP ?Q?|LPF|Low[ _-]?pass)$/i],
+    ['highPass', /^(?:HP ?Q?|HPF|High[ _-]?pass)$/i],
     ['bandPass', /^(?:BP|Band[ _-]?pass)$/i],
     ['notch', /^(?:NO|Notch ?Q?)$/i],
     ['allPass', /^(?:AP|All[ _-]?pass)$/i],
 ];
 
 // REW groups a frequency's digits as the computer's language does, and old versions write "100H z".
-const FREQUENCY = new RegExp(String.raw`\bFc ?(\d{1,2}[ .,'’]\d{3}(?:[.,]\d+)?(?!\d)|${NUMBER}) ?(k)?(?:H ?z)?`, 'i');
+// A no-break space in a Windows code page arrives as the replacement character.
+const FREQUENCY = new RegExp(
+    String.raw`\bFc ?(\d{1,2}[ .,'’\ufffd]\d{3}(?:[.,]\d+)?(?!\d)|${NUMBER}) ?(k)?(?:H ?z)?`,
+    'i',
+);
 const GAIN = new RegExp(String.raw`\bGain ?(${NUMBER})(?: ?dB)?`, 'i');
 const Q = new RegExp(String.raw`\bQ ?(${NUMBER})`, 'i');
 const BANDWIDTH = new RegExp(String.raw`\bBW Oct ?(${NUMBER})`, 'i');

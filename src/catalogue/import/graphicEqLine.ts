@@ -12,13 +12,15 @@ const STEP_HZ = 0.01;
 export const readGraphicEq = (settings: string, line: number, room: number): CurvePoint[] => {
     const pairs = settings.split(';', room + 1);
     if (pairs.length > room) throw new Refused('tooManyPoints', line);
-    const points = pairs.map((pair): CurvePoint => {
-        const match = pair.length > LONGEST_PAIR ? null : PAIR.exec(pair.trim());
-        const hz = match ? numberOf(match[1]) : NaN;
-        const db = match ? numberOf(match[2]) : NaN;
-        if (hz < 0 || !Number.isFinite(hz + db)) throw new Refused('badPoint', line, pair.trim());
-        return [hz, db];
-    });
+    const points = pairs
+        .filter((pair) => pair.trim() !== '')
+        .map((pair): CurvePoint => {
+            const match = pair.length > LONGEST_PAIR ? null : PAIR.exec(pair.trim());
+            const hz = match ? numberOf(match[1]) : NaN;
+            const db = match ? numberOf(match[2]) : NaN;
+            if (hz < 0 || !Number.isFinite(hz + db)) throw new Refused('badPoint', line, pair.trim());
+            return [hz, db];
+        });
     if (points.some((point, index) => index > 0 && point[0] < points[index - 1][0])) points.sort((a, b) => a[0] - b[0]);
     let lastHz = 0;
     return points.map((point) => [(lastHz = Math.max(point[0], lastHz + STEP_HZ)), point[1]]);
