@@ -1,5 +1,7 @@
+import { productKey } from './products';
+
 /** What an empty search opens on. A choice of well-known models, since AutoEq's data says nothing of sales. */
-export const POPULAR_PRODUCTS = [
+export const POPULAR_KEYS = [
     'Sony WH-1000XM5',
     'Apple AirPods Pro 2',
     'Samsung Galaxy Buds2 Pro',
@@ -23,5 +25,6 @@ export const POPULAR_PRODUCTS = [
     'Anker Soundcore Life Q30',
     'Sennheiser HD 560S',
     'Sennheiser HD 650',
+    'Beyerdynamic DT 990 Pro',
     'HIFIMAN Sundara',
-];
+].map(productKey);

@@ -1,6 +1,6 @@
 import type { HeadphoneType } from '../types/catalogue';
 import type { Figures } from './figures';
-import { POPULAR_PRODUCTS } from './popularProducts';
+import { POPULAR_KEYS } from './popularProducts';
 import { productKey, splitMode } from './products';
 import type { Target } from './target';
 import { compareText } from './words';
@@ -53,7 +53,7 @@ export const rankEntries = (entries: CatalogueEntry[]): CatalogueEntry[][] => {
         const key = productKey(entry.name);
         products.set(key, [...(products.get(key) ?? []), entry]);
     }
-    const risingInPopularity = POPULAR_PRODUCTS.map(productKey).reverse();
+    const risingInPopularity = [...POPULAR_KEYS].reverse();
     return [...products]
         .map(([key, versions]) => ({
             key,

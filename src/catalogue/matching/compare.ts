@@ -1,4 +1,5 @@
 import { originOf, type CatalogueAsset } from '../asset';
+import { POPULAR_KEYS } from '../popularProducts';
 import { splitMode } from '../products';
 import { alignWords, type Place } from './align';
 import { namedVersion } from './namedVersion';
@@ -27,6 +28,7 @@ export interface Comparison {
     /** The query's words that neither the name nor the version's mode has. */
     extra: QueryWord[];
     isOverEar: boolean;
+    isPopular: boolean;
 }
 
 export const compare = (asset: CatalogueAsset, query: QueryWord[], product: number): Comparison => {
@@ -67,6 +69,7 @@ export const compare = (asset: CatalogueAsset, query: QueryWord[], product: numb
         modeWords: named.words,
         extra,
         isOverEar: originOf(asset, firstVersion).type === 'over-ear',
+        isPopular: POPULAR_KEYS.includes(asset.productKeys[product]),
     };
 };
 

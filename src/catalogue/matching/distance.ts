@@ -42,6 +42,9 @@ const leftOutCost = (words: Word[]): number => words.reduce((total, { role }) =>
 // Taken off in full for a number that is next to the one asked for, so the Tune 520BT leads for a Tune 530BT.
 const CLOSE_NUMBER = 35;
 
+// Outweighs one descriptor left out, so "DT 770" leads with the DT 770 Pro, not with a pad swap filed without the word.
+const POPULAR = 5;
+
 const numberCloseness = ({ extra, between, after }: Comparison): number => {
     const [asked, own] = [extra, between.concat(after)].map((words) => Number(words.find(isNumeric)?.text));
     return Math.min(asked, own) / Math.max(asked, own) || 0;
@@ -86,5 +89,6 @@ export const distance = (comparison: Comparison): number => {
     else if (!goesOn) total += name.length * COST.tieBreak;
     if (isWrongType(comparison)) total += COST.wrongType;
     if (!isOverEar && query.some(({ text }) => text.startsWith('headphone'))) total += COST.tieBreak;
+    if (comparison.isPopular && !goesOn && !extra.some(isTelling)) total -= POPULAR;
     return total - CLOSE_NUMBER * numberCloseness(comparison);
 };

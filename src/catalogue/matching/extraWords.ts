@@ -32,7 +32,7 @@ const mattersBehind = (word: QueryWord, { query, places, hasBrand, shared, after
     const at = query.indexOf(word);
     const passed = query
         .slice(places.map(Boolean).lastIndexOf(true, at) + 1, at)
-        .filter((each) => extra.includes(each));
+        .filter((each) => extra.includes(each) && each.text !== 'pro');
     const hasNumber = shared.some(isNumeric);
     // Once shop talk has begun, only a number soon after can still belong to the name: "QuietComfort headphones 55".
     if (passed.length > 0) return !hasNumber && isNumeric(word) && passed.filter(isTelling).length <= 1;

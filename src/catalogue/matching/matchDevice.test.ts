@@ -81,6 +81,7 @@ test.each([
 test('offers a product once, in its recommended version, and without its relatives', () => {
     expect(names('WH-1000XM4')).toEqual([XM4]);
     expect(names('Bose QC35')).toEqual(['Bose QuietComfort 35']);
+    expect(names('Buds2 Pro')).toEqual(['Samsung Galaxy Buds2 Pro']);
 });
 
 test.each([

@@ -25,6 +25,12 @@ const isConvincing = ({ shared }: Comparison): boolean =>
 
 const isName = (word: Word): boolean => isTelling(word) && word.role !== 'tier' && !isNumeric(word);
 
+/** "Buds3 Pro" is Samsung's, and no FreeBuds Pro 3. */
+const isInOrder = ({ query, places }: Comparison): boolean =>
+    places
+        .flatMap((place, at) => (place && isTelling(query[at]) ? place.first : []))
+        .every((first, at, all) => at === 0 || all[at - 1] <= first);
+
 /** Most devices are not headphones, so enough must agree to rule out chance. */
 const isBeyondChance = (comparison: Comparison): boolean => {
     const { query, hasBrand, shared, before, after, extra } = comparison;
@@ -32,6 +38,7 @@ const isBeyondChance = (comparison: Comparison): boolean => {
         return false;
     const isWholeModel = before.length + after.length === 0;
     if (hasBrand) return isWholeModel || shared.some((word) => isName(word) || isLongNumber(word));
+    if (!isInOrder(comparison)) return false;
     if (before.some(isTelling) || extra.some((word) => isTelling(word) && !isNumeric(word))) {
         return isConvincing(comparison) && shared.some(isName);
     }

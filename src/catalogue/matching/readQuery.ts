@@ -48,7 +48,9 @@ const findNearWords = (index: NameIndex, word: string, maxTypos: number): Hits[]
 };
 
 const mend = (index: NameIndex, word: string): string[] => {
-    const isWhole = (hits: Hits): boolean => hasWholeWord(index, hits);
+    const isWhole = (hits: Hits | null): boolean => hasWholeWord(index, hits);
+    // The last letter of "CloudX" is a suffix.
+    if (word.endsWith('x') && isWhole(narrow(index, everyWord(index), word.slice(0, -1)))) return [];
     const near = findNearWords(index, word, 1);
     let mended = near.filter(isWhole);
     if (mended.length === 0 && word.length > LETTERS_PER_TYPO) mended = near;

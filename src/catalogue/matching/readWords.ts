@@ -57,6 +57,9 @@ const TERM = new RegExp(String.raw`\b(${SPECIFICATIONS})(?![a-z\d])|${GENERATION
 // A shop's title goes on with praise after one of these.
 const END_OF_NAME = /[,|]| [-–—] /;
 
+// In these studio lines "Pro" is no tier: makers, shops and measurers call one model "DT 770" and "DT 770 Pro".
+const STUDIO_MODEL = /\b(?:dt|hd|ie|k)[ -]?\d{2,4}[ -]?$/;
+
 const UNSPEAKABLE = /^(?:..?|[aeiou]..|.?[^aeiouy]{3}|[^aeiouy]{3}.)$/;
 const LONGEST_CODE = 3;
 
@@ -90,6 +93,8 @@ export const readWords = (text: string): Word[] => {
             words.push({ text: runTogether(match[1].replace(/ohms|ω/, 'ohm')), role: 'descriptor', isJoined });
         } else if (generation) {
             words.push({ text: NUMERALS.get(generation) ?? generation, role: 'generation', isJoined });
+        } else if (match[0] === 'pro' && STUDIO_MODEL.test(folded.slice(0, match.index))) {
+            words.push({ text: match[0], role: 'descriptor', isJoined });
         } else {
             const touchesDigit = isDigit(folded[match.index - 1]) || isDigit(folded[previousEnd]);
             const role = roleOf(match[0], isJoined ? words[words.length - 1] : null, touchesDigit);

@@ -19,8 +19,9 @@ interface Rows extends FoundVersions {
     askedCount: number;
 }
 
-/** A shared "Pro" or "2" makes no model near. */
+/** A shared "Pro" or "2" makes no model near, nor does a mended word alone: "boAt" and the Bolt. */
 const sharesAName = ({ comparison: { query, places } }: Candidate): boolean =>
+    places.some((place, at) => place && !place.isMended && isTelling(query[at])) &&
     query.some((word, at) => places[at] && isTelling(word) && word.role !== 'tier' && word.text.length > 1);
 
 const findRows = (asset: CatalogueAsset, text: string): Rows => {

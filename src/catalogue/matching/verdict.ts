@@ -20,9 +20,9 @@ const isOnlyAnEnding = (word: Word): boolean =>
         ? word.isJoined || word.text.length === 1
         : !isTelling(word) || (isMark(word) && !isModelNumber(word));
 
-/** "Nothing Headphone (1)" is no Nothing ear (1). */
-const sharesOnlyAnEnding = ({ shared, before }: Comparison): boolean =>
-    before.length > 0 && shared.every(isOnlyAnEnding);
+/** "Nothing Headphone (1)" is no Nothing ear (1), and "wired earphones" are not Pump Audio's Earphones. */
+const sharesOnlyAnEnding = ({ hasBrand, shared, before }: Comparison): boolean =>
+    before.length > 0 ? shared.every(isOnlyAnEnding) : !hasBrand && shared.length > 0 && !shared.some(isTelling);
 
 /** The query leaves out something that tells models apart: "OnePlus Buds 2" is no OnePlus Buds Pro 2. */
 const skipsAMark = ({ name, shared, before, between }: Comparison): boolean =>
@@ -47,6 +47,8 @@ const isForced = ({ query, places, name, shared }: Comparison): boolean =>
             return own.role === 'code' || (isShortName && shared[0] === own);
         }
         const previous = places[at - 1];
+        // "h.ear on 3" is no H3.
+        if (at > 0 && !previous && name[place.first].isJoined && shared.includes(name[place.first - 1])) return true;
         if (!previous || !query[at].isJoined || (query[at].role !== 'code' && query[at - 1].role !== 'code'))
             return false;
         const isSpeltOut = place.isUnfinished && !name[place.first].isJoined && query[at].role === 'code';
@@ -63,12 +65,14 @@ const isCutShort = ({ query, places, name, shared, after: [next] }: Comparison):
 
 /** What the rest of the name, after the last word that the query has, makes of it. */
 const judgeEnding = (comparison: Comparison): Verdict => {
-    const { shared, after } = comparison;
+    const { shared, after, extra } = comparison;
     if (shared.length === 0) return 'series';
     if (isCutShort(comparison)) return 'cutShort';
     const rest = after.filter(isTelling);
     if (rest.length === 0) return 'same';
     if (shared.some(isNumeric)) return rest.some(isMark) ? 'longer' : 'same';
+    // "Zone Wireless" asks for one model, not for every Zone.
+    if (extra.length > 0 && rest.some(({ role }) => role !== 'talk')) return 'longer';
     const next = rest.find(({ role }) => role !== 'code');
     return !isMark(rest[0]) || isFirstGeneration(rest[0]) || (next && isLongNumber(next)) ? 'series' : 'longer';
 };

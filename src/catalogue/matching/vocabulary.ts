@@ -25,7 +25,9 @@ export const SHOP_TALK = wordSet(
 );
 
 /** Words that every brand uses for a tier. They tell two models apart, but name none. */
-export const TIERS = wordSet('pro plus max mini air ultra lite sport sports active core evo neo one');
+export const TIERS = wordSet(
+    'pro plus max mini air ultra lite sport sports active core evo neo one ultimate essential deluxe',
+);
 
 /** Words that rule out an over-ear, and words that rule out anything else. */
 export const EARPHONE_WORDS = wordSet('earphone earphones earbud earbuds iem iems inear true tw tws');
