@@ -1,4 +1,5 @@
 import { filterResponseDb } from '../dsp/curves/biquad';
+import { targetBassFilter } from '../dsp/curves/correction';
 import { resampleCurve } from '../dsp/curves/curve';
 import type { CurvePoint } from '../types/catalogue';
 import { CURVE_HZ } from './figures';
@@ -11,7 +12,6 @@ export interface Target {
 }
 
 const REFERENCE_HZ = 1000;
-const SHELF = { kind: 'LSC', fc_hz: 105, q: 0.7 } as const;
 const LEVELLED_STEPS = CURVE_HZ.flatMap((hz, step) => (hz >= 100 && hz <= 10000 ? [step] : []));
 
 export const roundDb = (db: number): number => Math.round(db * 100) / 100;
@@ -23,7 +23,7 @@ const displayName = (fileName: string): string =>
 /** What AutoEq's filters aim at: one of its target files, at 0 dB at 1 kHz, plus a bass shelf. */
 export const shapeTarget = (fileName: string, points: CurvePoint[], bassDb: number): Target => {
     const [referenceDb] = resampleCurve(points, [REFERENCE_HZ]);
-    const shelfDb = filterResponseDb([{ ...SHELF, gain_db: bassDb }], CURVE_HZ);
+    const shelfDb = filterResponseDb([targetBassFilter(bassDb)], CURVE_HZ);
     return {
         name: displayName(fileName),
         db: Array.from(resampleCurve(points, CURVE_HZ), (db, step) => roundDb(db - referenceDb + shelfDb[step])),

@@ -60,9 +60,11 @@ export const HeadphoneSearchScreen = ({
         if (model) pick({ model });
     });
 
-    const handleImport = (): void => navigation.navigate('ImportCorrection', { target, name: query || undefined });
+    // The name is what the field holds now, which the list may not have caught up with.
+    const name = text.trim() || query;
+    const handleImport = (): void => navigation.navigate('ImportCorrection', { target, name });
     const waysOut = (title: string): ReactElement => (
-        <WaysOutCard title={title} onImport={handleImport} onUseFlat={() => pick({ flatName: query })} />
+        <WaysOutCard title={title} onImport={handleImport} onUseFlat={() => pick({ flatName: name })} />
     );
 
     return (

@@ -39,7 +39,7 @@ export const ImportCorrectionScreen = ({
     const refusal = reading && 'refusal' in reading ? refusalMessage(reading.refusal) : null;
 
     const [typedName, setTypedName] = useState<string>();
-    const suggestedName = nameOfFile(file?.name ?? '') || searchedName?.trim() || t('import.defaultName');
+    const suggestedName = nameOfFile(file?.name ?? '') || searchedName || t('import.defaultName');
     const name = typedName ?? cutName(suggestedName, HEADPHONE_NAME_LIMIT);
     const problem = nameProblem(name, HEADPHONE_NAME_LIMIT);
 

@@ -24,7 +24,7 @@ export interface Word {
     isJoined: boolean;
 }
 
-export interface ProductName {
+interface ProductName {
     words: Word[];
     /** How many of the first words are the brand. */
     brandLength: number;
