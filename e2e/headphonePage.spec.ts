@@ -74,6 +74,7 @@ test('another version is heard at once, and keeps the name, the link and the slo
 test('at the free limit the model can change, and only a name that the app gave follows it', async ({ page }) => {
     await app.addHeadphone(page, XM4);
     await openPage(page);
+    await expect(text(page, /Target: Harman.*Measured by oratory1990/)).toBeVisible();
     await row(page, 'Change model').click();
     await app.pickModel(page, 'Sennheiser HD 650');
     await expect(text(page, 'In use')).toBeVisible();

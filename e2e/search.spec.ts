@@ -1,6 +1,6 @@
-// These hold for the starter set and for the full catalogue.
 import { expect, test, type Page } from '@playwright/test';
 
+import { loadCatalogue } from '../scripts/catalogue/loadCatalogue';
 import * as app from './support/app';
 import { button, choice, field, heading, HD_600, text, XM4 } from './support/app';
 import * as phone from './support/phone';
@@ -87,22 +87,33 @@ test('a known name with a trailing number is suggested', async ({ page }) => {
     await expect(app.row(app.matchSheet(page), XM4)).toBeVisible();
 });
 
-test('a product has one row, which opens the version that the words name', async ({ page }) => {
-    await openSearch(page);
-    await searchField(page).fill('AirPods Pro 2');
-    await expect(rows(page)).toHaveText([/Apple AirPods Pro 2/i]);
-    const isStarter = await text(page, 'starter set').isVisible();
+test.describe('in the full catalogue', () => {
+    test.beforeEach(async ({ page }) => {
+        test.skip((await loadCatalogue()).isStarter, 'The starter set lacks these models and versions.');
+        await openSearch(page);
+    });
 
-    await searchField(page).fill('WH-1000XM4 ANC off');
-    await expect(rows(page)).toHaveText([isStarter ? /XM4.*oratory1990/ : /XM4.*ANC Off.*HypetheSonics/]);
-    await rows(page).click();
-    await expect(field(page, 'Name')).toHaveValue(XM4);
-    const versions = page.getByRole('radiogroup', { name: 'Version' });
-    // The starter set has one version of each product.
-    if (isStarter) return expect(versions).toBeHidden();
+    test('each product has one row, of its true type, however it is filed', async ({ page }) => {
+        for (const [query, onlyRow] of [
+            ['AirPods Pro 2', /Apple AirPods Pro 2/i],
+            ['soundcore liberty 5', /Anker Liberty 5/],
+            ['Kiwi Ears KE4', /Kiwi Ears KE4.*In-ear/],
+            ['Sennheiser CX 400BT', /Sennheiser CX 400BT.*In-ear/],
+        ] as const) {
+            await searchField(page).fill(query);
+            await expect(rows(page)).toHaveText([onlyRow]);
+        }
+    });
 
-    await expect(choice(versions, /^ANC Off.*HypetheSonics/)).toBeChecked();
-    await choice(versions, /^Standard.*oratory1990.*recommended.*Target: Harman over-ear 2018/).click();
-    await expect(choice(versions, /^Standard.*oratory1990.*recommended\W*$/)).toBeChecked();
-    await expect(choice(versions, /^ANC Off.*Target: LMG/)).not.toBeChecked();
+    test('a row opens the version that the words name, and says which others change the target', async ({ page }) => {
+        await searchField(page).fill('WH-1000XM4 ANC off');
+        await expect(rows(page)).toHaveText([/XM4.*ANC Off.*HypetheSonics/]);
+        await rows(page).click();
+        await expect(field(page, 'Name')).toHaveValue(XM4);
+        const versions = page.getByRole('radiogroup', { name: 'Version' });
+        await expect(choice(versions, /^ANC Off.*HypetheSonics/)).toBeChecked();
+        await choice(versions, /^Standard.*oratory1990.*recommended.*Target: Harman over-ear 2018/).click();
+        await expect(choice(versions, /^Standard.*oratory1990.*recommended\W*$/)).toBeChecked();
+        await expect(choice(versions, /^ANC Off.*Target: LMG/)).not.toBeChecked();
+    });
 });
