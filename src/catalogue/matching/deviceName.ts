@@ -11,6 +11,8 @@ const NOISE = [
     /^(?:(?:le|ble|bt|usb[- ]audio)[-_: ]+)+/i,
     // An owner in front: "Mary Ann's ", "James' ".
     /^.*(?:['’`´]s|s['’])\s+(?=[^\s(-])/i,
+    // The same in Korean, Japanese and Chinese, where the owner may be written in any script.
+    /^.*[의の的]\s*(?=[a-z])/i,
     // An owner behind: "(Mary's)", " de Marie", " von Jan".
     /\S+['’`´]s\b/i,
     /\s(?:de|del|di|da|do|von|van|od|af|för)\s.*$/i,

@@ -55,7 +55,7 @@ const unplacedCost = ({ query, places, extra }: Comparison): number => {
     return query.reduce((total, word, at) => {
         if (places[at]) return total;
         // A word counts for more in a name than in a mode, and a mode comes last.
-        if (!extra.includes(word)) return total + COST.tieBreak / (at + 1);
+        if (!extra.includes(word)) return total + COST.tieBreak * (1 + 1 / (at + 1));
         // People type the name first and the rest after it.
         return total + EXTRA[word.role] + (at < lastPlaced && isTelling(word) ? COST.insideName : 0);
     }, 0);

@@ -47,6 +47,7 @@ test.each([
     ['an owner with no apostrophe', 'Annas AirPods Pro', AIRPODS],
     ['an owner behind', 'AirPods Pro de Léa', AIRPODS],
     ['an owner in another script', '小明的AirPods Pro', AIRPODS],
+    ['a possessive in another script', 'Jin의 Buds2 Pro', 'Samsung Galaxy Buds2 Pro'],
     ['a note', 'AirPods Pro - Find My', AIRPODS],
     ['a serial', 'Galaxy Buds+ (0412)', 'Samsung Galaxy Buds Plus'],
     ['a number that looks like a serial', 'WF-C500', 'Sony WF-C500'],
@@ -126,5 +127,6 @@ test('any name gives at most five different models', () => {
             const offered = names(pieces.join(' '));
             expect([...new Set(offered)].slice(0, 5)).toEqual(offered);
         }),
+        { seed: 1, numRuns: 500 },
     );
 });

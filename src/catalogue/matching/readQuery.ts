@@ -23,6 +23,8 @@ export const LETTERS_PER_TYPO = 4;
 // Mending is the slow part, and text with more unknown words than this is pasted, not mistyped.
 const MAX_MENDED_WORDS = 3;
 
+const JOINED_ENDING = /\b([a-z]{3,}?)(iii?|iv|[1-9]\.0|x|se|fe|bt|a?nc|tws?|pro|max|plus)\b/gi;
+
 /** The stretches of names within `maxTypos` of a word. A typo is a letter that is wrong, missing, extra, or swapped with the next. */
 const findNearWords = (index: NameIndex, word: string, maxTypos: number): Hits[] => {
     const found: Hits[] = [];
@@ -49,8 +51,6 @@ const findNearWords = (index: NameIndex, word: string, maxTypos: number): Hits[]
 
 const mend = (index: NameIndex, word: string): string[] => {
     const isWhole = (hits: Hits | null): boolean => hasWholeWord(index, hits);
-    // The last letter of "CloudX" is a suffix.
-    if (word.endsWith('x') && isWhole(narrow(index, everyWord(index), word.slice(0, -1)))) return [];
     const near = findNearWords(index, word, 1);
     let mended = near.filter(isWhole);
     if (mended.length === 0 && word.length > LETTERS_PER_TYPO) mended = near;
@@ -59,9 +59,17 @@ const mend = (index: NameIndex, word: string): string[] => {
     return [...new Set(mended.map((hits) => textOf(index, hits)))];
 };
 
+/** "StarfieldII" and "CloudX" end in a generation and a suffix, which are no typos. The Traillii is a name. */
+const withEndingsApart = (index: NameIndex, text: string): string => {
+    const find = (word: string): Hits | null => narrow(index, everyWord(index), word.toLowerCase());
+    return text.replace(JOINED_ENDING, (whole: string, name: string, ending: string) =>
+        !find(whole) && hasWholeWord(index, find(name)) ? `${name} ${ending}` : whole,
+    );
+};
+
 /** The words of a name that is spelt right and whole, as a device's is. */
 export const readExactly = (index: NameIndex, text: string): QueryWord[] => {
-    const spelledOut = text
+    const spelledOut = withEndingsApart(index, text)
         .replace(/\bb ?& ?o\b/i, 'bang olufsen')
         .replace(/\bb ?& ?w\b/i, 'bowers wilkins')
         // A maker's division is no tier, and the colour or market in "WH1000XM4/B" and "X2HR/00" is no suffix.

@@ -33,9 +33,9 @@ interface ProductName {
 // Each is read as one word, so that its parts are never taken for a model's number or tier.
 const SPECIFICATIONS = [
     String.raw`\d+(?:[.,]\d)?[ -]?(?:ohms?|ω|mm|db|hours?|hrs?|pack|pcs|mics?|h (?:playtime|battery))`,
-    String.raw`(?:bluetooth|bt) ?v?[4-6]\.\d|7\.1|ipx?\d\d?|sm-?r\d{3}\w*`,
+    String.raw`(?:bluetooth|bt) ?v?[4-6]\.\d|7\.1|ps[45]|ipx?\d\d?|sm-?r\d{3}\w*`,
     '(?:in|on|over|around|open)[ -]?(?:the[ -])?ears?|(?:open|closed)[ -]?back|semi[ -]open',
-    '(?:usb|type)[ -]?c|hi[ -]?res|active noise|extra bass|anc o(?:n|ff)',
+    '(?:usb|type)[ -]?c|hi[ -]?res|active noise|extra bass|anc o(?:n|ff)|(?:ms|uc) (?:stereo|teams)',
     '(?:x|plus) +(?:mass)?drop|(?:mass)?drop +(?:x|plus)',
 ].join('|');
 

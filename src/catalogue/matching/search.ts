@@ -24,6 +24,10 @@ const sharesAName = ({ comparison: { query, places } }: Candidate): boolean =>
     places.some((place, at) => place && !place.isMended && isTelling(query[at])) &&
     query.some((word, at) => places[at] && isTelling(word) && word.role !== 'tier' && word.text.length > 1);
 
+/** A series that reaches two digits has used the single ones, so "QCY T1" is a model and not a T13 half typed. */
+const mayBeHalfTyped = ({ verdict, comparison: { name, places } }: Candidate): boolean =>
+    verdict === 'cutShort' && !places.some((place) => place?.isUnfinished && /^\d\d$/.test(name[place.last].text));
+
 const findRows = (asset: CatalogueAsset, text: string): Rows => {
     if (text === '') return { versions: asset.firstVersions.slice(0, -1), isMatch: true, askedCount: 0 };
     const query = readTyped(asset.index, text);
@@ -31,7 +35,7 @@ const findRows = (asset: CatalogueAsset, text: string): Rows => {
     const asked = judged.filter(({ verdict }) => verdict === 'same' || verdict === 'series');
     const longer = judged.filter(({ verdict }) => verdict === 'longer' || verdict === 'cutShort');
     const isFamily =
-        longer.filter(({ verdict }) => verdict === 'cutShort').length >= FAMILY_SIZE.ofNumber ||
+        longer.filter(mayBeHalfTyped).length >= FAMILY_SIZE.ofNumber ||
         (!query.some(isNumeric) && longer.length >= FAMILY_SIZE.ofWords);
 
     if (asked.length === 0 && !isFamily) {
