@@ -62,10 +62,13 @@ const checkGains = (parts: Part[], curves: Curves): void => {
     // A pass filter is meant to cut without end, so beside one only the other filters can cut too far.
     const hasPassFilter = partsOfKind(parts, 'passFilter').length > 0;
     const cutsDb = hasPassFilter ? importedDb({ ...curves, points: [] }, frequenciesHz) : sumDb;
-    frequenciesHz.forEach((hz, index) => {
-        const db = sumDb[index] < 0 ? Math.min(0, cutsDb[index]) : sumDb[index];
-        checkGain(db, hz, () => lineMostAt(parts, curves, hz, Math.sign(db)));
-    });
+    const checkExtreme = (curveDb: Float64Array, sign: number): void => {
+        const at = curveDb.reduce((most, db, index) => (sign * db > sign * curveDb[most] ? index : most), 0);
+        const hz = frequenciesHz[at];
+        if (sign * curveDb[at] > 0) checkGain(curveDb[at], hz, () => lineMostAt(parts, curves, hz, sign));
+    };
+    checkExtreme(sumDb, 1);
+    checkExtreme(cutsDb, -1);
 };
 
 const preampDb = (parts: Part[]): number =>

@@ -86,6 +86,15 @@ test.each<[string, string[], number?]>([
     expectRefusal(lines, cause, line);
 });
 
+test.each([
+    [25, /\+50.0.dB, 100.Hz/],
+    [-35, /−70.0.dB, 100.Hz/],
+])('a curve past a limit is quoted where it goes furthest (%d dB)', (gainDb, extreme) => {
+    const line = `Filter: ON PK Fc 100 Hz Gain ${gainDb} dB Q 1\n`;
+    const { refusal } = readCorrection(line + line) as { refusal: ImportRefusal };
+    expect(refusalMessage(refusal)).toMatch(extreme);
+});
+
 test('what is just within the limits is read', () => {
     expect(accepted(peakOf(20)).counts.filters).toBe(1);
     expect(accepted(peakOf(-60)).counts.filters).toBe(1);
