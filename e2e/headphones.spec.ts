@@ -1,5 +1,7 @@
 import { expect, test } from '@playwright/test';
 
+import { loadCatalogue } from '../scripts/catalogue/loadCatalogue';
+import { FORMAT_1, format1Texts } from '../src/store/testing/format1';
 import * as app from './support/app';
 import { button, choice, field, HD_600, heading, openTab, row, slider, text, toggle, XM4 } from './support/app';
 import * as phone from './support/phone';
@@ -173,4 +175,33 @@ test('with both permissions skipped, the effect runs, banners ask, and a pick by
         await expect(button(page, name)).toBeHidden();
     }
     await phone.inPhone(page, () => expect(phone.notification(page)).toContainText(XM4));
+});
+
+test('format-1 headphones find their versions, and a misfiled earphone is told to choose one', async ({ page }) => {
+    const catalogue = await loadCatalogue();
+    const [desk, buds] = FORMAT_1.headphones.headphones;
+    const headphones = [
+        { ...desk, model_id: HD_600, model: catalogue.model(HD_600) },
+        { ...buds, model_id: 'Sony WF-1000XM5', model: { ...catalogue.model('Sony WF-1000XM5'), type: 'over-ear' } },
+    ];
+    const stored = JSON.stringify({ state: { ...FORMAT_1.headphones, headphones }, version: 1 });
+    await page.addInitScript((texts) => Object.assign(localStorage, texts), { ...format1Texts(), headphones: stored });
+    await page.goto('/');
+    await openTab(page, 'Headphones');
+    const versions = page.getByRole('radiogroup', { name: 'Version' });
+    const warning = text(page, /made for over-ears by mistake/);
+
+    await row(page, buds.label).click();
+    await expect(warning).toBeVisible();
+    await expect(versions.getByRole('radio', { checked: true })).toHaveCount(0);
+    await choice(versions, /recommended/).click();
+    await expect(warning).toBeHidden();
+    await app.goBack(page);
+    await expect(row(page, buds.label)).toContainText('Bluetooth');
+
+    await row(page, desk.label).click();
+    await expect(slider(page, 'Correction strength')).toHaveAttribute('aria-valuetext', '75%');
+    // With the starter set's one version there is nothing to choose.
+    await expect(versions.getByRole('radio', { checked: true })).toHaveText(catalogue.isStarter ? [] : [/recommended/]);
+    await expect(warning).toBeHidden();
 });

@@ -5,10 +5,12 @@ import { View } from 'react-native';
 
 import { splitMode } from '../../catalogue/products';
 import { useCatalogue } from '../../hooks/useCatalogue';
+import { isMisfiled, isSameVersion } from '../../rules/headphones/versions';
 import type { HeadphoneModel } from '../../types/catalogue';
 import { joinFacts } from '../../utils/format';
 import { Glyph } from '../controls/Glyph';
 import { GroupLabel } from '../layout/GroupLabel';
+import { StatusStrip } from '../layout/StatusStrip';
 import { FoldedRowGroup } from '../rows/FoldedRowGroup';
 import { ListRow } from '../rows/ListRow';
 
@@ -24,10 +26,7 @@ export const VersionList = ({ model, onChoose }: VersionListProps): ReactElement
     const { t } = useTranslation();
     const { value: catalogue } = useCatalogue();
     const versions = useMemo(() => catalogue?.versions(model.name) ?? [], [catalogue, model.name]);
-    // A stored copy may be of a measurement that has since left the catalogue, and passed its id on.
-    const present = versions.find(
-        ({ id, source, type }) => id === model.id && source === model.source && type === model.type,
-    );
+    const present = versions.find((version) => isSameVersion(model, version));
     if (versions.every((version) => version === present)) return null;
 
     const handleChoose = (id: string): void => {
@@ -37,6 +36,7 @@ export const VersionList = ({ model, onChoose }: VersionListProps): ReactElement
     return (
         <>
             <GroupLabel>{t('versions.title')}</GroupLabel>
+            {isMisfiled(model, versions) && <StatusStrip isProblem icon="warning" message={t('versions.misfiled')} />}
             <View role="radiogroup" aria-label={t('versions.title')}>
                 <FoldedRowGroup
                     key={versions[0].id}

@@ -21,6 +21,8 @@ export const SEARCH_STRINGS = {
         title: 'Version',
         plain: 'Standard',
         recommended: 'recommended',
+        misfiled:
+            'These are earphones, but their saved correction was made for over-ears by mistake. Choose a version below.',
         target: 'Target: {{name}}',
     },
 } as const;
