@@ -22,7 +22,7 @@ interface Vectors {
     sounds: Record<string, Sound>;
     writes: { from: string; to: string; shiftDb: number; writes: string }[];
     ramps: { from: string | null; steps: RampStep[] }[];
-    holds: {
+    withholdings: {
         withheldDb: EarsDb;
         before: string | null;
         after: string | null;
@@ -77,12 +77,12 @@ test.each(vectors.ramps)('$name', ({ from, steps }) => {
     }
 });
 
-test.each(vectors.holds)('$name', ({ withheldDb, before, after, volumesDb, expectDb }) => {
+test.each(vectors.withholdings)('$name', ({ withheldDb, before, after, volumesDb, expectDb }) => {
     const [from, to] = [before, after].map((name) => soundNamed(name)?.effect ?? null);
-    const heldDb = volumesDb
+    const nextDb = volumesDb
         ? withheldAfterEvent(withheldDb, from, to, ...volumesDb)
         : withheldAfterEdit(withheldDb, from, to);
-    expect(heldDb).toEqual(near(expectDb));
+    expect(nextDb).toEqual(near(expectDb));
 });
 
 describe('between any two sounds', () => {
