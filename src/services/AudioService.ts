@@ -19,6 +19,8 @@ class AndroidAudioService implements AudioService {
 
     compare = (sound: Sound | null): Promise<void> => systemAudio.compare(sound && JSON.stringify(sound));
 
+    dip = (): Promise<void> => systemAudio.dip();
+
     clearPendingRoute = (): Promise<void> => systemAudio.clearPendingRoute();
 
     erase = (): Promise<void> => systemAudio.erase();

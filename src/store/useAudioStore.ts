@@ -17,6 +17,7 @@ interface AudioStore extends AudioSnapshot {
     setEnabled: (isEnabled: boolean) => Promise<void>;
     setCompatMode: (isOn: boolean) => Promise<void>;
     compare: (sound: Sound | null) => Promise<void>;
+    dip: () => Promise<void>;
     clearPendingRoute: () => Promise<void>;
     erase: () => Promise<void>;
 }
@@ -68,6 +69,7 @@ export const useAudioStore = create<AudioStore>()((set) => {
         setEnabled: (isEnabled) => request(() => audioService.setEnabled(isEnabled)),
         setCompatMode: (isOn) => request(() => audioService.setCompatMode(isOn)),
         compare: (sound) => request(() => audioService.compare(sound)),
+        dip: () => request(() => audioService.dip()),
         clearPendingRoute: () => request(() => audioService.clearPendingRoute()),
         erase: () => request(() => audioService.erase()),
     };

@@ -1,7 +1,6 @@
 import { create } from 'zustand';
 
-import { DIP_MS, dippedSound } from '../rules/status/earCheck';
-import type { Sound } from '../types/sound';
+import { DIP_MS } from '../types/audio';
 import { useAudioStore } from './useAudioStore';
 
 export type EarCheckStep = 'ready' | 'dipping' | 'asking' | 'passed' | 'failed';
@@ -12,43 +11,33 @@ interface EarCheckStore {
     /** The listener heard no dip. It holds until the output or mode changes, or the equalizer restarts. */
     hasFailed: boolean;
     open: () => void;
-    dip: (sound: Sound) => Promise<void>;
+    dip: () => Promise<void>;
     answer: (wentQuiet: boolean) => void;
-    close: () => Promise<void>;
+    close: () => void;
 }
 
 export const useEarCheckStore = create<EarCheckStore>()((set, get) => {
     let timer: ReturnType<typeof setTimeout> | undefined;
-    const endDip = async (): Promise<void> => {
-        clearTimeout(timer);
-        if (get().step === 'dipping') await useAudioStore.getState().compare(null);
-    };
-    const ask = async (): Promise<void> => {
-        await endDip();
-        if (get().step === 'dipping') set({ step: 'asking' });
-    };
     useAudioStore.subscribe(({ connection, status, isCompatMode }, before) => {
         const isInterrupted = connection !== before.connection || status !== before.status;
-        if (isInterrupted) void get().close();
+        if (isInterrupted) get().close();
         if (isInterrupted || isCompatMode !== before.isCompatMode) set({ hasFailed: false });
     });
     return {
         step: null,
         hasFailed: false,
         open: () => set({ step: 'ready' }),
-        dip: async (sound) => {
+        dip: async () => {
             set({ step: 'dipping' });
-            timer = setTimeout(ask, DIP_MS);
-            await useAudioStore.getState().compare(dippedSound(sound));
+            clearTimeout(timer);
+            timer = setTimeout(() => set({ step: 'asking' }), DIP_MS);
+            await useAudioStore.getState().dip();
             // A dip that the service refused says nothing about the phone.
-            if (useAudioStore.getState().hasFailed) {
-                clearTimeout(timer);
-                set({ step: null });
-            }
+            if (useAudioStore.getState().hasFailed) get().close();
         },
         answer: (wentQuiet) => set({ step: wentQuiet ? 'passed' : 'failed', hasFailed: !wentQuiet }),
-        close: async () => {
-            await endDip();
+        close: () => {
+            clearTimeout(timer);
             set({ step: null });
         },
     };

@@ -48,6 +48,8 @@ export interface MeterReading {
 /** A `slide` is applied but not saved. An `automatic` plan may not make the sound louder. */
 export type PlanCause = 'slide' | 'user' | 'automatic';
 
+export const DIP_MS = 2000;
+
 export interface AudioService {
     read: () => Promise<AudioSnapshot>;
     subscribe: (onChange: (snapshot: AudioSnapshot) => void) => () => void;
@@ -57,6 +59,8 @@ export interface AudioService {
     setCompatMode: (isOn: boolean) => Promise<void>;
     /** Plays this in place of the plan's sound until that or the route changes, or the app leaves the front. */
     compare: (sound: Sound | null) => Promise<void>;
+    /** Turns whatever plays down for `DIP_MS`. The service ends it by itself, at the pace of any other rise. */
+    dip: () => Promise<void>;
     /** Closes the question without dismissing the output. */
     clearPendingRoute: () => Promise<void>;
     /** Switches off and forgets everything stored. */

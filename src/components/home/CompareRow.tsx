@@ -7,7 +7,6 @@ import { comparisonSound } from '../../dsp/levels/compare';
 import { useFittedSound } from '../../hooks/useFittedSound';
 import { useHeardHeadphone } from '../../hooks/useHeadphones';
 import { useAudioStore } from '../../store/useAudioStore';
-import { useEarCheckStore } from '../../store/useEarCheckStore';
 import { SwitchRow } from '../rows/SwitchRow';
 
 const stopComparing = (): void => {
@@ -19,8 +18,6 @@ export const CompareRow = (): ReactElement => {
     const { t } = useTranslation();
     const { sound } = useFittedSound(useHeardHeadphone());
     const isComparing = useAudioStore((store) => store.isComparing);
-    // The check by ear plays its dip through the same call.
-    const isDipping = useEarCheckStore(({ step }) => step === 'dipping');
     const compare = useAudioStore((store) => store.compare);
     // No other screen has the switch that ends it.
     useFocusEffect(useCallback(() => stopComparing, []));
@@ -28,7 +25,7 @@ export const CompareRow = (): ReactElement => {
         <SwitchRow
             title={t('home.compare')}
             subtitle={t('home.compareHint')}
-            isOn={isComparing && !isDipping}
+            isOn={isComparing}
             onChange={(isOn) => compare(isOn ? comparisonSound(sound) : null)}
         />
     );

@@ -2,8 +2,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useFittedSound } from '../../hooks/useFittedSound';
-import { useHeardHeadphone } from '../../hooks/useHeadphones';
 import { engineInUse } from '../../rules/settings';
 import { remediesOf } from '../../rules/status/earCheck';
 import type { Remedy } from '../../rules/status/earCheck';
@@ -57,15 +55,13 @@ const Remedies = (): ReactElement => {
 
 export const EarCheckSheet = ({ step }: EarCheckSheetProps): ReactElement => {
     const { t } = useTranslation();
-    const { sound } = useFittedSound(useHeardHeadphone());
     const { dip, answer, close } = useEarCheckStore.getState();
-    const handleDip = (): void => void dip(sound);
     const handleNext = {
-        ready: handleDip,
+        ready: dip,
         dipping: close,
         asking: () => answer(true),
         passed: close,
-        failed: handleDip,
+        failed: dip,
     }[step];
     const { title, text, next } = t(`earCheck.steps.${step}`, { returnObjects: true });
     return (

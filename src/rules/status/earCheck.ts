@@ -1,20 +1,6 @@
 // No Android call reveals a phone that accepts the effect and then ignores it, so the listener is asked.
 import type { RouteKind } from '../../types/plan';
-import type { EngineId, Sound } from '../../types/sound';
-
-export const DIP_MS = 2000;
-const DIP_DB = 20;
-
-/** The same tone, too much quieter to miss. */
-export const dippedSound = (sound: Sound): Sound => {
-    const [leftDb, rightDb] = sound.effect.inputGainDb;
-    return {
-        ...sound,
-        effect: { ...sound.effect, inputGainDb: [leftDb - DIP_DB, rightDb - DIP_DB] },
-        preampDb: sound.preampDb - DIP_DB,
-        levelDb: sound.levelDb - DIP_DB,
-    };
-};
+import type { EngineId } from '../../types/sound';
 
 export type Remedy = 'otherEffects' | 'basicEngine' | 'offload';
 

@@ -75,6 +75,7 @@ const run = async (steps: object[]) => {
         enable: (isOn) => rig.service.setEnabled(isOn),
         compatMode: (isOn) => rig.service.setCompatMode(isOn),
         compare: (name) => rig.service.compare(name && setup.sounds[name]),
+        dip: () => rig.service.dip(),
         closeQuestion: () => rig.service.clearPendingRoute(),
         erase: () => rig.service.erase(),
         inFront: (isInFront) => rig.phoneState.set({ isPanelOpen: !isInFront }),
