@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
+import { enableScreens } from 'react-native-screens';
 
 import { EqScreen } from '../screens/EqScreen';
 import { HeadphonesScreen } from '../screens/HeadphonesScreen';
@@ -8,6 +9,9 @@ import { ScenesScreen } from '../screens/ScenesScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
 import type { TabRoutes } from '../types/navigation';
 import { PillTabBar } from './PillTabBar';
+
+// As on Android, where it is the default. A browser would go on painting the tabs that lie behind the open one.
+enableScreens();
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
 

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSlider } from '../../hooks/slider/useSlider';
 import type { SliderOptions } from '../../hooks/slider/useSlider';
 import { AppText } from './AppText';
+import { SliderReadout } from './SliderReadout';
 import { SliderTrack } from './SliderTrack';
 
 export const SliderRow = (options: SliderOptions): ReactElement => {
@@ -14,7 +15,7 @@ export const SliderRow = (options: SliderOptions): ReactElement => {
                 <AppText type="rowTitle" style={styles.label}>
                     {options.label}
                 </AppText>
-                <AppText type="button">{options.format(slider.shownValue)}</AppText>
+                <SliderReadout slider={slider} format={options.format} type="button" />
             </View>
             <SliderTrack slider={slider} />
         </View>

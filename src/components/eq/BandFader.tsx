@@ -8,6 +8,7 @@ import { useSlider } from '../../hooks/slider/useSlider';
 import { useEqStore } from '../../store/useEqStore';
 import { formatGain, formatHz, formatShortHz, formatSigned } from '../../utils/format';
 import { AppText } from '../controls/AppText';
+import { SliderReadout } from '../controls/SliderReadout';
 import { SliderTrack } from '../controls/SliderTrack';
 
 interface BandFaderProps {
@@ -34,9 +35,7 @@ const Fader = ({ band, gainDb, isNarrow }: BandFaderProps): ReactElement => {
     const lettering = { maxFontSizeMultiplier: isNarrow ? 1 : 1.5, style: isNarrow && styles.narrow };
     return (
         <View style={styles.column}>
-            <AppText type="readout" aria-hidden {...lettering}>
-                {formatSigned(slider.shownValue)}
-            </AppText>
+            <SliderReadout slider={slider} format={formatSigned} type="readout" {...lettering} />
             <SliderTrack slider={slider} />
             <AppText type="readout" isMuted aria-hidden {...lettering}>
                 {formatShortHz(hz)}

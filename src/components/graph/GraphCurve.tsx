@@ -1,7 +1,7 @@
 import { memo, useMemo } from 'react';
 import type { ReactElement } from 'react';
 import Animated, { useAnimatedProps, useSharedValue } from 'react-native-reanimated';
-import { Path } from 'react-native-svg';
+import { G, Path } from 'react-native-svg';
 
 import { useLiveCurves } from '../../hooks/graph/useCurves';
 import type { CurveListener, CurveSource } from '../../hooks/graph/useCurves';
@@ -27,14 +27,9 @@ const Curve = ({ id, db, source, plot, ...pen }: GraphCurveProps): ReactElement 
     useLiveCurves(source, follow);
     const animatedProps = useAnimatedProps(() => ({ d: path.get() }));
     return (
-        <AnimatedPath
-            testID={`curve-${id}`}
-            animatedProps={animatedProps}
-            fill="none"
-            strokeLinecap="round"
-            strokeLinejoin="round"
-            {...pen}
-        />
+        <G fill="none" strokeLinecap="round" strokeLinejoin="round" {...pen}>
+            <AnimatedPath testID={`curve-${id}`} animatedProps={animatedProps} />
+        </G>
     );
 };
 

@@ -91,7 +91,7 @@ export const ResponseGraph = ({
 
 const styles = StyleSheet.create({
     graph: { gap: 6 },
-    // Out of the flow, so that a new path does not lay the page out again.
-    canvas: { position: 'absolute' },
+    // Out of the flow and at a fixed place, so that a new path does not lay the page out again.
+    canvas: { position: 'absolute', top: 0, left: 0 },
     legend: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', columnGap: 12 },
 });

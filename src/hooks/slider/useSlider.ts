@@ -27,7 +27,9 @@ export interface Slider {
     gestures: SliderGestures;
     range: SteppedRange;
     isVertical: boolean;
-    shownValue: number;
+    value: number;
+    /** Null outside a drag. */
+    draggedValue: number | null;
     viewProps: ViewProps;
 }
 
@@ -115,5 +117,5 @@ export const useSlider = (options: SliderOptions, isVertical: boolean): Slider =
             End: () => handleCommit(max),
         }),
     };
-    return { gestures, range, isVertical, shownValue, viewProps };
+    return { gestures, range, isVertical, value, draggedValue, viewProps };
 };
