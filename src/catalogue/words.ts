@@ -6,15 +6,20 @@ const ACCENTS_AND_TRADE_MARKS = /[\u0300-\u036f™]/g;
 /** A run of Latin letters, of digits or of another script. */
 export const WORD = /[a-z]+|[0-9]+|[\u0370-\u1fff\u3040-\ud7ff]+/g;
 
-/** Lower case, without accents. The plus sign tells "Buds+" from "Buds", so it becomes a word. */
-export const foldText = (text: string): string =>
+const foldUnicode = (text: string): string =>
     text
         .normalize('NFD')
         .replace(ACCENTS_AND_TRADE_MARKS, '')
         .normalize('NFKC')
         .toLowerCase()
-        .replace(UNDECOMPOSED_LETTER, (letter) => PLAIN_LETTERS[letter])
-        .replace(/\+/g, ' plus ');
+        .replace(UNDECOMPOSED_LETTER, (letter) => PLAIN_LETTERS[letter]);
+
+// Normalising is slow, and almost no name needs it.
+const NOT_ASCII = /[^ -~]/;
+
+/** Lower case, without accents. The plus sign tells "Buds+" from "Buds", so it becomes a word. */
+export const foldText = (text: string): string =>
+    (NOT_ASCII.test(text) ? foldUnicode(text) : text.toLowerCase()).replace(/\+/g, ' plus ');
 
 /** Folded text without its spacing and punctuation. */
 export const runTogether = (folded: string): string => folded.match(WORD)?.join('') ?? '';

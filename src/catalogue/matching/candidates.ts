@@ -24,7 +24,7 @@ export interface FoundVersions {
     isMatch: boolean;
 }
 
-// Reading a name is the slow part of a search.
+// Comparing a name is the slow part of a search.
 const JUDGED_PRODUCTS = 24;
 
 export const findCandidates = (asset: CatalogueAsset, query: QueryWord[]): Candidates => {

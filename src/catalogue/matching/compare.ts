@@ -4,7 +4,7 @@ import { splitMode } from '../products';
 import { alignWords, type Place } from './align';
 import { namedVersion } from './namedVersion';
 import type { QueryWord } from './readQuery';
-import { isNumeric, isTelling, readProductName, type Word } from './readWords';
+import { isNumeric, isTelling, readProductName, type ProductName, type Word } from './readWords';
 import { EARPHONE_WORDS, OVER_EAR_WORDS } from './vocabulary';
 
 /** What a query and one product's name have in common, and what each has of its own. */
@@ -31,10 +31,19 @@ export interface Comparison {
     isPopular: boolean;
 }
 
+// Each keystroke compares much the same names, and reading one is a third of the work.
+const readNames = new Map<string, ProductName>();
+
+const readName = (versionName: string): ProductName => {
+    const read = readNames.get(versionName) ?? readProductName(splitMode(versionName).product);
+    readNames.set(versionName, read);
+    return read;
+};
+
 export const compare = (asset: CatalogueAsset, query: QueryWord[], product: number): Comparison => {
     const firstVersion = asset.firstVersions[product];
     const names = asset.names.slice(firstVersion, asset.firstVersions[product + 1]);
-    const { words: name, brandLength } = readProductName(splitMode(names[0]).product);
+    const { words: name, brandLength } = readName(names[0]);
     const places = alignWords(query, name, brandLength);
 
     const isShared = name.map(() => false);

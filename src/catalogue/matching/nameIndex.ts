@@ -94,8 +94,12 @@ export const textOf = ({ text, starts }: NameIndex, { first, length }: Hits): st
     text.slice(starts[first], starts[first] + length);
 
 /** Whether any of `hits` ends where a word does. With `startMark`, it must also start at such a mark. */
-export const hasWholeWord = ({ marks, starts }: NameIndex, hits: Hits | null, startMark?: string): boolean =>
-    hits !== null &&
-    starts
-        .slice(hits.first, hits.end)
-        .some((start) => marks[start + hits.length] !== MARK.insideWord && (!startMark || marks[start] === startMark));
+export const hasWholeWord = ({ marks, starts }: NameIndex, hits: Hits | null, startMark?: string): boolean => {
+    if (!hits) return false;
+    const { first, end, length } = hits;
+    for (let entry = first; entry < end; entry++) {
+        const start = starts[entry];
+        if (marks[start + length] !== MARK.insideWord && (!startMark || marks[start] === startMark)) return true;
+    }
+    return false;
+};

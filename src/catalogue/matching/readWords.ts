@@ -24,7 +24,7 @@ export interface Word {
     isJoined: boolean;
 }
 
-interface ProductName {
+export interface ProductName {
     words: Word[];
     /** How many of the first words are the brand. */
     brandLength: number;

@@ -52,5 +52,6 @@ export const shortlist = (index: NameIndex, productCount: number, words: QueryWo
     for (let product = 0; product < productCount; product++) {
         if (weights[product] > 0) (byWeight[weights[product]] ??= []).push(product);
     }
-    return { products: byWeight.reverse().flat(), wordBits };
+    // `flat` would take longer than all of the above.
+    return { products: ([] as number[]).concat(...byWeight.filter(Boolean).reverse()), wordBits };
 };
