@@ -24,6 +24,6 @@ export const ensureCatalogue = async (places: LocalPlaces = PLACES): Promise<{ i
     if (keepOrBuildCatalogue(places)) return { isStarter: false };
     // The bundler would take an unusable file in place of the starter set.
     rmSync(places.assetFile, { force: true });
-    console.error('Using the starter set of popular headphones. Run "npm run catalogue" to get all 6,000 or so.');
+    console.error('Using the starter set of popular headphones. Run "npm run catalogue" to get the rest.');
     return { isStarter: true };
 };
