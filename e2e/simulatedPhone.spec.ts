@@ -1,10 +1,45 @@
 import { AxeBuilder } from '@axe-core/playwright';
-import { expect, test } from '@playwright/test';
+import { expect, test, type Page } from '@playwright/test';
 
+import { filterResponseDb } from '../src/dsp/curves/biquad';
+import { CORRECTIONS } from '../src/dsp/testing/soundSettings';
 import { addHeadphone, button, field, HD_600, matchSheet, openApp, slider, toggle } from './support/app';
+import { chooseFile, gainsDb, pinkNoiseWav, record, tapAudio } from './support/audio';
 import * as phone from './support/phone';
 
-test.beforeEach(({ page }) => openApp(page));
+/** Thirds of an octave from 40 Hz to 10 kHz. */
+const FREQUENCIES_HZ = Array.from({ length: 25 }, (_, third) => 40 * 2 ** (third / 3));
+
+/** How far what plays is from the HD 600's published filters, as an RMS at whatever level. */
+const distanceDb = async (page: Page): Promise<number> => {
+    const wantedDb = filterResponseDb(CORRECTIONS.hd600, FREQUENCIES_HZ);
+    const errorsDb = gainsDb(await record(page), FREQUENCIES_HZ).map((db, index) => db - wantedDb[index]);
+    const meanDb = errorsDb.reduce((sum, db) => sum + db) / errorsDb.length;
+    return Math.hypot(...errorsDb.map((db) => db - meanDb)) / Math.sqrt(errorsDb.length);
+};
+
+test.beforeEach(async ({ page }) => {
+    await tapAudio(page);
+    await openApp(page);
+});
+
+test("a recent phone plays the HD 600's correction on the basic engine", async ({ page }) => {
+    const expectDistance = (fromDb: number, toDb: number) =>
+        expect(async () => {
+            const db = await distanceDb(page);
+            expect(db).toBeGreaterThan(fromDb);
+            expect(db).toBeLessThan(toDb);
+        }).toPass({ timeout: 30_000 });
+    await chooseFile(page, 'noise.wav', pinkNoiseWav());
+    await expect(button(page, 'Pause')).toBeVisible();
+    await expectDistance(1.5, Infinity);
+    await addHeadphone(page, HD_600);
+    await expectDistance(0, 0.05);
+
+    // Its wider bands are coarser, which shows that the engine has changed.
+    await phone.setRecentPhone(page);
+    await expectDistance(0.05, 0.3);
+});
 
 test('the question waits in its notification, which leads to the match sheet', async ({ page }) => {
     await phone.openPhone(page);
