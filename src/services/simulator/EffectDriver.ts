@@ -1,6 +1,6 @@
 import { UPDATE_MS } from '../../dsp/effect/engines';
 import type { Effect } from '../../types/sound';
-import { bypassOf, heldUnder } from './gain/levels';
+import { bypassOf, cappedAt } from './gain/levels';
 import { ducked, heardEffect, rampFromBypass, rampStep } from './gain/ramp';
 import type { LevelRequest, Ramp } from './gain/ramp';
 import { writesBetween } from './gain/valley';
@@ -11,7 +11,7 @@ const isSameEngine = (a: Effect, b: Effect): boolean =>
     a.frameMs === b.frameMs && a.preEq.length === b.preEq.length && a.postEq.length === b.postEq.length;
 
 /** The effect's level without its tone. */
-const flatUnder = (effect: Effect): Effect => heldUnder(bypassOf(effect), effect);
+const flatUnder = (effect: Effect): Effect => cappedAt(bypassOf(effect), effect);
 
 /** Brings the live effect to the latest request. It is one effect, standing for all that the player passes through. */
 export class EffectDriver {

@@ -60,7 +60,7 @@ export const shifted = (effect: Effect, byDb: EarsDb): Effect => ({
 });
 
 /** The effect, with each ear turned down until it is at most `allowedDb` louder than the ceiling. */
-export const heldUnder = (effect: Effect, ceiling: Effect, allowedDb = 0): Effect => {
+export const cappedAt = (effect: Effect, ceiling: Effect, allowedDb = 0): Effect => {
     const overDb = riseDb(ceiling, effect);
     return shifted(
         effect,

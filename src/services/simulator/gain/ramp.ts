@@ -1,6 +1,6 @@
 // Moves the level from one sound to the next. Ramp.kt does the same, and the shared vectors hold both to it.
 import type { Effect, Sound } from '../../../types/sound';
-import { bypassOf, eachEar, heldUnder, riseDb, shifted } from './levels';
+import { bypassOf, eachEar, cappedAt, riseDb, shifted } from './levels';
 import type { EarsDb } from './levels';
 
 /** Just under 4 dB a second. */
@@ -22,7 +22,7 @@ export interface Ramp {
 }
 
 export const ducked = (effect: Effect, { ceilings, withheldDb }: LevelRequest): Effect =>
-    ceilings.reduce((lowest, ceiling) => heldUnder(lowest, shifted(ceiling.effect, withheldDb)), effect);
+    ceilings.reduce((lowest, ceiling) => cappedAt(lowest, shifted(ceiling.effect, withheldDb)), effect);
 
 /** Where On starts. */
 export const rampFromBypass = (request: LevelRequest): Ramp => ({
@@ -37,7 +37,7 @@ export const rampFromBypass = (request: LevelRequest): Ramp => ({
 export const rampStep = ({ effect, glideUpdatesLeft = 0 }: Ramp, request: LevelRequest | null): Ramp => {
     const goal = request ? ducked(shifted(request.sound.effect, request.withheldDb), request) : bypassOf(effect);
     const isGliding = glideUpdatesLeft > 0 && request?.compared === null;
-    if (!isGliding) return { effect: heldUnder(goal, effect, RISE_PER_UPDATE_DB) };
+    if (!isGliding) return { effect: cappedAt(goal, effect, RISE_PER_UPDATE_DB) };
     const gapDb = riseDb(effect, goal);
     const fallDb = eachEar((ear) => Math.min(0, gapDb[ear]) / (glideUpdatesLeft + 1));
     return { effect: shifted(effect, fallDb), glideUpdatesLeft: glideUpdatesLeft - 1 };
