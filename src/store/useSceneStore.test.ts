@@ -39,3 +39,14 @@ test('Run chosen before the trigger is set ends when the earbuds disconnect, and
     app.scenes().chooseScene('run');
     expect(await sceneAfter(24)).toBe('run');
 });
+
+test('at night a changed schedule ends a choice by hand, and the same times saved again do not', async () => {
+    const { app, sceneAfter } = await proApp();
+    app.scenes().changeSchedule({ enabled: true });
+    expect(await sceneAfter(11)).toBe('night');
+    app.scenes().chooseScene('commute');
+    app.scenes().changeSchedule({ night_start: '22:00' });
+    expect(await sceneAfter(0)).toBe('commute');
+    app.scenes().changeSchedule({ night_start: '21:00' });
+    expect(await sceneAfter(0)).toBe('night');
+});

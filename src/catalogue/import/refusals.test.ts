@@ -60,6 +60,7 @@ test.each<[string, string[], number?]>([
     ['earsDiffer', [PEAK, 'Channel: R', peakOf(1)], 3],
     ['earsDiffer', ['Channel: 1', PEAK, 'Channel: 2', peakOf(3)], 2],
     ['earsDiffer', [PEAK, 'Channel: L', 'Preamp: -3 dB'], 3],
+    ['earsDiffer', [PEAK, 'Channel: R', peakOf(0.15)], 3],
     ['earsDiffer', ['Channel: L', 'GraphicEQ: 20 0; 90 1', 'Channel: R', 'GraphicEQ: 20 -3; 90 -2'], 2],
     ['otherChannel', ['Channel: LFE', PEAK], 2],
     ['twoDevices', ['Device: DAC', PEAK, 'Device: Speakers', PEAK], 4],

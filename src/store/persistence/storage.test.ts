@@ -42,6 +42,18 @@ test('stored format 1 migrates whole, and is rewritten only once', async () => {
     }
 });
 
+test.each([1, 2, 3])('a migration cut off after %d writes keeps the order of use', async (writeCount) => {
+    const rig = appRig(format1Texts());
+    const { setItem } = rig.disk;
+    rig.disk.setItem = (key, text) => (rig.disk.writeCount < writeCount ? setItem(key, text) : new Promise(() => {}));
+    await rig.launch().loadUserData();
+    await rig.pass();
+
+    const app = rig.launch();
+    await app.loadUserData();
+    expect(app.readUserData().usage.heard_ids).toEqual(LIBRARY.headphones.map(({ id }) => id));
+});
+
 test('stored format 2 opens whole, and is not rewritten', async () => {
     const { headphones: library, ...others } = FORMAT_2;
     const rig = appRig(format2Texts());
@@ -102,6 +114,16 @@ describe('the last good copy', () => {
         expect(after.storage()).toMatchObject({ hasRestored: true, hasSetAside: false });
         expect(setAside(rig.disk.texts)).toEqual([damaged]);
         expect((await rig.open()).storage().hasRestored).toBe(false);
+    });
+
+    test('is passed over when it is damaged too', async () => {
+        const rig = appRig(format2Texts());
+        const text = rig.disk.texts.get('eq')!;
+        rig.disk.texts.set('eq', text.replace('"limiter"', '"limitr"'));
+        rig.disk.texts.set('last-good/eq', text.slice(0, 50));
+        const app = await rig.open();
+        expect(app.eq().presets).toEqual(FORMAT_2.eq.presets);
+        expect(app.storage()).toMatchObject({ hasRestored: false, hasSetAside: true });
     });
 
     test('is itself mended at the next start, and then stands in for a lost key', async () => {
