@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { PendingOutputSheet } from '../components/headphones/PendingOutputSheet';
+import { raiseTapShield } from '../components/layout/TapShield';
 import { CreditsScreen } from '../screens/CreditsScreen';
 import { HeadphoneDetailScreen } from '../screens/HeadphoneDetailScreen';
 import { HeadphoneSearchScreen } from '../screens/HeadphoneSearchScreen';
@@ -38,6 +39,7 @@ export const RootNavigator = (): ReactElement => {
         >
             <Stack.Navigator
                 screenOptions={{ headerShown: false, animation: isStill ? 'none' : 'slide_from_right' }}
+                screenListeners={{ focus: raiseTapShield }}
                 layout={({ children, state }) => (
                     <>
                         {children}
