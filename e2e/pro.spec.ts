@@ -36,6 +36,17 @@ test('a video that is closed early or unavailable unlocks nothing, and says so i
     await expect(choice(page, 'Run, needs Pro')).toBeVisible();
 });
 
+test('"Try again" repeats what needed a connection', async ({ page }) => {
+    await openTab(page, 'Scenes');
+    await choice(page, 'Run, needs Pro').click();
+    await phone.setOffline(page);
+    await button(page, /^Watch video/).click();
+    await expect(text(page, 'Needs a connection')).toBeVisible();
+    await phone.setOffline(page, false);
+    await button(page, 'Try again').click();
+    await expect(choice(page, 'Run')).toBeVisible();
+});
+
 test('the Paywall lists what Pro adds, and restores a purchase made elsewhere', async ({ page }) => {
     await openTab(page, 'EQ');
     await button(page, '10 bands, needs Pro').click();

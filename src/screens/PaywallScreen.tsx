@@ -34,7 +34,12 @@ const OFFER_ICONS: Record<PurchaseKind, GlyphName> = {
 
 const BENEFITS = [...FEATURES, 'noAds'] as const;
 
-type Answer = 'bought' | RestoreResult | RewardResult;
+type Attempt = () => Promise<'bought' | RestoreResult | RewardResult>;
+
+interface Setback {
+    answer: 'closed' | 'notFound' | 'unavailable';
+    attempt: Attempt;
+}
 
 export const PaywallScreen = ({ navigation, route }: NativeStackScreenProps<RootRoutes, 'Paywall'>): ReactElement => {
     const { t } = useTranslation();
@@ -43,18 +48,23 @@ export const PaywallScreen = ({ navigation, route }: NativeStackScreenProps<Root
     // As it was on opening, so that the page does not change while it slides away after a purchase.
     const [isSubscriber] = useState(useAccessStore.getState().isPro);
     const [feature, setFeature] = useState<Feature>(route.params?.feature ?? FEATURES[0]);
-    const [setback, setSetback] = useState<'closed' | 'notFound' | 'unavailable'>();
-    const notice = setback ?? (offers === null ? 'unavailable' : undefined);
+    const [setback, setSetback] = useState<Setback>();
+    const notice = setback?.answer ?? (offers === null ? 'unavailable' : undefined);
 
-    const handleAnswer = (answer: Answer): void => {
-        if (answer === 'closed' || answer === 'notFound' || answer === 'unavailable') setSetback(answer);
+    const handleAttempt = async (attempt: Attempt): Promise<void> => {
+        setSetback(undefined);
+        const answer = await attempt();
+        if (answer === 'closed' || answer === 'notFound' || answer === 'unavailable') setSetback({ answer, attempt });
         // The user may have gone back while the store was answering.
         else if (navigation.isFocused()) navigation.goBack();
     };
-    const handleWatch = async (): Promise<void> => handleAnswer(await watchVideo(feature));
     const handleRetry = (): void => {
+        if (offers === null) retry();
+        if (setback) void handleAttempt(setback.attempt);
+    };
+    const handleFeature = (chosen: Feature): void => {
         setSetback(undefined);
-        retry();
+        setFeature(chosen);
     };
     const termsOf = ({ kind, price, trialDays }: Offer): string => {
         const terms = t(`paywall.prices.${kind}`, { price });
@@ -71,7 +81,7 @@ export const PaywallScreen = ({ navigation, route }: NativeStackScreenProps<Root
                         kind="tonal"
                         label={t('paywall.restore')}
                         spokenLabel={t('settings.restore')}
-                        onPress={async () => handleAnswer(await restore())}
+                        onPress={() => handleAttempt(restore)}
                     />
                 )
             }
@@ -84,7 +94,7 @@ export const PaywallScreen = ({ navigation, route }: NativeStackScreenProps<Root
                         action={
                             notice === 'notFound' && offers
                                 ? undefined
-                                : { label: t('common.retry'), onPress: notice === 'closed' ? handleWatch : handleRetry }
+                                : { label: t('common.retry'), onPress: handleRetry }
                         }
                     />
                 )
@@ -111,8 +121,8 @@ export const PaywallScreen = ({ navigation, route }: NativeStackScreenProps<Root
                                 icon={OFFER_ICONS[offer.kind]}
                                 title={t(`paywall.offers.${offer.kind}`)}
                                 subtitle={termsOf(offer)}
-                                onPress={async () =>
-                                    handleAnswer((await purchase(offer.kind)) ? 'bought' : 'unavailable')
+                                onPress={() =>
+                                    handleAttempt(async () => ((await purchase(offer.kind)) ? 'bought' : 'unavailable'))
                                 }
                             />
                         ))}
@@ -129,7 +139,7 @@ export const PaywallScreen = ({ navigation, route }: NativeStackScreenProps<Root
                                     key={each}
                                     label={t(`features.${each}`)}
                                     isSelected={each === feature}
-                                    onPress={() => setFeature(each)}
+                                    onPress={() => handleFeature(each)}
                                 />
                             ))}
                         </ChipGroup>
@@ -138,7 +148,7 @@ export const PaywallScreen = ({ navigation, route }: NativeStackScreenProps<Root
                         <ListRow
                             icon="play"
                             title={t('paywall.watch', { feature: t(`features.${feature}`) })}
-                            onPress={handleWatch}
+                            onPress={() => handleAttempt(() => watchVideo(feature))}
                         />
                     </Card>
                 </>
