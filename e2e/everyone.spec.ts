@@ -118,3 +118,10 @@ test('with reduced motion, the live indicator stands still', async ({ page }) =>
     expect(await poses('no-preference')).toBeGreaterThan(1);
     expect(await poses('reduce')).toBe(1);
 });
+
+test('onboarding fits a 360×740 screen without scrolling', async ({ page }) => {
+    await page.setViewportSize({ width: 360, height: 740 });
+    await page.goto('/');
+    const { y, height } = (await app.button(page, 'Skip for now').boundingBox())!;
+    expect(y + height).toBeLessThanOrEqual(740 - 24);
+});

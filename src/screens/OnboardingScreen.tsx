@@ -41,6 +41,6 @@ export const OnboardingScreen = (): ReactElement => {
 };
 
 const styles = StyleSheet.create({
-    welcome: { flexGrow: 1, justifyContent: 'center', gap: 16, paddingHorizontal: 4, paddingVertical: 20 },
+    welcome: { flexGrow: 1, justifyContent: 'center', gap: 16, paddingHorizontal: 4, paddingVertical: 8 },
     finish: { marginTop: 12 },
 });

@@ -24,7 +24,7 @@ export const TextField = ({ label, error, onDone, ...inputProps }: TextFieldProp
         const listener = Keyboard.addListener('keyboardDidHide', Keyboard.dismiss);
         return () => listener.remove();
     }, [isFocused]);
-    const restingBorder = isFocused ? palette.accent : palette.outline;
+    const restingBorder = isFocused ? palette.accent : palette.track;
     return (
         <View>
             <TextInput
