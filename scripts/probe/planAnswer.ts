@@ -8,8 +8,7 @@ import { INITIAL_LIBRARY, STRENGTH_RANGE, withHeadphoneChange, withNewHeadphone 
 import { fitOf, fitOrderOf } from '../../src/rules/plan/fits';
 import { lookUp, NO_TRIGGERS } from '../../src/rules/plan/lookUp';
 import { outlinePlan } from '../../src/rules/plan/planOutline';
-import { bandsSchema } from '../../src/rules/stored/eqShape';
-import { within } from '../../src/rules/stored/fields';
+import { bandsSchema, within } from '../../src/rules/stored/shapes';
 import { dataOf, LIFETIME, NOON_MS, WIRED } from '../../src/rules/testing/records';
 import { UNCORRECTED } from '../../src/types/plan';
 import type { Conditions } from '../../src/types/plan';

@@ -101,7 +101,7 @@ export const ImportCorrectionScreen = ({
                 <>
                     <Card kind="feature">
                         <CorrectionPreview model={headphone?.model ?? null} correction={accepted.correction} />
-                        <AppText type="caption" isMuted aria-live="polite" style={styles.summary}>
+                        <AppText type="caption" isMuted aria-live="polite" isCentred>
                             {joinFacts([
                                 ...COUNTS.map(
                                     (kind) =>
@@ -132,5 +132,4 @@ export const ImportCorrectionScreen = ({
 
 const styles = StyleSheet.create({
     intro: { paddingHorizontal: 4 },
-    summary: { textAlign: 'center' },
 });

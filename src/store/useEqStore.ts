@@ -5,7 +5,7 @@ import { persist } from 'zustand/middleware';
 import { curveOfPreset, curveWithBand, INITIAL_EQ, withoutPreset, withSavedPreset } from '../rules/eq';
 import { tidyName } from '../rules/names';
 import { canSavePreset, isPresetLocked } from '../rules/presets';
-import { EQ_SHAPE } from '../rules/stored/eqShape';
+import { EQ_SHAPE } from '../rules/stored/shapes';
 import { clockService } from '../services/ClockService';
 import type { EqState, Preset } from '../types/eq';
 import { isoOf } from '../utils/time';

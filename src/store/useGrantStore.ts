@@ -2,7 +2,7 @@ import { create } from 'zustand';
 import { persist } from 'zustand/middleware';
 
 import { isPro, NO_ENTITLEMENT, withUnlock } from '../rules/access';
-import { GRANTS_SHAPE } from '../rules/stored/grantsShape';
+import { GRANTS_SHAPE } from '../rules/stored/shapes';
 import { adService } from '../services/AdService';
 import { billingService } from '../services/BillingService';
 import { clockService } from '../services/ClockService';

@@ -15,7 +15,7 @@ import {
 } from '../rules/library';
 import type { NewHeadphone } from '../rules/library';
 import { tidyName } from '../rules/names';
-import { LIBRARY_SHAPE } from '../rules/stored/libraryShape';
+import { LIBRARY_SHAPE } from '../rules/stored/shapes';
 import { clockService } from '../services/ClockService';
 import type { HeadphoneModel } from '../types/catalogue';
 import type { Route } from '../types/plan';

@@ -3,7 +3,7 @@ import { persist } from 'zustand/middleware';
 import { shallow } from 'zustand/shallow';
 
 import { INITIAL_SCENES, isSceneLocked, withSchedule } from '../rules/scenes';
-import { SCENES_SHAPE } from '../rules/stored/scenesShape';
+import { SCENES_SHAPE } from '../rules/stored/shapes';
 import { clockService } from '../services/ClockService';
 import type { SceneState, Schedule } from '../types/scenes';
 import type { SceneId } from '../types/sound';

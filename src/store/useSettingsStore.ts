@@ -2,7 +2,7 @@ import { create } from 'zustand';
 import { persist } from 'zustand/middleware';
 
 import { INITIAL_SETTINGS } from '../rules/settings';
-import { SETTINGS_SHAPE } from '../rules/stored/settingsShape';
+import { SETTINGS_SHAPE } from '../rules/stored/shapes';
 import type { Settings } from '../types/settings';
 import { storedAs } from './persistence/storage';
 import { byUser } from './plan/cause';

@@ -2,7 +2,7 @@ import { create } from 'zustand';
 import { persist } from 'zustand/middleware';
 
 import { INITIAL_USAGE, withHeard } from '../rules/headphones/slots';
-import { USAGE_SHAPE } from '../rules/stored/libraryShape';
+import { USAGE_SHAPE } from '../rules/stored/shapes';
 import type { Usage } from '../types/library';
 import { storedAs } from './persistence/storage';
 

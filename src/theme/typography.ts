@@ -17,7 +17,6 @@ export const TYPE = StyleSheet.create({
     dialogTitle: { fontFamily: FONT.bold, fontSize: 22, lineHeight: 29 },
     cardTitle: { fontFamily: FONT.bold, fontSize: 18, lineHeight: 24 },
     rowTitle: { fontFamily: FONT.semiBold, fontSize: 15, lineHeight: 21 },
-    field: { fontFamily: FONT.medium, fontSize: 16, lineHeight: 22 },
     body: { fontFamily: FONT.medium, fontSize: 15, lineHeight: 22 },
     button: { fontFamily: FONT.bold, fontSize: 14, lineHeight: 20 },
     label: { fontFamily: FONT.semiBold, fontSize: 14, lineHeight: 20 },

@@ -138,8 +138,6 @@ export interface Choice {
     toneIndex: number;
     /** The headphone whose correction applies. */
     output: PlanOutput | null;
-    /** The headphone on this output, even if its automatic switching is off. */
-    knownHeadphoneId: string | null;
     scene: SceneId;
     sceneCause: SceneCause;
     loudnessStep: number;

@@ -10,15 +10,12 @@ interface AppTextProps extends TextProps {
     children: ReactNode;
     type?: TypeRole;
     isMuted?: boolean;
+    isCentred?: boolean;
     color?: string;
 }
 
-export const AppText = ({ type = 'body', isMuted, color, style, ...textProps }: AppTextProps): ReactElement => {
+export const AppText = ({ type = 'body', isMuted, isCentred, color, style, ...rest }: AppTextProps): ReactElement => {
     const palette = usePalette();
-    return (
-        <Text
-            {...textProps}
-            style={[TYPE[type], { color: color ?? (isMuted ? palette.mutedText : palette.text) }, style]}
-        />
-    );
+    const ink = { color: color ?? (isMuted ? palette.mutedText : palette.text) };
+    return <Text {...rest} style={[TYPE[type], ink, isCentred && { textAlign: 'center' }, style]} />;
 };

@@ -10,28 +10,19 @@ import { keyProps } from '../../utils/keyProps';
 interface TouchableProps extends AccessibilityProps {
     children: ReactNode;
     onPress: () => void;
-    isDisabled?: boolean;
     style?: StyleProp<ViewStyle>;
 }
 
-export const Touchable = ({
-    children,
-    onPress,
-    isDisabled,
-    role = 'button',
-    style,
-    ...access
-}: TouchableProps): ReactElement => (
+export const Touchable = ({ children, onPress, role = 'button', style, ...access }: TouchableProps): ReactElement => (
     <TouchableRipple
         {...access}
         // A browser presses only buttons with the space bar by itself.
-        {...(role !== 'button' && !isDisabled && keyProps({ ' ': onPress }))}
+        {...(role !== 'button' && keyProps({ ' ': onPress }))}
         role={role}
         borderless
         rippleColor={RIPPLE}
-        disabled={isDisabled}
         onPress={() => onPress()}
-        style={[styles.target, isDisabled && styles.disabled, style]}
+        style={[styles.target, style]}
     >
         <>{children}</>
     </TouchableRipple>
@@ -39,5 +30,4 @@ export const Touchable = ({
 
 const styles = StyleSheet.create({
     target: { minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET },
-    disabled: { opacity: 0.5 },
 });

@@ -44,14 +44,14 @@ export const BandsCard = (): ReactElement => {
                                 ))}
                             </View>
                             <View style={[styles.bracket, { borderColor: palette.tintOutline }]} />
-                            <AppText type="caption" isMuted maxFontSizeMultiplier={1.5} style={styles.centred}>
+                            <AppText type="caption" isMuted maxFontSizeMultiplier={1.5} isCentred>
                                 {t(`eq.regions.${region}`)}
                             </AppText>
                         </View>
                     );
                 })}
             </View>
-            <AppText type="caption" isMuted style={styles.centred}>
+            <AppText type="caption" isMuted isCentred>
                 {t('eq.bandsHint')}
             </AppText>
         </ResponseCard>
@@ -63,5 +63,4 @@ const styles = StyleSheet.create({
     regions: { flexDirection: 'row', marginHorizontal: -8, paddingTop: 4 },
     faders: { flexDirection: 'row' },
     bracket: { height: 5, marginHorizontal: 6, marginVertical: 4, borderWidth: 1, borderTopWidth: 0 },
-    centred: { textAlign: 'center' },
 });

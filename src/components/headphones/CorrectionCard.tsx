@@ -6,8 +6,7 @@ import type { Headphone } from '../../types/library';
 import { AppText } from '../controls/AppText';
 import { DistanceReadout } from '../graph/DistanceReadout';
 import { ResponseCard } from '../graph/ResponseCard';
-import { StrengthSlider } from './StrengthSlider';
-import { TargetBassSlider } from './TargetBassSlider';
+import { HeadphoneSlider } from './HeadphoneSlider';
 
 interface CorrectionCardProps {
     headphone: Headphone;
@@ -30,8 +29,8 @@ export const CorrectionCard = ({ headphone }: CorrectionCardProps): ReactElement
     return (
         <ResponseCard title={title} headphone={headphone} graphHeight={GRAPH_HEIGHT}>
             <View style={styles.controls}>
-                <StrengthSlider headphone={headphone} />
-                <TargetBassSlider headphone={headphone} />
+                <HeadphoneSlider field="strength" headphone={headphone} />
+                <HeadphoneSlider field="target_bass_db" headphone={headphone} />
                 <DistanceReadout headphone={headphone} />
                 <AppText type="caption" isMuted>
                     {creditText()}

@@ -1,7 +1,6 @@
 import { useMemo } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { useAddHeadphone } from '../../hooks/headphones/useAddHeadphone';
 import { useCatalogue } from '../../hooks/useCatalogue';
@@ -19,7 +18,7 @@ import { BottomSheet } from '../layout/BottomSheet';
 import { HeadphoneLimitStrip } from './HeadphoneLimitStrip';
 import { HeadphoneRow } from './HeadphoneRow';
 import { ModelRow } from './ModelRow';
-import { PillButton } from '../controls/PillButton';
+import { ButtonRow } from '../controls/ButtonRow';
 import { FoldedRowGroup } from '../rows/FoldedRowGroup';
 import { RowGroup } from '../rows/RowGroup';
 import { Waiting } from '../layout/Waiting';
@@ -67,21 +66,16 @@ export const MatchSheet = ({ route, onClose, onLeave, onNotNow }: MatchSheetProp
         onLeave?.();
         openSearch();
     };
+    const notNow = onNotNow && ({ kind: 'tonal', label: t('match.notNow'), onPress: onNotNow } as const);
+    const search = { icon: 'search', label: t('match.search'), onPress: handleSearch } as const;
 
     return (
         <BottomSheet
             title={t(route.kind === 'bluetooth' ? 'match.wireless' : 'match.port')}
             onClose={onClose}
-            footer={
-                <>
-                    {onNotNow && (
-                        <PillButton kind="tonal" label={t('match.notNow')} onPress={onNotNow} style={styles.action} />
-                    )}
-                    <PillButton icon="search" label={t('match.search')} onPress={handleSearch} style={styles.action} />
-                </>
-            }
+            footer={<ButtonRow buttons={[notNow, search]} />}
         >
-            <AppText type="rowTitle" style={styles.centred}>
+            <AppText type="rowTitle" isCentred>
                 {joinFacts([route.name, t(`links.${route.kind}`)])}
             </AppText>
             <HeadphoneLimitStrip />
@@ -99,7 +93,7 @@ export const MatchSheet = ({ route, onClose, onLeave, onNotNow }: MatchSheetProp
                 </FoldedRowGroup>
             )}
             {!isMatching && !found.isMatch && (
-                <AppText isMuted style={styles.centred}>
+                <AppText isMuted isCentred>
                     {t(found.models.length > 0 ? 'match.onlyNear' : 'match.none')}
                 </AppText>
             )}
@@ -111,15 +105,10 @@ export const MatchSheet = ({ route, onClose, onLeave, onNotNow }: MatchSheetProp
                 </RowGroup>
             )}
             {onNotNow && (
-                <AppText type="caption" isMuted style={styles.centred}>
+                <AppText type="caption" isMuted isCentred>
                     {t('match.asking')}
                 </AppText>
             )}
         </BottomSheet>
     );
 };
-
-const styles = StyleSheet.create({
-    centred: { textAlign: 'center' },
-    action: { flex: 1 },
-});

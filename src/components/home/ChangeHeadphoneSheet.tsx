@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { useHeardHeadphone, useUnlockedHeadphones } from '../../hooks/useHeadphones';
 import { useHeadphoneSearch } from '../../hooks/useHeadphoneSearch';
@@ -44,7 +43,6 @@ export const ChangeHeadphoneSheet = ({ headphone, onClose }: ChangeHeadphoneShee
                     kind="tonal"
                     label={t('home.details')}
                     onPress={() => closeAnd(() => navigation.navigate('HeadphoneDetail', { id }))}
-                    style={styles.action}
                 />
             }
         >
@@ -68,7 +66,3 @@ export const ChangeHeadphoneSheet = ({ headphone, onClose }: ChangeHeadphoneShee
         </BottomSheet>
     );
 };
-
-const styles = StyleSheet.create({
-    action: { flex: 1 },
-});

@@ -12,7 +12,7 @@ import { useSettingsStore } from '../../store/useSettingsStore';
 import { AppText } from '../controls/AppText';
 import type { GlyphName } from '../controls/Glyph';
 import { GlyphTile } from '../controls/GlyphTile';
-import { PillButton } from '../controls/PillButton';
+import { ButtonRow } from '../controls/ButtonRow';
 import { BottomSheet } from '../layout/BottomSheet';
 import { ListRow } from '../rows/ListRow';
 import { RowGroup } from '../rows/RowGroup';
@@ -56,43 +56,22 @@ const Remedies = (): ReactElement => {
 export const EarCheckSheet = ({ step }: EarCheckSheetProps): ReactElement => {
     const { t } = useTranslation();
     const { dip, answer, close } = useEarCheckStore.getState();
-    const handleNext = {
-        ready: dip,
-        dipping: close,
-        asking: () => answer(true),
-        passed: close,
-        failed: dip,
-    }[step];
+    const handlers = { ready: dip, dipping: close, asking: () => answer(true), passed: close, failed: dip };
     const { title, text, next } = t(`earCheck.steps.${step}`, { returnObjects: true });
+    const no = { kind: 'tonal', label: t('earCheck.no'), onPress: () => answer(false) } as const;
+    const onward = { label: next, isDisabled: step === 'dipping', onPress: handlers[step] };
     return (
         <BottomSheet
             title={t('earCheck.title')}
             onClose={close}
-            footer={
-                <>
-                    {step === 'asking' && (
-                        <PillButton
-                            kind="tonal"
-                            label={t('earCheck.no')}
-                            onPress={() => answer(false)}
-                            style={styles.action}
-                        />
-                    )}
-                    <PillButton
-                        label={next}
-                        isDisabled={step === 'dipping'}
-                        onPress={handleNext}
-                        style={styles.action}
-                    />
-                </>
-            }
+            footer={<ButtonRow buttons={[step === 'asking' && no, onward]} />}
         >
             <View aria-live="polite" style={styles.statement}>
                 {step !== 'failed' && <GlyphTile name={STEP_ICONS[step]} size={64} />}
-                <AppText type="dialogTitle" style={styles.centred}>
+                <AppText type="dialogTitle" isCentred>
                     {title}
                 </AppText>
-                <AppText isMuted style={styles.centred}>
+                <AppText isMuted isCentred>
                     {text}
                 </AppText>
             </View>
@@ -103,6 +82,4 @@ export const EarCheckSheet = ({ step }: EarCheckSheetProps): ReactElement => {
 
 const styles = StyleSheet.create({
     statement: { alignItems: 'center', gap: 8, padding: 8 },
-    centred: { textAlign: 'center' },
-    action: { flex: 1 },
 });

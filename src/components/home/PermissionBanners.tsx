@@ -12,7 +12,6 @@ export const PermissionBanners = (): ReactElement => {
     const missing = useMissingPermissions();
     const offered = useStatus().action;
     const grant = usePermissionStore((store) => store.grant);
-    const action = t('permissions.grant');
     return (
         <>
             {missing
@@ -22,14 +21,7 @@ export const PermissionBanners = (): ReactElement => {
                         key={name}
                         icon={PERMISSION_ICONS[name]}
                         message={t(`status.details.${name}`)}
-                        action={{
-                            label: action,
-                            spokenLabel: t('permissions.actionSpoken', {
-                                action,
-                                name: t(`permissions.names.${name}`),
-                            }),
-                            onPress: () => grant(name),
-                        }}
+                        action={{ ...t(`status.actions.${name}`, { returnObjects: true }), onPress: () => grant(name) }}
                     />
                 ))}
         </>

@@ -7,7 +7,7 @@ import { useShownHeadphone } from '../../hooks/useHeadphones';
 import { isFlat } from '../../rules/status/toneChanges';
 import { useAudioStore } from '../../store/useAudioStore';
 import { ResponseCard } from '../graph/ResponseCard';
-import { StrengthSlider } from '../headphones/StrengthSlider';
+import { HeadphoneSlider } from '../headphones/HeadphoneSlider';
 import { CompareRow } from './CompareRow';
 import { SoundCardTitle } from './SoundCardTitle';
 
@@ -24,7 +24,7 @@ export const SoundCard = (): ReactElement => {
         <ResponseCard title={<SoundCardTitle headphone={headphone} />} headphone={headphone} graphHeight={GRAPH_HEIGHT}>
             {headphone && notice?.kind !== 'locked' && !isFlat(headphone) && (
                 <View style={styles.strength}>
-                    <StrengthSlider headphone={headphone} />
+                    <HeadphoneSlider field="strength" headphone={headphone} />
                 </View>
             )}
             {(isCorrected || isComparing) && (

@@ -15,7 +15,7 @@ import { Glyph } from '../controls/Glyph';
 import type { GlyphName } from '../controls/Glyph';
 import { StatusButton } from './StatusButton';
 
-const ICONS: Record<Status['tone'], GlyphName> = {
+const ICONS: Record<Status['state'], GlyphName> = {
     working: 'checkmark-circle',
     idle: 'pause-circle-outline',
     problem: 'warning',
@@ -24,10 +24,10 @@ const ICONS: Record<Status['tone'], GlyphName> = {
 export const StatusLine = (): ReactElement => {
     const { t } = useTranslation();
     const palette = usePalette();
-    const { tone, headline, detail, action } = useStatus();
+    const { state, headline, detail, action } = useStatus();
     const apps = useAudioStore(({ sessions }) => appLabelsOf(sessions).join(', '));
     const withheldDb = useAudioStore((store) => store.withheldDb);
-    const isProblem = tone === 'problem';
+    const isProblem = state === 'problem';
     // Compare is switched back and forth, so the line keeps its height and the switch stays under the finger.
     const [height, setHeight] = useState(0);
     return (
@@ -43,7 +43,7 @@ export const StatusLine = (): ReactElement => {
         >
             <View accessible role={isProblem ? 'alert' : undefined} aria-live="polite" style={styles.statement}>
                 <View style={styles.headline}>
-                    <Glyph name={ICONS[tone]} size={16} color={isProblem ? palette.danger : undefined} />
+                    <Glyph name={ICONS[state]} size={16} color={isProblem ? palette.danger : undefined} />
                     <AppText type="rowTitle" style={styles.headlineText}>
                         {t(`status.headlines.${headline}`, { apps })}
                     </AppText>

@@ -71,5 +71,5 @@ const styles = StyleSheet.create({
     },
     title: { flex: 1, textAlign: 'center' },
     content: { padding: GUTTER, gap: 12 },
-    footer: { flexDirection: 'row', gap: 12, padding: GUTTER, paddingTop: 8 },
+    footer: { padding: GUTTER, paddingTop: 8 },
 });

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { AppText } from '../controls/AppText';
 import { Dialog } from './Dialog';
@@ -27,13 +26,9 @@ export const ConfirmDialog = ({ title, message, onConfirm, onClose }: ConfirmDia
             onConfirm={handleConfirm}
             onClose={onClose}
         >
-            <AppText isMuted style={styles.message}>
+            <AppText isMuted isCentred>
                 {message}
             </AppText>
         </Dialog>
     );
 };
-
-const styles = StyleSheet.create({
-    message: { textAlign: 'center' },
-});

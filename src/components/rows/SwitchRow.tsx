@@ -12,15 +12,13 @@ interface SwitchRowProps {
     onChange: (isOn: boolean) => void;
 }
 
-export const SwitchRow = ({ title, subtitle, icon, isOn, onChange }: SwitchRowProps): ReactElement => (
+export const SwitchRow = ({ isOn, onChange, ...row }: SwitchRowProps): ReactElement => (
     <ListRow
+        {...row}
         role="switch"
         aria-checked={isOn}
-        aria-label={title}
-        accessibilityHint={subtitle}
-        title={title}
-        subtitle={subtitle}
-        icon={icon}
+        aria-label={row.title}
+        accessibilityHint={row.subtitle}
         trailing={<SwitchTrack isOn={isOn} />}
         onPress={() => onChange(!isOn)}
     />

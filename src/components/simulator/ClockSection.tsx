@@ -6,9 +6,8 @@ import { phoneState } from '../../services/simulator/browserPhone';
 import { nextTimeOfDay } from '../../services/simulator/nextTimeOfDay';
 import { HOUR_MS } from '../../utils/time';
 import { GroupLabel } from '../layout/GroupLabel';
-import { PillButton } from '../controls/PillButton';
+import { ButtonRow } from '../controls/ButtonRow';
 import { TextField } from '../controls/TextField';
-import { ButtonRow } from './ButtonRow';
 import { useBrowserText } from './useBrowserText';
 import { usePhoneTime } from './usePhoneTime';
 
@@ -23,11 +22,11 @@ export const ClockSection = (): ReactElement => {
         setIsInvalid(nowMs === null);
         if (nowMs !== null) phoneState.setClock(nowMs);
     };
-    const actions = [
-        [t('phone.setClock'), handleSet],
-        [t('phone.addHour'), () => phoneState.setClock(phoneState.nowMs() + HOUR_MS)],
-        [t('phone.realTime'), () => phoneState.set({ clockOffsetMs: 0 })],
-    ] as const;
+    const buttons = [
+        { label: t('phone.setClock'), onPress: handleSet },
+        { label: t('phone.addHour'), onPress: () => phoneState.setClock(phoneState.nowMs() + HOUR_MS) },
+        { label: t('phone.realTime'), onPress: () => phoneState.set({ clockOffsetMs: 0 }) },
+    ];
 
     return (
         <>
@@ -40,11 +39,7 @@ export const ClockSection = (): ReactElement => {
                 onChangeText={setText}
                 onSubmitEditing={handleSet}
             />
-            <ButtonRow>
-                {actions.map(([label, onPress]) => (
-                    <PillButton key={label} kind="tonal" label={label} onPress={onPress} style={styles.button} />
-                ))}
-            </ButtonRow>
+            <ButtonRow buttons={buttons.map((button) => ({ ...button, kind: 'tonal' }))} buttonStyle={styles.button} />
         </>
     );
 };

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { phoneState } from '../../services/simulator/browserPhone';
-import { Card } from '../layout/Card';
-import { GroupLabel } from '../layout/GroupLabel';
+import { RowGroup } from '../rows/RowGroup';
 import { SwitchRow } from '../rows/SwitchRow';
 import { useBrowserText } from './useBrowserText';
 import { usePhoneState } from './usePhoneState';
@@ -23,26 +22,23 @@ export const FaultSection = (): ReactElement => {
     const t = useBrowserText();
     const phone = usePhoneState((state) => state);
     return (
-        <>
-            <GroupLabel>{t('phone.faults')}</GroupLabel>
-            <Card kind="rows">
-                {PERMISSIONS.map((name) => (
-                    <SwitchRow
-                        key={name}
-                        title={t(`phone.refuse.${name}`)}
-                        isOn={phone[name] === 'refused'}
-                        onChange={(isRefused) => phoneState.refusePermission(name, isRefused)}
-                    />
-                ))}
-                {QUIRKS.map((quirk) => (
-                    <SwitchRow
-                        key={quirk}
-                        title={t(`phone.quirk.${quirk}`)}
-                        isOn={phone[quirk]}
-                        onChange={(isOn) => phoneState.set({ [quirk]: isOn })}
-                    />
-                ))}
-            </Card>
-        </>
+        <RowGroup label={t('phone.faults')}>
+            {PERMISSIONS.map((name) => (
+                <SwitchRow
+                    key={name}
+                    title={t(`phone.refuse.${name}`)}
+                    isOn={phone[name] === 'refused'}
+                    onChange={(isRefused) => phoneState.refusePermission(name, isRefused)}
+                />
+            ))}
+            {QUIRKS.map((quirk) => (
+                <SwitchRow
+                    key={quirk}
+                    title={t(`phone.quirk.${quirk}`)}
+                    isOn={phone[quirk]}
+                    onChange={(isOn) => phoneState.set({ [quirk]: isOn })}
+                />
+            ))}
+        </RowGroup>
     );
 };

@@ -8,10 +8,9 @@ import type { Device } from '../../services/simulator/devices';
 import { MIN_VOLUME_DB } from '../../services/simulator/PhoneState';
 import { formatWhole } from '../../utils/format';
 import { GroupLabel } from '../layout/GroupLabel';
-import { PillButton } from '../controls/PillButton';
+import { ButtonRow } from '../controls/ButtonRow';
 import { SliderRow } from '../controls/SliderRow';
 import { TextField } from '../controls/TextField';
-import { ButtonRow } from './ButtonRow';
 import { useBrowserText } from './useBrowserText';
 import { usePhoneState } from './usePhoneState';
 
@@ -44,17 +43,14 @@ export const OutputSection = (): ReactElement => {
                 error={isNameMissing && name.trim() === '' ? t('phone.nameMissing') : null}
                 onChangeText={setName}
             />
-            <ButtonRow>
-                {KINDS.map((kind) => (
-                    <PillButton
-                        key={kind}
-                        kind="tonal"
-                        label={t(`phone.connect.${kind}`)}
-                        onPress={() => handleConnect(kind)}
-                        style={styles.button}
-                    />
-                ))}
-            </ButtonRow>
+            <ButtonRow
+                buttons={KINDS.map((kind) => ({
+                    kind: 'tonal',
+                    label: t(`phone.connect.${kind}`),
+                    onPress: () => handleConnect(kind),
+                }))}
+                buttonStyle={styles.button}
+            />
             <SliderRow
                 label={t('phone.volume')}
                 value={volumeDb}

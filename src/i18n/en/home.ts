@@ -58,7 +58,7 @@ export const HOME_STRINGS = {
             ready: 'Play something in a music app.',
             check: 'Hear no change? A short check tells if it reaches you.',
             quieter: 'Quieter on purpose, so nothing distorts. Raise your volume.',
-            held: 'Kept {{db}} quieter after an automatic change, until you pause for ten seconds.',
+            withheld: 'Kept {{db}} quieter after an automatic change, until you pause for ten seconds.',
             bluetooth: 'Detecting headphones needs the Bluetooth permission.',
             notifications: 'The status notification is hidden without its permission.',
             off: 'Everything plays uncorrected.',

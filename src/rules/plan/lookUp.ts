@@ -1,7 +1,7 @@
 // The service's side of the plan. LookUp.kt does the same, and the shared vectors hold both to it.
 import { UNCORRECTED } from '../../types/plan';
 import type { Choice, Conditions, PlanPeriod, PlanOutput, PlanRules, Route, TriggerMemory } from '../../types/plan';
-import { isLinkedByName } from '../routes';
+import { isLinkable, isLinkedByName } from '../routes';
 import { chooseScene, triggerAfter } from './sceneChoice';
 
 export const NO_TRIGGERS: TriggerMemory = { key: null, count: 0, endCounts: {}, unlockEndedMs: null };
@@ -24,27 +24,25 @@ export const lookUp = (rules: PlanRules, conditions: Conditions): Choice => {
     const { eras, strings } = rules;
     const unlockEndedMs = unlockEndedMsOf(rules, conditions);
     const period = eras.find((each) => isInForce(each, nowMs, unlockEndedMs)) ?? eras[eras.length - 1];
-    const isLinkable = route.kind !== 'speaker' && route.kind !== 'other';
 
     const pickedId = period.pick?.connection === connection ? period.pick.headphoneId : null;
     const pickedOutputs = period.outputs.filter(({ headphoneId }) => headphoneId === pickedId);
     // A lost state counts connections afresh, so the number alone could be another output's.
     const picked = route.key === null ? pickedOutputs.at(0) : linkedOutput(pickedOutputs, route);
-    const known = (isLinkable && (picked ?? linkedOutput(period.outputs, route))) || null;
+    const known = (isLinkable(route) && (picked ?? linkedOutput(period.outputs, route))) || null;
     const output = picked || known?.isAuto ? known : null;
     const isSpeaker = route.kind === 'speaker' || (route.isLoudspeaker === true && !known);
 
     const trigger = { ...triggerAfter(conditions.trigger, known), unlockEndedMs };
     const [scene, sceneCause] = chooseScene(period, { ...conditions, trigger }, known);
 
-    const hasEq = isSpeaker ? rules.hasSpeakerEq : isLinkable;
+    const hasEq = isSpeaker ? rules.hasSpeakerEq : isLinkable(route);
     const uncorrected = isSpeaker ? strings.speaker : ((known && strings.noCorrection) ?? strings.unknownOutput);
     const profile = output?.label ?? uncorrected;
     return {
         owner: output?.headphoneId ?? (hasEq ? UNCORRECTED : null),
         toneIndex: period.toneIndex,
         output,
-        knownHeadphoneId: known?.headphoneId ?? null,
         scene,
         sceneCause,
         loudnessStep: rules.loudnessVolumesDb.filter((stepDb) => volumeDb <= stepDb).length,

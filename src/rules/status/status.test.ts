@@ -37,7 +37,7 @@ describe('statusOf', () => {
         [{ sessions: [], isCompatMode: true }, 'working correcting.wholePhone check check'],
         [{ hasSeenQuieterNote: false }, 'working correcting.apps quieter gotIt'],
         [{ hasSeenQuieterNote: false, hasCorrection: false }, 'working tuning.apps check check'],
-        [{ hasSeenQuieterNote: false, withheldDb: -6 }, 'working correcting.apps held'],
+        [{ hasSeenQuieterNote: false, withheldDb: -6 }, 'working correcting.apps withheld'],
         [{ missingPermissions: ['bluetooth'] }, 'working correcting.apps check check'],
         [{ missingPermissions: ['bluetooth', 'notifications'] }, 'working correcting.apps notifications notifications'],
         [
@@ -47,7 +47,7 @@ describe('statusOf', () => {
         [{ missingPermissions: ['notifications'], notice: 'unknown' }, 'idle unknown unknown choose'],
         [{ notice: 'manual' }, 'idle manual manual apply'],
         [{ notice: 'locked' }, 'idle locked locked unlock'],
-        [{ notice: 'locked', withheldDb: -6 }, 'idle locked held unlock'],
+        [{ notice: 'locked', withheldDb: -6 }, 'idle locked withheld unlock'],
         [{ notice: 'loudspeaker' }, 'idle loudspeaker eqOnly'],
         [{ ...ON_SPEAKER, ...UNTUNED }, 'idle speaker speaker'],
         [{ ...ON_SPEAKER, status: 'off' }, 'idle off off turnOn'],
@@ -64,8 +64,8 @@ describe('statusOf', () => {
         [{ isComparing: true, isChecking: true }, 'idle checking checking'],
         [{ hasFailedCheck: true }, 'problem ignored ignored check'],
     ])('under %j says "%s"', (change, expected) => {
-        const { tone, headline, detail, action } = statusOf({ ...WORKING, ...change });
-        expect([tone, headline, detail, action].join(' ').trim()).toBe(expected);
+        const { state, headline, detail, action } = statusOf({ ...WORKING, ...change });
+        expect([state, headline, detail, action].join(' ').trim()).toBe(expected);
     });
 
     it('says that it works exactly when the correction is applied', () => {
@@ -79,7 +79,7 @@ describe('statusOf', () => {
         });
         const property = fc.property(services, (service) => {
             const { isEqApplied } = appliedOf(service, { headphoneId: 'a', isBypassed: false });
-            expect(statusOf({ ...WORKING, ...service }).tone === 'working').toBe(isEqApplied);
+            expect(statusOf({ ...WORKING, ...service }).state === 'working').toBe(isEqApplied);
         });
         fc.assert(property, { numRuns: 1000 });
     });

@@ -28,25 +28,25 @@ export type StatusAction =
     'retry' | 'restart' | 'turnOn' | 'compatMode' | 'unlock' | 'apply' | 'choose' | 'check' | 'gotIt' | PermissionName;
 
 export interface Status {
-    tone: 'working' | 'idle' | 'problem';
+    state: 'working' | 'idle' | 'problem';
     headline: Fault | Pause | `${'correcting' | 'tuning'}.${Reach}`;
-    detail: Fault | Pause | PermissionName | 'untunedAnyway' | 'eqOnly' | 'held' | 'quieter' | 'check' | 'ready';
+    detail: Fault | Pause | PermissionName | 'untunedAnyway' | 'eqOnly' | 'withheld' | 'quieter' | 'check' | 'ready';
     /** The one thing to do about it. */
     action?: StatusAction;
 }
 
 type Advice = Pick<Status, 'detail' | 'action'>;
 
-const NOTICEABLE_HOLD_DB = -0.5;
+const NOTICEABLE_WITHHELD_DB = -0.5;
 const OUTPUT_ACTIONS: Partial<Record<Pause, StatusAction>> = { locked: 'unlock', manual: 'apply', unknown: 'choose' };
 
 const problem = (kind: Fault, action?: StatusAction): Status => ({
-    tone: 'problem',
+    state: 'problem',
     headline: kind,
     detail: kind,
     action,
 });
-const idle = (kind: Pause, action?: StatusAction): Status => ({ tone: 'idle', headline: kind, detail: kind, action });
+const idle = (kind: Pause, action?: StatusAction): Status => ({ state: 'idle', headline: kind, detail: kind, action });
 
 const serviceStatus = ({ hasFailed, status, planProblem }: StatusFacts): Status | null => {
     if (hasFailed) return problem('failed', 'retry');
@@ -70,8 +70,8 @@ const playbackStatus = (facts: StatusFacts): Status | null => {
 const savingStatus = ({ planProblem, isPlanUnsent }: StatusFacts): Status | null =>
     planProblem === 'unsaved' || isPlanUnsent ? problem('unsaved') : null;
 
-const heldAdvice = ({ withheldDb }: StatusFacts): Advice | null =>
-    withheldDb <= NOTICEABLE_HOLD_DB ? { detail: 'held' } : null;
+const withheldAdvice = ({ withheldDb }: StatusFacts): Advice | null =>
+    withheldDb <= NOTICEABLE_WITHHELD_DB ? { detail: 'withheld' } : null;
 
 /** The Bluetooth permission matters only on a Bluetooth output. */
 const permissionAdvice = ({ missingPermissions, route }: StatusFacts): Advice | null => {
@@ -86,7 +86,7 @@ const outputStatus = (facts: StatusFacts): Status | null => {
     const permission = permissionAdvice(facts);
     if (notice === 'unknown' && permission?.action === 'bluetooth') return { ...status, ...permission };
     const hasEqOnly = (notice === 'speaker' || notice === 'loudspeaker') && !isBypassed;
-    return { ...status, ...(hasEqOnly && { detail: 'eqOnly' }), ...heldAdvice(facts) };
+    return { ...status, ...(hasEqOnly && { detail: 'eqOnly' }), ...withheldAdvice(facts) };
 };
 
 const workingStatus = (facts: StatusFacts): Status => {
@@ -95,9 +95,9 @@ const workingStatus = (facts: StatusFacts): Status => {
     const note: Advice | null = hasCorrection && !hasSeenQuieterNote ? { detail: 'quieter', action: 'gotIt' } : null;
     const usual: Advice = reach === 'ready' ? { detail: 'ready' } : { detail: 'check', action: 'check' };
     return {
-        tone: 'working',
+        state: 'working',
         headline: `${hasCorrection ? 'correcting' : 'tuning'}.${reach}`,
-        ...(heldAdvice(facts) ?? note ?? permissionAdvice(facts) ?? usual),
+        ...(withheldAdvice(facts) ?? note ?? permissionAdvice(facts) ?? usual),
     };
 };
 

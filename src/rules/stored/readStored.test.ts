@@ -1,5 +1,5 @@
 import { libraryOf, WIRED } from '../testing/records';
-import { LIBRARY_SHAPE } from './libraryShape';
+import { LIBRARY_SHAPE } from './shapes';
 import { readStored, storedText } from './readStored';
 
 test('no lost character passes for whole data, unless the data is still the same', () => {

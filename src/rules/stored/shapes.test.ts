@@ -5,7 +5,7 @@ import { HEADPHONE_LIMIT } from '../headphones/slots';
 import { HEADPHONE_NAME_LIMIT, INITIAL_LIBRARY, withNewHeadphone } from '../library';
 import { libraryOf, NOON_MS, WIRED } from '../testing/records';
 import { readStored, storedText } from './readStored';
-import { LIBRARY_SHAPE } from './libraryShape';
+import { LIBRARY_SHAPE } from './shapes';
 
 const catalogue = openCatalogue(starterAsset);
 
