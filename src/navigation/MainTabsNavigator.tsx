@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
+import { Platform } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 
 import { EqScreen } from '../screens/EqScreen';
@@ -11,7 +12,7 @@ import type { TabRoutes } from '../types/navigation';
 import { PillTabBar } from './PillTabBar';
 
 // As on Android, where it is the default. A browser would go on painting the tabs that lie behind the open one.
-enableScreens();
+if (Platform.OS === 'web') enableScreens();
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
 
