@@ -21,11 +21,14 @@ const dragging = async () => {
     return { ...rig, app, id, bassDb, correctedDb };
 };
 
-test('leaving the front in mid-drag restores the stored sound', async () => {
-    const { app, kill, bassDb, correctedDb } = await dragging();
+test('leaving the front in mid-drag restores the stored sound, and the next change is heard', async () => {
+    const { app, id, pass, bassDb, correctedDb } = await dragging();
     app.leaveForeground();
-    kill();
     expect(bassDb()).toBeCloseTo(correctedDb, 1);
+    await app.enterForeground();
+    app.library().remove(id);
+    await pass();
+    expect(bassDb()).toBeCloseTo(0, 1);
 });
 
 test('a drag follows a change of output, and leaves the strength of that headphone alone', async () => {
