@@ -65,22 +65,21 @@ export const shapedNoise = (
 export const pinkNoise = (seed: number, levelDb = -20, length = 2 ** 16): Float32Array =>
     shapedNoise(seed, () => 1, levelDb, length);
 
-/** The two filters of ITU-R BS.1770 at 48 kHz, as b0, b1, b2, a1, a2. */
+export const biquadFiltered = (samples: Float32Array, [b0, b1, b2, a1, a2]: number[]): Float32Array => {
+    let first = 0;
+    let second = 0;
+    return samples.map((input) => {
+        const output = b0 * input + first;
+        first = b1 * input - a1 * output + second;
+        second = b2 * input - a2 * output;
+        return output;
+    });
+};
+
+/** The two filters of ITU-R BS.1770 at 48 kHz. */
 const K_FILTERS = [
     [1.53512485958697, -2.69169618940638, 1.19839281085285, -1.69065929318241, 0.73248077421585],
     [1, -2, 1, -1.99004745483398, 0.99007225036621],
 ];
 
-export const kWeightedDb = (samples: Float32Array): number =>
-    rmsDb(
-        K_FILTERS.reduce((signal, [b0, b1, b2, a1, a2]) => {
-            let first = 0;
-            let second = 0;
-            return signal.map((input) => {
-                const output = b0 * input + first;
-                first = b1 * input - a1 * output + second;
-                second = b2 * input - a2 * output;
-                return output;
-            });
-        }, samples),
-    );
+export const kWeightedDb = (samples: Float32Array): number => rmsDb(K_FILTERS.reduce(biquadFiltered, samples));
