@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { TextProps } from 'react-native';
+import { useStore } from 'zustand';
 
 import type { Slider } from '../../hooks/slider/useSlider';
 import type { TypeRole } from '../../theme/typography';
@@ -15,17 +16,20 @@ interface SliderReadoutProps extends Pick<TextProps, 'style' | 'maxFontSizeMulti
 // Only a browser knows this style. Without it, each new figure lays the whole page out again.
 const SELF_CONTAINED: object = { contain: 'strict' };
 
+const DraggedFigure = ({ slider, format }: Pick<SliderReadoutProps, 'slider' | 'format'>): string =>
+    format(useStore(slider.dragged) ?? slider.value);
+
 /** During a drag the old figure keeps its place unseen and the new one lies over it, so that nothing around it moves. */
 export const SliderReadout = ({ slider, format, style, ...lettering }: SliderReadoutProps): ReactElement => {
-    const { value, draggedValue, isVertical } = slider;
+    const { value, isDragging, isVertical } = slider;
     return (
         <View aria-hidden>
-            <AppText {...lettering} style={[style, draggedValue !== null && styles.unseen]}>
+            <AppText {...lettering} style={[style, isDragging && styles.unseen]}>
                 {format(value)}
             </AppText>
-            {draggedValue !== null && (
+            {isDragging && (
                 <AppText {...lettering} style={[style, styles.over, isVertical && styles.centred, SELF_CONTAINED]}>
-                    {format(draggedValue)}
+                    <DraggedFigure slider={slider} format={format} />
                 </AppText>
             )}
         </View>

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { useStore } from 'zustand';
 
 import type { Slider } from '../../hooks/slider/useSlider';
 import { THUMB_SIZE } from '../../hooks/slider/useSliderGestures';
@@ -68,11 +69,14 @@ const Rail = ({ drag, tap, position, length, range, isVertical }: RailProps): Re
 const StillRail = memo(Rail);
 
 /** Paper has no slider. */
-export const SliderTrack = ({ slider: { viewProps, gestures, range, isVertical } }: SliderTrackProps): ReactElement => (
-    <View {...viewProps} style={(isVertical ? columnStyles : rowStyles).frame}>
-        <StillRail {...gestures} range={range} isVertical={isVertical} />
-    </View>
-);
+export const SliderTrack = ({ slider }: SliderTrackProps): ReactElement => {
+    const { value, dragged, viewPropsAt, gestures, range, isVertical } = slider;
+    return (
+        <View {...viewPropsAt(useStore(dragged) ?? value)} style={(isVertical ? columnStyles : rowStyles).frame}>
+            <StillRail {...gestures} range={range} isVertical={isVertical} />
+        </View>
+    );
+};
 
 const styles = StyleSheet.create({
     grip: { position: 'absolute', height: TOUCH_TARGET, alignItems: 'center', justifyContent: 'center' },

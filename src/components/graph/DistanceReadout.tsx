@@ -2,6 +2,7 @@ import { useCallback } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 
 import { useCurveSource, useLiveCurves } from '../../hooks/graph/useCurves';
 import type { CurveListener } from '../../hooks/graph/useCurves';
@@ -20,11 +21,9 @@ export const DistanceReadout = ({ headphone }: DistanceReadoutProps): ReactEleme
     const { t } = useTranslation();
     const palette = usePalette();
     const source = useCurveSource(headphone);
-    const [distance, showDistance] = useReadout(source(null).distance);
-    const follow = useCallback<CurveListener>(
-        (curves, isDragging) => showDistance(curves.distance, isDragging),
-        [showDistance],
-    );
+    const { shown, show } = useReadout(source(null).distance);
+    const distance = useStore(shown);
+    const follow = useCallback<CurveListener>((curves, isDragging) => show(curves.distance, isDragging), [show]);
     useLiveCurves(source, follow);
     if (!distance) return null;
     const [before, after] = [distance.beforeDb, distance.afterDb].map(formatAmount);

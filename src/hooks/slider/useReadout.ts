@@ -1,23 +1,33 @@
-import { useCallback, useEffect, useRef, useState } from 'react';
+import { useState } from 'react';
+import { createStore } from 'zustand';
+import type { StoreApi } from 'zustand';
+
+export interface Readout<Value> {
+    /** For `useStore`, so that a new figure renders only what shows it. */
+    shown: StoreApi<Value>;
+    show: (value: Value, isDragging: boolean) => void;
+}
 
 // Nobody reads a number that changes faster. With a `maxWait`, lodash.debounce would leak a timer at each step.
 const READOUT_MS = 100;
 
-/** State for a figure that a drag changes. It follows the drag at a pace that can be read, and anything else at once. */
-export const useReadout = <Value>(initial: Value): [Value, (value: Value, isDragging: boolean) => void] => {
-    const [shown, setShown] = useState(initial);
-    const latest = useRef(initial);
-    const rest = useRef<ReturnType<typeof setTimeout>>(undefined);
-    useEffect(() => () => clearTimeout(rest.current), []);
-    const show = useCallback(function showLatest(value: Value, isDragging: boolean): void {
-        latest.current = value;
-        if (isDragging && rest.current !== undefined) return;
-        setShown(value);
+const readoutOf = <Value>(initial: Value): Readout<Value> => {
+    const shown = createStore(() => initial);
+    let latest = initial;
+    let isResting = false;
+    const show = (value: Value, isDragging: boolean): void => {
+        latest = value;
+        if (isDragging && isResting) return;
+        shown.setState(value, true);
         if (!isDragging) return;
-        rest.current = setTimeout(() => {
-            rest.current = undefined;
-            if (latest.current !== value) showLatest(latest.current, true);
+        isResting = true;
+        setTimeout(() => {
+            isResting = false;
+            if (latest !== shown.getState()) show(latest, true);
         }, READOUT_MS);
-    }, []);
-    return [shown, show];
+    };
+    return { shown, show };
 };
+
+/** A figure that a drag changes. It follows the drag at a pace that can be read, and anything else at once. */
+export const useReadout = <Value>(initial: Value): Readout<Value> => useState(() => readoutOf(initial))[0];

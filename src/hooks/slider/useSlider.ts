@@ -1,6 +1,8 @@
 import { useEffect, useMemo } from 'react';
 import { Platform } from 'react-native';
 import type { AccessibilityActionEvent, LayoutChangeEvent, ViewProps } from 'react-native';
+import { useStore } from 'zustand';
+import type { StoreApi } from 'zustand';
 
 import { setDraft } from '../../store/useDraftStore';
 import { keyProps } from '../../utils/keyProps';
@@ -29,8 +31,9 @@ export interface Slider {
     isVertical: boolean;
     value: number;
     /** Null outside a drag. */
-    draggedValue: number | null;
-    viewProps: ViewProps;
+    dragged: StoreApi<number | null>;
+    isDragging: boolean;
+    viewPropsAt: (shownValue: number) => ViewProps;
 }
 
 const ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
@@ -53,7 +56,7 @@ const sliderValueProps = (value: number, { min, max }: SteppedRange, isVertical:
 export const useSlider = (options: SliderOptions, isVertical: boolean): Slider => {
     const { label, value, range, format } = options;
     const { min, max, step } = range;
-    const [draggedValue, showDragged] = useReadout<number | null>(null);
+    const { shown: dragged, show: showDragged } = useReadout<number | null>(null);
 
     const slideTo = useStableCallback((next: number): void => {
         showDragged(next, true);
@@ -82,17 +85,16 @@ export const useSlider = (options: SliderOptions, isVertical: boolean): Slider =
     });
     const { position, length } = gestures;
 
-    const isDragging = draggedValue !== null;
+    const isDragging = useStore(dragged, (draggedValue) => draggedValue !== null);
     useEffect(() => {
         if (!isDragging) position.set(value);
     }, [isDragging, position, value]);
     // An unlock can end, or the output change, and take the slider away under the finger.
     useEffect(() => (isDragging ? () => setDraft(null) : undefined), [isDragging]);
 
-    const shownValue = draggedValue ?? value;
     const moveBy = (steps: number) => (): void => handleCommit(value + steps * step);
     const swipeSteps = (max - min) / step > MOST_SWIPES ? COARSE_STEPS : 1;
-    const viewProps: ViewProps = {
+    const viewPropsAt = (shownValue: number): ViewProps => ({
         accessible: true,
         tabIndex: 0,
         role: 'slider',
@@ -116,6 +118,6 @@ export const useSlider = (options: SliderOptions, isVertical: boolean): Slider =
             Home: () => handleCommit(min),
             End: () => handleCommit(max),
         }),
-    };
-    return { gestures, range, isVertical, value, draggedValue, viewProps };
+    });
+    return { gestures, range, isVertical, value, dragged, isDragging, viewPropsAt };
 };
