@@ -25,12 +25,14 @@ test('a frame gets only the latest value, once', () => {
     expect([0, 0].map(runFrame)).toEqual([[2], []]);
 });
 
-test('late frames are passed over, but never three in a row', () => {
+test('late frames are passed over, two at most if a little late and five if very late', () => {
     const { call, runFrame } = rig();
     call(1);
-    expect([9, 8].map(runFrame)).toEqual([[], [1]]);
+    expect([7, 6].map(runFrame)).toEqual([[], [1]]);
     call(2);
-    expect([9, 9, 9].map(runFrame)).toEqual([[], [], [2]]);
+    expect([12, 12, 12].map(runFrame)).toEqual([[], [], [2]]);
+    call(3);
+    expect([13, 13, 13, 13, 13, 99].map(runFrame)).toEqual([[], [], [], [], [], [3]]);
 });
 
 test('a value that is waiting out a late frame can still be cancelled', () => {

@@ -3,9 +3,8 @@ export interface FrameCall<Value> {
     cancel: () => void;
 }
 
-// With half of a frame gone, more work would cost the next one.
-const LATE_MS = 8;
-const MOST_WAITS = 2;
+// With this much of a frame gone, more work would cost the next one. After as many waits, the work is done anyway.
+const LATE_MS_BY_WAITS = [6, 6, 12, 12, 12];
 
 /**
  * Passes on the latest value at the next frame that has time for it, so that a slow device skips steps and never falls
@@ -16,7 +15,7 @@ export const oncePerFrame = <Value>(work: (value: Value) => void): FrameCall<Val
     let latest: Value;
     const request = (waits: number): number =>
         requestAnimationFrame((startMs) => {
-            const shouldWait = waits < MOST_WAITS && performance.now() - startMs > LATE_MS;
+            const shouldWait = performance.now() - startMs > (LATE_MS_BY_WAITS[waits] ?? Infinity);
             frame = shouldWait ? request(waits + 1) : null;
             if (!shouldWait) work(latest);
         });
