@@ -2,7 +2,7 @@
 import { BAND_CENTRES_HZ, BAND_RANGE } from '../dsp/curves/bands';
 import { layersDb } from '../dsp/curves/layers';
 import type { Layer } from '../dsp/curves/layers';
-import { ceilingDbOf } from '../dsp/levels/dynamics';
+import { ceilingDbOf } from '../dsp/levels/limiter';
 import { soundOf, soundSettingsOf } from '../dsp/testing/soundSettings';
 import type { SceneId, SoundSettings } from '../types/sound';
 import { accessAt, FEATURES, withUnlock } from './access';

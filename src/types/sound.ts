@@ -35,7 +35,7 @@ export interface Effect {
 export interface Sound {
     effect: Effect;
     preampDb: number;
-    /** How much louder (+) or quieter (−) than the untouched signal it is heard, on K-weighted pink noise. */
+    /** How much louder (+) or quieter (−) than the untouched signal typical music is heard, K-weighted. */
     levelDb: number;
 }
 

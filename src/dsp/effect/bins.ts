@@ -12,5 +12,10 @@ export const blockSizeOf = (frameMs: number, sampleRate: number): number => {
 export const binWidthHz = (frameMs: number, sampleRate: number): number =>
     sampleRate / blockSizeOf(frameMs, sampleRate);
 
+const WIDE_BIN_HZ = 40;
+
+/** Then bass notes fall on bins 0 and 1, where the blocks distort most and the detectors read too high. */
+export const hasWideBins = (binHz: number): boolean => binHz >= WIDE_BIN_HZ;
+
 /** A band ends with the bin nearest to its cutoff. */
 export const lastBinOf = (cutoffHz: number, binHz: number): number => Math.round(cutoffHz / binHz);

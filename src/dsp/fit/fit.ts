@@ -2,6 +2,7 @@ import { bassAliases } from './aliasing';
 import type { Alias } from './aliasing';
 import { solveBanded } from './bandedSystem';
 import { DB_PER_NEPER } from '../curves/decibels';
+import { hasWideBins } from '../effect/bins';
 import { MAX_SHARES, deliveredGains, toLinearGains } from './leakage';
 import type { FitPoints } from './fitPoints';
 
@@ -33,9 +34,6 @@ const INAUDIBLE_SAMPLE_OCTAVES = 0.004;
  */
 const OUTLIER_SHARE = { narrowBins: 0.7, wideBins: 1 };
 const OUTLIER_DB = 0.33;
-
-/** From this width up, bass notes fall on bin 1, where the blocks distort most. */
-const WIDE_BIN_HZ = 40;
 
 /**
  * What a bass tone's aliases weigh, in octaves of error of the same size. They count most between the two amplitudes:
@@ -79,7 +77,7 @@ const problemOf = (points: FitPoints, wantedDb: Float64Array): Problem => {
         meansDb[step] = sumDb / (row - firstRow);
         ties[step] = RIDGE * (width || INAUDIBLE_STEP_OCTAVES);
     }
-    return { points, wantedDb, meansDb, ties, topDb, hasWideBins: staircase.binHz >= WIDE_BIN_HZ };
+    return { points, wantedDb, meansDb, ties, topDb, hasWideBins: hasWideBins(staircase.binHz) };
 };
 
 /** By sample: the first and second derivative of its cost with respect to its gain in dB, downhill positive. */

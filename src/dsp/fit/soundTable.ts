@@ -2,18 +2,20 @@ import type { EngineTarget, FittedVariant, SoundVariant, SceneId, SoundTable, So
 import { balanceDb } from '../curves/balance';
 import { addCurves } from '../curves/curve';
 import { roundDb } from '../curves/decibels';
-import { bassCompressorOf, limiterOf, preampDbOf } from '../levels/dynamics';
+import { bassCompressorOf } from '../levels/bassCompressor';
 import { ENGINES } from '../effect/engines';
 import { fitSteps } from './fit';
 import { hasLoudnessIn, loudnessStepOf, sceneCurveDb, settingLayersDb } from '../curves/layers';
 import { levelMeterOf } from '../levels/levels';
+import { limiterOf } from '../levels/limiter';
+import { musicLoudnessDb } from '../levels/musicLoudness';
 import { LOUDNESS_STEP_COUNT, loudnessCurveDb, loudnessLiftDb } from '../curves/loudness';
 import { placeSteps } from './placeSteps';
 import { fitPointsOf } from './fitPoints';
 import { staircaseOfTable, toBandGains, toCutoffs } from './staircase';
 
 /** Raised whenever the same settings would give another table, so that stored tables are fitted again. */
-export const FIT_REVISION = 4;
+export const FIT_REVISION = 5;
 
 /** A layer that variants switch or scale, stored once as what it adds to each band. */
 interface Offset {
@@ -92,17 +94,18 @@ export const buildSoundTable = (
         const weights = offsets.map(({ weightAt }) => weightAt(variant));
         const stepsDb = addOffsets(baseDb, offsetsDb, weights);
         const levels = measure(stepsDb);
-        const preampDb = preampDbOf(levels.topDb);
-        const limiter = soundSettings.hasLimiter ? limiterOf(variant.scene, levels) : null;
+        const { preampDb, zonePowers } = levels;
+        const mbc = bassCompressorOf(soundSettings.bassTunerDb, { staircase, stepsDb }, preampDb);
+        const limiter = soundSettings.hasLimiter ? limiterOf(variant.scene, levels, staircase.binHz) : null;
         return {
             scene: variant.scene,
             loudnessStep: variant.loudnessStep,
             weights,
             inputGainDb: [roundDb(preampDb + leftDb), roundDb(preampDb + rightDb)],
-            mbc: bassCompressorOf(soundSettings.bassTunerDb, { staircase, stepsDb }, preampDb),
+            mbc,
             limiter,
             preampDb,
-            levelDb: roundDb(levels.loudnessDb + preampDb + (limiter?.postGainDb ?? 0)),
+            levelDb: roundDb(musicLoudnessDb(zonePowers, preampDb, mbc?.[0]) + (limiter?.postGainDb ?? 0)),
         };
     };
 

@@ -1,6 +1,6 @@
 import type { SoundVariant, Sound, SoundSettings } from '../../types/sound';
 import { dbToGain, roundDb } from '../curves/decibels';
-import { ceilingDbOf } from './dynamics';
+import { ceilingDbOf } from './limiter';
 import { layersDb } from '../curves/layers';
 import type { Layer } from '../curves/layers';
 import { deliveredGains, toLinearGains } from '../fit/leakage';

@@ -15,7 +15,9 @@ export const snaps = (seed: number, hz: number, count = 20): Float32Array => {
     const resonator = [1, 0, 0, -2 * radius * Math.cos(angle), radius * radius];
     const train = new Float32Array(count * SNAP_SAMPLES);
     for (let snap = 0; snap < count; snap++) {
-        const burst = new Float32Array(SNAP_SAMPLES).map((_, at) => (random() - 0.5) / Math.exp(at / SNAP_DECAY_SAMPLES));
+        const burst = new Float32Array(SNAP_SAMPLES).map(
+            (_, at) => (random() - 0.5) / Math.exp(at / SNAP_DECAY_SAMPLES),
+        );
         const ringing = biquadFiltered(burst, resonator);
         train.set(amplify(ringing, -peakDb(ringing)), snap * SNAP_SAMPLES);
     }
