@@ -5,7 +5,10 @@ import type { Spectrum } from './zones';
 
 /** One kind of peak that a master may hold. */
 export interface PeakKind {
-    spectrum: Spectrum;
+    /** Where most of its power lies. */
+    body: Spectrum;
+    /** Where an uneven gain changes its shape. */
+    spread: Spectrum;
     /** What an uneven gain adds to it, for each unit of deviation. */
     peakPerDeviation: number;
     /** How fast that falls off for large deviations, whose peaks coincide less with the master's own. */
@@ -27,50 +30,44 @@ export interface LimiterCalibration {
 const tilted = (bassHz: number, fallDbPerOctave: number): Spectrum =>
     spectrumOf((hz) => tiltedPower(hz, bassHz, fallDbPerOctave));
 
-const TRANSIENTS_HZ = [3000, 6000, 12000];
+const around = (centreHz: number, widthOctaves: number): Spectrum =>
+    spectrumOf((hz) => Math.exp(-((Math.log2(hz / centreHz) / widthOctaves) ** 2) / 2));
 
-/** Snaps and cymbals, which stand out of the mix in one register. */
-const transientSpectra = (mix: Spectrum, ownShare: number, widthOctaves: number): Spectrum[] =>
-    TRANSIENTS_HZ.map((centreHz) =>
-        spectrumOf((hz) => Math.exp(-((Math.log2(hz / centreHz) / widthOctaves) ** 2) / 2)).map(
-            (share, zone) => ownShare * share + (1 - ownShare) * mix[zone],
-        ),
-    );
+const peakKind = (body: Spectrum, peakPerDeviation: number, saturation: number, spread = body): PeakKind => ({
+    body,
+    spread,
+    peakPerDeviation,
+    saturation,
+});
 
-const SHORT_BLOCK_MIX = tilted(47, 0.36);
+// The kinds are the whole mix, snaps and cymbals.
+const SNAPS_HZ = [1500, 3000, 6000];
+const CYMBAL_HZ = 12000;
 
-/** The detector sees much of a transient, and reads deep bass too high. */
+/** The detector sees much of a transient, so the slope does more of the work. */
 const SHORT_BLOCKS: LimiterCalibration = {
     peakKinds: [
-        { spectrum: SHORT_BLOCK_MIX, peakPerDeviation: 2.35, saturation: 0 },
-        ...transientSpectra(SHORT_BLOCK_MIX, 0.86, 0.8).map((spectrum) => ({
-            spectrum,
-            peakPerDeviation: 2.1,
-            saturation: 0.7,
-        })),
+        peakKind(tilted(36, -0.12), 2.7, 0.41),
+        ...SNAPS_HZ.map((hz) => peakKind(around(hz, 0.72), 2.72, 2, around(hz, 0.8))),
+        peakKind(around(CYMBAL_HZ, 0.7), 1.2, 4.4),
     ],
-    thresholdDb: -8.6,
-    thresholdShare: 0.45,
-    masterSpectrum: tilted(50, 3),
-    slopePerDeviation: 1.4,
-    maxSlope: 0.21,
+    thresholdDb: -10.3,
+    thresholdShare: 0.53,
+    masterSpectrum: tilted(50, 3.2),
+    slopePerDeviation: 1,
+    maxSlope: 0.2,
 };
-
-const LONG_BLOCK_MIX = tilted(39, 0.55);
 
 const LONG_BLOCKS: LimiterCalibration = {
     peakKinds: [
-        { spectrum: LONG_BLOCK_MIX, peakPerDeviation: 3, saturation: 0.3 },
-        ...transientSpectra(LONG_BLOCK_MIX, 0.93, 0.41).map((spectrum) => ({
-            spectrum,
-            peakPerDeviation: 2.9,
-            saturation: 2.7,
-        })),
+        peakKind(tilted(36, 0.26), 3.3, 0.62),
+        ...SNAPS_HZ.map((hz) => peakKind(around(hz, 0.25), 2.45, 1.87, around(1660, 1.8))),
+        peakKind(around(CYMBAL_HZ, 0.44), 2.9, 2),
     ],
-    thresholdDb: -7.1,
-    thresholdShare: 0.78,
-    masterSpectrum: tilted(50, 2),
-    slopePerDeviation: 2.25,
+    thresholdDb: -5.9,
+    thresholdShare: 0.88,
+    masterSpectrum: tilted(50, 2.3),
+    slopePerDeviation: 3,
     maxSlope: 0.28,
 };
 

@@ -1,6 +1,6 @@
 import type { PeakKind } from './limiterCalibration';
 import { ZONE_COUNT, meanUnder } from './zones';
-import type { ZoneGains } from './zones';
+import type { Spectrum, ZoneGains } from './zones';
 
 export interface LoudPeak {
     /** The output peak, where the input's is 1. */
@@ -9,23 +9,27 @@ export interface LoudPeak {
     deviation: number;
 }
 
+const deviationUnder = (spectrum: Spectrum, { means, squares }: ZoneGains): number => {
+    const mean = meanUnder(spectrum, means);
+    let deviation = 0;
+    for (let zone = 0; zone < ZONE_COUNT; zone++) {
+        deviation += spectrum[zone] * Math.sqrt(Math.abs(squares[zone] - mean * (2 * means[zone] - mean)));
+    }
+    return deviation;
+};
+
 /**
  * Estimates the output peak of a master whose own peaks are at full scale. The output is the master at the EQ's mean
  * gain, plus a remainder that no mastering limiter has tamed, sized by the gain's deviation from that mean. Both depend
  * on where a peak's power lies, so the worst kind counts.
  */
-export const loudPeakOf = ({ means, squares }: ZoneGains, kinds: PeakKind[]): LoudPeak => {
+export const loudPeakOf = (gains: ZoneGains, kinds: PeakKind[]): LoudPeak => {
     const worst: LoudPeak = { gain: 0, deviation: 0 };
-    for (const { spectrum, peakPerDeviation, saturation } of kinds) {
-        const mean = meanUnder(spectrum, means);
-        let deviation = 0;
-        for (let zone = 0; zone < ZONE_COUNT; zone++) {
-            deviation += spectrum[zone] * Math.sqrt(Math.abs(squares[zone] - mean * (2 * means[zone] - mean)));
-        }
-        worst.gain = Math.max(
-            worst.gain,
-            mean + (peakPerDeviation * deviation) / (1 + (saturation * deviation) / mean),
-        );
+    for (const { body, spread, peakPerDeviation, saturation } of kinds) {
+        const mean = meanUnder(body, gains.means);
+        const deviation = deviationUnder(spread, gains);
+        const gain = mean + (peakPerDeviation * deviation) / (1 + (saturation * deviation) / mean);
+        worst.gain = Math.max(worst.gain, gain);
         worst.deviation = Math.max(worst.deviation, deviation);
     }
     return worst;

@@ -1,6 +1,7 @@
 import type { Effect } from '../../types/sound';
-import { gainToDb } from '../curves/decibels';
+import { gainToDb, powerToDb } from '../curves/decibels';
 import { EffectProcessor } from '../effect/EffectProcessor';
+import { BEAT_SAMPLES, PILOT_HZ, bassLine } from './harshSignals';
 import { TEST_RATE, sine } from './signals';
 
 /** Runs whole channels through the effect. The output lines up with the input and is not clamped. */
@@ -19,15 +20,44 @@ export const renderChannels = (effect: Effect, inputs: Float32Array[], sampleRat
 export const render = (effect: Effect, input: Float32Array, sampleRate = TEST_RATE): Float32Array =>
     renderChannels(effect, [input], sampleRate)[0];
 
-/** The gain that a settled tone gets at its own frequency, so without the artefacts that blocks add. */
-export const toneGainDb = (effect: Effect, hz: number, levelDb = -60): number => {
-    const input = sine(hz, levelDb, TEST_RATE * 0.75);
-    const output = render(effect, input);
-    let shared = 0;
-    let own = 0;
-    for (let index = TEST_RATE * 0.4; index < TEST_RATE * 0.65; index++) {
-        shared += output[index] * input[index];
-        own += input[index] * input[index];
-    }
-    return gainToDb(shared / own);
+const productOf = (a: Float32Array, b: Float32Array): number => a.reduce((sum, value, at) => sum + value * b[at], 0);
+
+/** A settled tone's gain at its own frequency, and the share of the output's power that lies elsewhere. */
+const renderTone = (effect: Effect, hz: number, levelDb: number): { gain: number; strayShare: number } => {
+    const whole = sine(hz, levelDb, TEST_RATE * 0.75);
+    const [input, output] = [whole, render(effect, whole)].map((all) =>
+        all.subarray(TEST_RATE * 0.4, TEST_RATE * 0.65),
+    );
+    const shared = productOf(input, output);
+    const gain = shared / productOf(input, input);
+    return { gain, strayShare: Math.abs(1 - (gain * shared) / productOf(output, output)) };
+};
+
+export const toneGainDb = (effect: Effect, hz: number, levelDb = -60): number =>
+    gainToDb(renderTone(effect, hz, levelDb).gain);
+
+/** What the blocks add to the worst of three bass tones, in dB against the output. */
+export const bassDistortionDb = (effect: Effect): number =>
+    powerToDb(Math.max(...[40, 64, 100].map((hz) => renderTone(effect, hz, -60).strayShare)));
+
+/** Whole cycles of the pilot, and short enough to follow a limiter. */
+const PILOT_WINDOW = TEST_RATE / 40;
+
+const pilotLevelDb = (output: Float32Array, start: number): number => {
+    const tapered = output
+        .slice(start, start + PILOT_WINDOW)
+        .map((sample, at) => sample * Math.sin((Math.PI * at) / PILOT_WINDOW) ** 2);
+    return gainToDb(productOf(tapered, sine(PILOT_HZ, 0, PILOT_WINDOW)));
+};
+
+/** How far the rest of a mix swings over the worst of three bass lines, after the first beat and before the last. */
+export const pumpingDb = (effect: Effect): number => {
+    const swingsDb = [41, 55, 82].map((hz) => {
+        const output = render(effect, bassLine(hz)).subarray(BEAT_SAMPLES, -BEAT_SAMPLES);
+        const levelsDb = Array.from({ length: output.length / PILOT_WINDOW }, (_, at) =>
+            pilotLevelDb(output, at * PILOT_WINDOW),
+        );
+        return Math.max(...levelsDb) - Math.min(...levelsDb);
+    });
+    return Math.max(...swingsDb);
 };

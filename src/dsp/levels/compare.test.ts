@@ -1,0 +1,54 @@
+import { ENGINE_IDS } from '../../types/sound';
+import type { SoundSettings } from '../../types/sound';
+import { stepsOfEffect } from '../fit/staircase';
+import { compareGapDb } from '../testing/compareGap';
+import { effectRefusals } from '../testing/effectRefusals';
+import { masterLoud } from '../testing/loudMaster';
+import { render, toneGainDb } from '../testing/render';
+import { TEST_RATE, peakDb, shapedNoise } from '../testing/signals';
+import { CORRECTIONS, soundOf, soundSettingsOf } from '../testing/soundSettings';
+import { comparisonSound } from './compare';
+import { resampleCurve } from '../curves/curve';
+
+/** The mean power a third octave of 153 clips from Debian's game music, in dB. */
+const MEASURED_MUSIC: [number, number][] = [
+    [22, -27],
+    [45, -15.4],
+    [90, -11.4],
+    [180, -11.9],
+    [360, -12],
+    [720, -13],
+    [1440, -15.4],
+    [2870, -20],
+    [5750, -24.6],
+    [11500, -26.2],
+    [18200, -33.4],
+];
+const MUSIC = masterLoud(
+    shapedNoise(3, (hz) => 10 ** (resampleCurve(MEASURED_MUSIC, [hz])[0] / 10), -20, 2 ** 16),
+    -11,
+);
+
+describe.each(ENGINE_IDS)('on the %s engine', (engine) => {
+    it.each<[string, Partial<SoundSettings>]>([
+        ['flat', {}],
+        ['a correction that cuts the bass', { filters: CORRECTIONS.wh1000xm4 }],
+        ['a correction and more bass', { filters: CORRECTIONS.hd600, bands: [5, 5, 3.5, 1.5, 0.5, 0, 0, 0, 0, 0] }],
+        ['more treble', { bands: [0, 0, 0, 0, 0, 0, 1, 2.5, 4, 5] }],
+        ['Bass Tuner', { filters: CORRECTIONS.hd600, bassTunerDb: 12 }],
+    ])('compares %s with a flat sound that is as loud on music and does not clip', (_, changes) => {
+        const sound = soundOf(soundSettingsOf(changes), engine);
+        const { effect } = comparisonSound(sound);
+        expect(Math.abs(compareGapDb(sound, MUSIC))).toBeLessThan(0.6);
+        expect(toneGainDb(effect, 60)).toBeCloseTo(toneGainDb(effect, 6000), 1);
+        expect(peakDb(render(effect, MUSIC))).toBeLessThanOrEqual(-0.1);
+        expect(effectRefusals(effect, engine)).toEqual([]);
+    });
+
+    it('keeps cutoffs and balance in the comparison', () => {
+        const sound = soundOf(soundSettingsOf({ filters: CORRECTIONS.hd600, balance: -0.5 }), engine);
+        const { effect } = comparisonSound(sound);
+        expect(stepsOfEffect(effect, TEST_RATE).staircase).toEqual(stepsOfEffect(sound.effect, TEST_RATE).staircase);
+        expect(effect.inputGainDb[1] - effect.inputGainDb[0]).toBeCloseTo(-6.02, 6);
+    });
+});
