@@ -66,8 +66,8 @@ export const variantsOf = (soundSettings: SoundSettings, scenes: readonly SceneI
 
 /**
  * Fits the settings to the engine, with levels for each variant. A variant's sound does not depend on the others asked for.
- * A `previous` table's cutoffs are kept, unless it was made for another target. Cutoffs depend only on the filters and
- * the target, so with the same filters that changes nothing but the time taken.
+ * A `previous` table's cutoffs are kept, unless it was made for another target. Cutoffs depend only on the correction
+ * and the target, so with the same correction that changes nothing but the time taken.
  */
 export const buildSoundTable = (
     soundSettings: SoundSettings,
@@ -94,7 +94,7 @@ export const buildSoundTable = (
         const weights = offsets.map(({ weightAt }) => weightAt(variant));
         const stepsDb = addOffsets(baseDb, offsetsDb, weights);
         const levels = measure(stepsDb);
-        const { preampDb, zonePowers } = levels;
+        const { preampDb } = levels;
         const mbc = bassCompressorOf(soundSettings.bassTunerDb, { staircase, stepsDb }, preampDb);
         const limiter = soundSettings.hasLimiter ? limiterOf(variant.scene, levels, staircase.binHz) : null;
         return {
@@ -105,7 +105,7 @@ export const buildSoundTable = (
             mbc,
             limiter,
             preampDb,
-            levelDb: roundDb(musicLoudnessDb(zonePowers, preampDb, mbc?.[0]) + (limiter?.postGainDb ?? 0)),
+            levelDb: roundDb(musicLoudnessDb(levels, staircase.binHz, mbc?.[0]) + (limiter?.postGainDb ?? 0)),
         };
     };
 

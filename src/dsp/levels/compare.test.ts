@@ -1,5 +1,7 @@
+import type { CurvePoint } from '../../types/catalogue';
 import { ENGINE_IDS } from '../../types/sound';
 import type { SoundSettings } from '../../types/sound';
+import { resampleCurve } from '../curves/curve';
 import { stepsOfEffect } from '../fit/staircase';
 import { compareGapDb } from '../testing/compareGap';
 import { effectRefusals } from '../testing/effectRefusals';
@@ -8,22 +10,11 @@ import { render, toneGainDb } from '../testing/render';
 import { TEST_RATE, peakDb, shapedNoise } from '../testing/signals';
 import { CORRECTIONS, soundOf, soundSettingsOf } from '../testing/soundSettings';
 import { comparisonSound } from './compare';
-import { resampleCurve } from '../curves/curve';
 
-/** The mean power a third octave of 153 clips from Debian's game music, in dB. */
-const MEASURED_MUSIC: [number, number][] = [
-    [22, -27],
-    [45, -15.4],
-    [90, -11.4],
-    [180, -11.9],
-    [360, -12],
-    [720, -13],
-    [1440, -15.4],
-    [2870, -20],
-    [5750, -24.6],
-    [11500, -26.2],
-    [18200, -33.4],
-];
+/** The mean spectrum of 300 clips of Debian's game music, in dB at each octave from 22 Hz. */
+const MEASURED_MUSIC = [-24, -13.4, -11.2, -11.8, -12.4, -13.9, -16.2, -19.7, -23.3, -25.7].map(
+    (db, octave): CurvePoint => [22.4 * 2 ** octave, db],
+);
 const MUSIC = masterLoud(
     shapedNoise(3, (hz) => 10 ** (resampleCurve(MEASURED_MUSIC, [hz])[0] / 10), -20, 2 ** 16),
     -11,

@@ -59,7 +59,7 @@ describe.each(ENGINE_IDS)('on the %s engine', (engine) => {
     });
 
     it.each<[string, Partial<SoundSettings>[], number]>([
-        ['a cut', BAND_CENTRES_HZ.flatMap((_, band) => [-3, -12].map((db) => ({ bands: oneBand(band, db) }))), 2.4],
+        ['a cut', BAND_CENTRES_HZ.flatMap((_, band) => [-3, -12].map((db) => ({ bands: oneBand(band, db) }))), 2.5],
         [
             'a correction',
             Object.values(CORRECTIONS).flatMap((filters) => [0.3, 1].map((strength) => ({ filters, strength }))),

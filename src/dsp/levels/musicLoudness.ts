@@ -1,12 +1,14 @@
 import type { CompressorBand } from '../../types/sound';
 import { filterResponseDb } from '../curves/biquad';
 import { dbToPower, powerToDb } from '../curves/decibels';
+import { hasWideBins } from '../effect/bins';
+import type { Levels } from './levels';
 import { ZONE_HZ, meanUnder, spectrumOf, tiltedPower } from './zones';
 
-const TREBLE_CORNER_HZ = 2500;
+const TREBLE_CORNER_HZ = 3000;
 
 /** Fitted to real music: fullest from 80 to 500 Hz, and falling ever faster above. */
-export const musicPower = (hz: number): number => tiltedPower(hz, 60, 1.1) / (1 + (hz / TREBLE_CORNER_HZ) ** 2);
+const musicPower = (hz: number): number => tiltedPower(hz, 57, 1.3) / (1 + (hz / TREBLE_CORNER_HZ) ** 2);
 
 const MUSIC = spectrumOf(musicPower);
 
@@ -19,18 +21,23 @@ const HEARD_MUSIC = spectrumOf(
 );
 
 /** A master at about −11 dB RMS, as read by a detector that rides its beats. */
-const DETECTED_MUSIC_DB = -8;
+const DETECTED_MUSIC_DB = { narrowBins: -8, wideBins: -6 };
 
-const compressed = (powers: Float64Array, { cutoffHz, ratio, thresholdDb }: CompressorBand): Float64Array => {
+const compressed = (
+    powers: Float64Array,
+    { cutoffHz, ratio, thresholdDb }: CompressorBand,
+    binHz: number,
+): Float64Array => {
+    const musicDb = hasWideBins(binHz) ? DETECTED_MUSIC_DB.wideBins : DETECTED_MUSIC_DB.narrowBins;
     const bassPowers = powers.map((power, zone) => (ZONE_HZ[zone] < cutoffHz ? power : 0));
-    const overDb = Math.max(0, DETECTED_MUSIC_DB + powerToDb(meanUnder(MUSIC, bassPowers)) - thresholdDb);
+    const overDb = Math.max(0, musicDb + powerToDb(meanUnder(MUSIC, bassPowers)) - thresholdDb);
     const lostShare = 1 - dbToPower(overDb / ratio - overDb);
     return powers.map((power, zone) => power - lostShare * bassPowers[zone]);
 };
 
 /** How much louder typical music is heard through these power gains by zone, the preamp and the bass compressor. */
-export const musicLoudnessDb = (zonePowers: Float64Array, preampDb: number, bass?: CompressorBand): number => {
+export const musicLoudnessDb = ({ zonePowers, preampDb }: Levels, binHz: number, bass?: CompressorBand): number => {
     const preampPower = dbToPower(preampDb);
     const powers = zonePowers.map((power) => power * preampPower);
-    return powerToDb(meanUnder(HEARD_MUSIC, bass ? compressed(powers, bass) : powers));
+    return powerToDb(meanUnder(HEARD_MUSIC, bass ? compressed(powers, bass, binHz) : powers));
 };

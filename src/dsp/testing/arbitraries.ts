@@ -1,8 +1,9 @@
 import * as fc from 'fast-check';
 
-import type { Filter } from '../../types/catalogue';
+import type { CurvePoint, Filter } from '../../types/catalogue';
 import { ENGINE_IDS, SCENE_IDS } from '../../types/sound';
 import type { EngineTarget, SoundVariant, SoundSettings } from '../../types/sound';
+import { logGrid } from '../curves/curve';
 import { LOUDNESS_STEP_COUNT } from '../curves/loudness';
 
 const stepped = (min: number, max: number, step: number): fc.Arbitrary<number> =>
@@ -17,10 +18,14 @@ const anyFilter: fc.Arbitrary<Filter> = fc.record({
     q: stepped(0.2, 6, 0.1),
 });
 
+const anyPoints: fc.Arbitrary<CurvePoint[]> = fc
+    .array(stepped(-20, 20, 0.1), { minLength: 2, maxLength: 40 })
+    .map((gainsDb) => logGrid(gainsDb.length).map((hz, point) => [hz, gainsDb[point]]));
+
 /** Harsher than any published correction: ten filters of up to 20 dB may pile up anywhere. */
 export const anySoundSettings: fc.Arbitrary<SoundSettings> = fc.record({
     filters: fc.array(anyFilter, { maxLength: 10 }),
-    points: fc.constant([]),
+    points: fc.oneof(fc.constant([]), anyPoints),
     targetBassDb: stepped(-6, 6, 0.5),
     strength: stepped(0, 1, 0.05),
     bands: anyBands,

@@ -1,5 +1,5 @@
 import type { Effect, EngineId } from '../../types/sound';
-import { effectSchema } from '../effect/effectSchema';
+import { effectSchema } from '../../services/simulator/effectSchema';
 import { ENGINES } from '../effect/engines';
 
 /** The fields that a live effect of this engine would refuse. */

@@ -6,7 +6,7 @@ import { TEST_RATE } from './signals';
 
 export const EVERYDAY: SoundVariant = { scene: 'everyday', loudnessStep: 0 };
 
-const filtersOf = (...rows: [Filter['kind'], number, number, number][]): Filter[] =>
+export const filtersOf = (...rows: [Filter['kind'], number, number, number][]): Filter[] =>
     rows.map(([kind, fc_hz, gain_db, q]) => ({ kind, fc_hz, gain_db, q }));
 
 /** Published corrections from AutoEq (MIT), from gentle to drastic. */

@@ -1,7 +1,7 @@
 // What the service accepts as a plan. PlanCheck.kt is the phone's side of it.
 import { z } from 'zod';
 
-import { cutoffsSchema, gainSchema, levelsSchema } from '../../dsp/effect/effectSchema';
+import { cutoffsSchema, gainSchema, levelsSchema } from './effectSchema';
 import { PLAN_VERSION, type Plan } from '../../types/plan';
 import { DAY_MINUTES } from '../../rules/plan/sceneChoice';
 import { SCENE_IDS } from '../../types/sound';

@@ -1,5 +1,5 @@
 // How loud an effect's settings make a quiet signal. Levels.kt is the twin.
-import { MAX_GAIN_DB } from '../../../dsp/effect/effectSchema';
+import { MAX_GAIN_DB } from '../effectSchema';
 import { withFlatEq } from '../../../dsp/effect/flatEq';
 import type { Effect, EqBand } from '../../../types/sound';
 

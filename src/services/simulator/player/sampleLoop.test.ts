@@ -1,3 +1,4 @@
+import { compareGapDb } from '../../../dsp/testing/compareGap';
 import { render } from '../../../dsp/testing/render';
 import { peakDb, rmsDb } from '../../../dsp/testing/signals';
 import { CORRECTIONS, soundOf, soundSettingsOf } from '../../../dsp/testing/soundSettings';
@@ -19,3 +20,12 @@ test('loops without a click', () => {
 test.each(Object.entries(CORRECTIONS))('stays under the ceiling with the %s correction', (_, filters) => {
     expect(peakDb(render(soundOf(soundSettingsOf({ filters }), 'full').effect, channels[0]))).toBeLessThanOrEqual(-0.1);
 });
+
+test.each([0, 1, 2, 3, 4, 5, 6, 7, 8, 9])(
+    'is typical enough of music for Compare to be fair with band %i at +12',
+    (boosted) => {
+        const bands = Array.from({ length: 10 }, (_, band) => (band === boosted ? 12 : 0));
+        const sound = soundOf(soundSettingsOf({ filters: CORRECTIONS.hd600, bands }), 'full');
+        expect(Math.abs(compareGapDb(sound, channels[0]))).toBeLessThan(1);
+    },
+);

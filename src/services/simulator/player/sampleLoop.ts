@@ -18,16 +18,17 @@ const CHORDS = [
 /** Which note of the chord the bell takes on each half beat. */
 const BELL_PATTERN = [0, 2, 1, 3, 2, 0, 3, 1];
 const OCTAVE = 12;
+const FIFTH = 7;
 
 /** `pan` runs from −1 (left) to 1. */
 type Part = [samples: Float32Array, beat: number, level: number, pan: number];
 
 const barOf = ({ root, notes }: (typeof CHORDS)[number]): Part[] => [
-    ...[0, 1.5, 2].map((beat): Part => [kick(), beat, 0.7, 0]),
+    ...[0, 1.5, 2].map((beat): Part => [kick(), beat, 0.65, 0]),
     ...[1, 3].map((beat): Part => [snare(), beat, 0.5, 0.1]),
-    [bass(root, 1.4 * BEAT_SECONDS), 0, 0.36, 0],
-    [bass(root, 1.4 * BEAT_SECONDS), 1.5, 0.32, 0],
-    [bass(root + OCTAVE, 0.9 * BEAT_SECONDS), 3, 0.3, 0],
+    [bass(root + OCTAVE, 1.4 * BEAT_SECONDS), 0, 0.36, 0],
+    [bass(root, 1.4 * BEAT_SECONDS), 1.5, 0.22, 0],
+    [bass(root + OCTAVE + FIFTH, 0.9 * BEAT_SECONDS), 3, 0.3, 0],
     ...notes.flatMap((note, voice): Part[] => {
         const samples = keys(note, 2.4 * BEAT_SECONDS);
         const pan = (voice / (notes.length - 1) - 0.5) * 0.8;
