@@ -20,8 +20,8 @@ const HEARD_MUSIC = spectrumOf(
     (hz, zone) => (musicPower(hz) * dbToPower(K_SHELF_DB[zone])) / (1 + (K_HIGH_PASS_HZ / hz) ** 2) ** 2,
 );
 
-/** A master at about −11 dB RMS, as read by a detector that rides its beats. */
-const DETECTED_MUSIC_DB = { narrowBins: -8, wideBins: -6 };
+/** A master at about −11 dB RMS, as read by a detector that rides its beats and overrates bin 0. */
+const DETECTED_MUSIC_DB = { narrowBins: -6.5, wideBins: -2 };
 
 const compressed = (
     powers: Float64Array,

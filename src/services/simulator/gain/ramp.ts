@@ -7,6 +7,11 @@ import type { EarsDb } from './levels';
 const RISE_PER_UPDATE_DB = 0.19;
 const GLIDE_UPDATES = 6;
 
+/** Half of an update's rise, for a master 10 dB over the limiter's threshold. */
+const RATIO_PER_UPDATE = 0.01;
+/** A harder limiter only catches beats, and holds nothing down between them. */
+const MAX_GENTLE_RATIO = 2;
+
 export interface LevelRequest {
     sound: Sound;
     withheldDb: EarsDb;
@@ -30,14 +35,25 @@ export const rampFromBypass = (request: LevelRequest): Ramp => ({
     glideUpdatesLeft: GLIDE_UPDATES,
 });
 
+/** The goal with the present limiter loosened by one step, or null if the goal's is within reach. */
+const loosenedToward = (goal: Effect, { limiter }: Effect): Effect | null => {
+    if (!limiter || limiter.ratio > MAX_GENTLE_RATIO) return null;
+    const ratio = limiter.ratio - RATIO_PER_UPDATE;
+    if (ratio <= (goal.limiter?.ratio ?? 1)) return null;
+    return { ...goal, limiter: { ...limiter, ratio, postGainDb: goal.limiter?.postGainDb ?? 0 } };
+};
+
 /**
- * One update toward the request, or toward bypass for null. Tone and falls come at once and only the input gain
- * ramps. On glides down flat first, since the tone needs its whole preamp.
+ * One update toward the request, or toward bypass for null. Tone and falls come at once. The input gain ramps, at half
+ * pace while the limiter lets go of a hot master. On glides down flat first, since the tone needs its whole preamp.
  */
 export const rampStep = ({ effect, glideUpdatesLeft = 0 }: Ramp, request: LevelRequest | null): Ramp => {
     const goal = request ? ducked(shifted(request.sound.effect, request.withheldDb), request) : bypassOf(effect);
     const isGliding = glideUpdatesLeft > 0 && request?.compared === null;
-    if (!isGliding) return { effect: cappedAt(goal, effect, RISE_PER_UPDATE_DB) };
+    if (!isGliding) {
+        const loosened = loosenedToward(goal, effect);
+        return { effect: cappedAt(loosened ?? goal, effect, RISE_PER_UPDATE_DB / (loosened ? 2 : 1)) };
+    }
     const gapDb = riseDb(effect, goal);
     const fallDb = eachEar((ear) => Math.min(0, gapDb[ear]) / (glideUpdatesLeft + 1));
     return { effect: shifted(effect, fallDb), glideUpdatesLeft: glideUpdatesLeft - 1 };
