@@ -39,9 +39,9 @@ const OUTLIER_DB = 0.33;
  * What a bass tone's aliases weigh, in octaves of error of the same size. They count most between the two amplitudes:
  * fainter ones are not worth any accuracy, and stronger ones come with a steep curve however it is fitted.
  */
-const ALIAS_OCTAVES = 26;
-const FAINT_ALIAS = 0.025;
-const STRONG_ALIAS = 0.04;
+const ALIAS_OCTAVES = 50;
+const FAINT_ALIAS = 0.022;
+const STRONG_ALIAS = 0.03;
 
 /** The linear model of a pass only holds this far. */
 const MAX_MOVE_DB = 6;

@@ -44,31 +44,31 @@ const peakKind = (body: Spectrum, peakPerDeviation: number, saturation: number, 
 const SNAPS_HZ = [1500, 3000, 6000];
 const CYMBAL_HZ = 12000;
 
-/** The detector sees much of a transient, so the slope does more of the work. */
+/** The detector sees much of a transient, and reads deep bass too high. */
 const SHORT_BLOCKS: LimiterCalibration = {
     peakKinds: [
-        peakKind(tilted(36, -0.12), 2.7, 0.41),
-        ...SNAPS_HZ.map((hz) => peakKind(around(hz, 0.72), 2.72, 2, around(hz, 0.8))),
-        peakKind(around(CYMBAL_HZ, 0.7), 1.2, 4.4),
+        peakKind(tilted(36, -0.17), 3.02, 0.56),
+        ...SNAPS_HZ.map((hz) => peakKind(around(hz, 0.9), 3.08, 1.53, around(hz, 0.75))),
+        peakKind(around(CYMBAL_HZ, 0.3), 3.23, 3.32),
     ],
-    thresholdDb: -10.3,
-    thresholdShare: 0.53,
-    masterSpectrum: tilted(50, 3.2),
-    slopePerDeviation: 1,
-    maxSlope: 0.2,
+    thresholdDb: -9.1,
+    thresholdShare: 0.36,
+    masterSpectrum: tilted(50, 3.8),
+    slopePerDeviation: 1.1,
+    maxSlope: 0.19,
 };
 
 const LONG_BLOCKS: LimiterCalibration = {
     peakKinds: [
-        peakKind(tilted(36, 0.26), 3.3, 0.62),
-        ...SNAPS_HZ.map((hz) => peakKind(around(hz, 0.25), 2.45, 1.87, around(1660, 1.8))),
-        peakKind(around(CYMBAL_HZ, 0.44), 2.9, 2),
+        peakKind(tilted(36, 0.18), 3.5, 0.96),
+        ...SNAPS_HZ.map((hz) => peakKind(around(hz, 0.27), 2.81, 3.98, around(2440, 1.88))),
+        peakKind(around(CYMBAL_HZ, 0.42), 3.2, 2.85),
     ],
-    thresholdDb: -5.9,
-    thresholdShare: 0.88,
-    masterSpectrum: tilted(50, 2.3),
-    slopePerDeviation: 3,
-    maxSlope: 0.28,
+    thresholdDb: -6.0,
+    thresholdShare: 0.85,
+    masterSpectrum: tilted(50, 2.4),
+    slopePerDeviation: 2.7,
+    maxSlope: 0.31,
 };
 
 export const limiterCalibrationOf = (binHz: number): LimiterCalibration =>
