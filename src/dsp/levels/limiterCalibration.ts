@@ -47,7 +47,7 @@ const CYMBAL_HZ = 12000;
 /** The detector sees much of a transient, and reads deep bass too high. */
 const SHORT_BLOCKS: LimiterCalibration = {
     peakKinds: [
-        peakKind(tilted(36, -0.17), 3.02, 0.56),
+        peakKind(tilted(36, -0.17), 3, 0.56),
         ...SNAPS_HZ.map((hz) => peakKind(around(hz, 0.9), 3.08, 1.53, around(hz, 0.75))),
         peakKind(around(CYMBAL_HZ, 0.3), 3.23, 3.32),
     ],
