@@ -1,4 +1,4 @@
-// Searched for the least volume given up and the fewest peaks over full scale, on rendered music. See docs/signal-path.md.
+// Searched on rendered music, for the least loss of volume and the fewest overs. See docs/signal-path.md.
 import { hasWideBins } from '../effect/bins';
 import { spectrumOf, tiltedPower } from './zones';
 import type { Spectrum } from './zones';
