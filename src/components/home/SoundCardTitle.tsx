@@ -11,8 +11,8 @@ import type { Headphone } from '../../types/library';
 import { AppText } from '../controls/AppText';
 import { GlyphTile } from '../controls/GlyphTile';
 import { Touchable } from '../controls/Touchable';
-import { MatchSheet } from '../headphones/MatchSheet';
 import { ChangeHeadphoneSheet } from './ChangeHeadphoneSheet';
+import { UnknownOutputSheet } from './UnknownOutputSheet';
 
 interface SoundCardTitleProps {
     headphone: Headphone | null;
@@ -22,7 +22,6 @@ export const SoundCardTitle = ({ headphone }: SoundCardTitleProps): ReactElement
     const { t } = useTranslation();
     const toneWords = useToneWords(headphone);
     const isApplied = useApplied().headphoneId === (headphone?.id ?? null);
-    const route = useAudioStore((store) => store.route);
     const connection = useAudioStore((store) => store.connection);
     // The sheet is about one output, so it closes when another connects.
     const [openOn, setOpenOn] = useState<number | null>(null);
@@ -50,7 +49,7 @@ export const SoundCardTitle = ({ headphone }: SoundCardTitleProps): ReactElement
                 (headphone ? (
                     <ChangeHeadphoneSheet headphone={headphone} onClose={close} />
                 ) : (
-                    <MatchSheet route={route} onClose={close} onLeave={close} />
+                    <UnknownOutputSheet onClose={close} />
                 ))}
         </>
     );

@@ -11,7 +11,7 @@ import { useHeadphoneStore } from '../../store/useHeadphoneStore';
 import { usePermissionStore } from '../../store/usePermissionStore';
 import { useSettingsStore } from '../../store/useSettingsStore';
 import { PillButton } from '../controls/PillButton';
-import { MatchSheet } from '../headphones/MatchSheet';
+import { UnknownOutputSheet } from './UnknownOutputSheet';
 
 interface StatusButtonProps {
     action: StatusAction;
@@ -25,8 +25,6 @@ export const StatusButton = ({ action }: StatusButtonProps): ReactElement => {
     const openPaywall = usePaywall();
     const known = useOutputNotice()?.headphone;
     const [isChoosing, setIsChoosing] = useState(false);
-    const close = (): void => setIsChoosing(false);
-    const route = useAudioStore((store) => store.route);
     const { refresh, setEnabled, setCompatMode } = useAudioStore.getState();
     const { grant } = usePermissionStore.getState();
     const handlers: Record<StatusAction, () => void> = {
@@ -49,7 +47,7 @@ export const StatusButton = ({ action }: StatusButtonProps): ReactElement => {
                 kind={OPTIONAL_ACTIONS.includes(action) ? 'tonal' : 'filled'}
                 onPress={handlers[action]}
             />
-            {isChoosing && <MatchSheet route={route} onClose={close} onLeave={close} />}
+            {isChoosing && <UnknownOutputSheet onClose={() => setIsChoosing(false)} />}
         </>
     );
 };
