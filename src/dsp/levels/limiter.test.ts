@@ -2,12 +2,14 @@ import { ENGINE_IDS } from '../../types/sound';
 import type { SceneId, SoundSettings } from '../../types/sound';
 import { BAND_CENTRES_HZ } from '../curves/bands';
 import { logGrid } from '../curves/curve';
+import { effectRefusals } from '../testing/effectRefusals';
+import { comparisonSound } from './compare';
 import { describeHeadroom } from './headroom';
 import { deliveredDb } from '../fit/leakage';
 import { stepsOfEffect } from '../fit/staircase';
 import { harshProgramme } from '../testing/harshSignals';
 import { loudProgramme } from '../testing/loudMaster';
-import { pumpingDb, render } from '../testing/render';
+import { pumpingDb, render, toneGainDb } from '../testing/render';
 import { TEST_RATE, amplify, fadeEnds, peakDb, rmsDb, sine } from '../testing/signals';
 import { CORRECTIONS, EVERYDAY, soundOf, soundSettingsOf } from '../testing/soundSettings';
 
@@ -47,6 +49,13 @@ describe.each(ENGINE_IDS)('on the %s engine', (engine) => {
             }
         });
 
+        it('is compared with a flat sound that stays under the same ceiling', () => {
+            const { effect } = comparisonSound(sound);
+            expect(toneGainDb(effect, 60)).toBeCloseTo(toneGainDb(effect, 6000), 1);
+            expect(peakDb(render(effect, PROGRAMME[0]))).toBeLessThanOrEqual(ceilingDb);
+            expect(effectRefusals(effect, engine)).toEqual([]);
+        });
+
         it('does not pump on a bass line', () => {
             expect(pumpingDb(sound.effect)).toBeLessThan(scene === 'run' ? 1 : 0.8);
         });
@@ -59,7 +68,11 @@ describe.each(ENGINE_IDS)('on the %s engine', (engine) => {
     });
 
     it.each<[string, Partial<SoundSettings>[], number]>([
-        ['a cut', BAND_CENTRES_HZ.flatMap((_, band) => [-3, -12].map((db) => ({ bands: oneBand(band, db) }))), 2.5],
+        [
+            'a cut',
+            BAND_CENTRES_HZ.flatMap((_, band) => [-3, -12].map((db) => ({ bands: oneBand(band, db) }))),
+            engine === 'full' ? 2.15 : 2.5,
+        ],
         [
             'a correction',
             Object.values(CORRECTIONS).flatMap((filters) => [0.3, 1].map((strength) => ({ filters, strength }))),
