@@ -6,7 +6,7 @@ import { resampleCurve } from './curve';
 /** The shelf with which AutoEq sets a target's bass. */
 export const targetBassFilter = (gainDb: number): Filter => ({ kind: 'LSC', fc_hz: 105, gain_db: gainDb, q: 0.7 });
 
-export const filtersAtStrength = (filters: Filter[], strength: number): Filter[] =>
+const filtersAtStrength = (filters: Filter[], strength: number): Filter[] =>
     filters.map((filter) => ({ ...filter, gain_db: filter.gain_db * strength }));
 
 export const correctionDb = (

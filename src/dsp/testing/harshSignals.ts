@@ -6,15 +6,16 @@ import { TEST_RATE, amplify, biquadFiltered, fadeEnds, peakDb, rmsDb, seededRand
 const SNAP_SAMPLES = 3001;
 const SNAP_DECAY_SAMPLES = 0.002 * TEST_RATE;
 const SNAP_Q = 2;
+const SNAP_COUNT = 20;
 
 /** Full-scale bursts of noise that ring at `hz` for a few milliseconds, like finger snaps or a wood block. */
-export const snaps = (seed: number, hz: number, count = 20): Float32Array => {
+const snaps = (seed: number, hz: number): Float32Array => {
     const random = seededRandom(seed);
     const angle = (2 * Math.PI * hz) / TEST_RATE;
     const radius = Math.exp(-angle / (2 * SNAP_Q));
     const resonator = [1, 0, 0, -2 * radius * Math.cos(angle), radius * radius];
-    const train = new Float32Array(count * SNAP_SAMPLES);
-    for (let snap = 0; snap < count; snap++) {
+    const train = new Float32Array(SNAP_COUNT * SNAP_SAMPLES);
+    for (let snap = 0; snap < SNAP_COUNT; snap++) {
         const burst = new Float32Array(SNAP_SAMPLES).map(
             (_, at) => (random() - 0.5) / Math.exp(at / SNAP_DECAY_SAMPLES),
         );
@@ -28,7 +29,7 @@ const CLIPPED_LEVEL_DB = -6;
 const MAX_CLIPPING_DB = 30;
 
 /** The master, hard-clipped until it reaches −6 dB RMS. */
-export const clippedMaster = (master: Float32Array): Float32Array => {
+const clippedMaster = (master: Float32Array): Float32Array => {
     let clipped = master;
     for (let driveDb = 0.25; driveDb <= MAX_CLIPPING_DB && rmsDb(clipped) < CLIPPED_LEVEL_DB; driveDb += 0.25) {
         clipped = amplify(master, driveDb).map((sample) => clamp(sample, -1, 1));

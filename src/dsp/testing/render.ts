@@ -42,20 +42,16 @@ export const bassDistortionDb = (effect: Effect): number =>
 
 /** Whole cycles of the pilot, and short enough to follow a limiter. */
 const PILOT_WINDOW = TEST_RATE / 40;
-
-const pilotLevelDb = (output: Float32Array, start: number): number => {
-    const tapered = output
-        .slice(start, start + PILOT_WINDOW)
-        .map((sample, at) => sample * Math.sin((Math.PI * at) / PILOT_WINDOW) ** 2);
-    return gainToDb(productOf(tapered, sine(PILOT_HZ, 0, PILOT_WINDOW)));
-};
+const TAPERED_PILOT = sine(PILOT_HZ, 0, PILOT_WINDOW).map(
+    (sample, at) => sample * Math.sin((Math.PI * at) / PILOT_WINDOW) ** 2,
+);
 
 /** How far the rest of a mix swings over the worst of three bass lines, after the first beat and before the last. */
 export const pumpingDb = (effect: Effect): number => {
     const swingsDb = [41, 55, 82].map((hz) => {
         const output = render(effect, bassLine(hz)).subarray(BEAT_SAMPLES, -BEAT_SAMPLES);
         const levelsDb = Array.from({ length: output.length / PILOT_WINDOW }, (_, at) =>
-            pilotLevelDb(output, at * PILOT_WINDOW),
+            gainToDb(productOf(TAPERED_PILOT, output.subarray(at * PILOT_WINDOW))),
         );
         return Math.max(...levelsDb) - Math.min(...levelsDb);
     });

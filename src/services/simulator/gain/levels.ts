@@ -1,7 +1,8 @@
 // How loud an effect's settings make a quiet signal. Levels.kt is the twin.
-import { MAX_GAIN_DB } from '../effectSchema';
+import { dbToPower, powerToDb } from '../../../dsp/curves/decibels';
 import { withFlatEq } from '../../../dsp/effect/flatEq';
 import type { Effect, EqBand } from '../../../types/sound';
+import { MAX_GAIN_DB } from '../effectSchema';
 
 export type EarsDb = [left: number, right: number];
 
@@ -32,7 +33,7 @@ const stageGainsDb = (bands: EqBand[]): number[] => {
 
 const eqPowers = ({ preEq, postEq }: Effect): number[] => {
     const postDb = stageGainsDb(postEq);
-    const gains = stageGainsDb(preEq).map((preDb, point) => 10 ** ((preDb + postDb[point]) / 10));
+    const gains = stageGainsDb(preEq).map((preDb, point) => dbToPower(preDb + postDb[point]));
     return SPECTRA.map((weights) => gains.reduce((sum, gain, point) => sum + weights[point] * gain, 0));
 };
 
@@ -42,7 +43,7 @@ const isSameStage = (a: EqBand[], b: EqBand[]): boolean =>
 const eqRiseDb = (from: Effect, to: Effect): number => {
     if (isSameStage(from.preEq, to.preEq) && isSameStage(from.postEq, to.postEq)) return 0;
     const fromPowers = eqPowers(from);
-    return 10 * Math.log10(Math.max(...eqPowers(to).map((power, spectrum) => power / fromPowers[spectrum])));
+    return powerToDb(Math.max(...eqPowers(to).map((power, spectrum) => power / fromPowers[spectrum])));
 };
 
 const broadbandDb = ({ inputGainDb, limiter }: Effect, ear: number): number =>
