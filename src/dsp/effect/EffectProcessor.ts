@@ -2,6 +2,7 @@ import type { Effect, EqBand, LimiterSettings } from '../../types/sound';
 import { blockSizeOf, lastBinOf } from './bins';
 import { BlockChannel } from './BlockChannel';
 import { dbToGain, gainToDb } from '../curves/decibels';
+import { reductionDb } from './reduction';
 
 interface ChannelState {
     block: BlockChannel;
@@ -10,14 +11,6 @@ interface ChannelState {
     compressorEnvelopes: number[];
     limiterEnvelope: number;
 }
-
-/** The gain change above the threshold, eased in across the knee. */
-const reductionDb = ({ ratio, thresholdDb }: LimiterSettings, kneeDb: number, envelope: number): number => {
-    const overDb = gainToDb(envelope) - thresholdDb;
-    if (overDb <= -kneeDb / 2) return 0;
-    const easedDb = overDb >= kneeDb / 2 ? overDb : (overDb + kneeDb / 2) ** 2 / (2 * kneeDb);
-    return easedDb / ratio - easedDb;
-};
 
 /**
  * A streaming model of Android's DynamicsProcessing effect: input gain, pre-EQ, multiband compressor, post-EQ and a
@@ -102,7 +95,8 @@ export class EffectProcessor {
             const band = mbc[index];
             const to = this.endBinOf(band.cutoffHz);
             envelopes[index] = this.follow(envelopes[index], block.rms(from, to) * dbToGain(band.preGainDb), band);
-            block.scale(from, to, dbToGain(reductionDb(band, band.kneeDb, envelopes[index]) + band.postGainDb));
+            const gainDb = reductionDb(band, gainToDb(envelopes[index]), band.kneeDb) + band.postGainDb;
+            block.scale(from, to, dbToGain(gainDb));
             from = to;
         }
     }
@@ -122,7 +116,7 @@ export class EffectProcessor {
                 loudest = Math.max(loudest, channel.limiterEnvelope);
             }
         }
-        const gain = limiter ? dbToGain(reductionDb(limiter, 0, loudest) + limiter.postGainDb) : 1;
+        const gain = limiter ? dbToGain(reductionDb(limiter, gainToDb(loudest)) + limiter.postGainDb) : 1;
         for (let index = 0; index < this.channels.length; index++) {
             this.channels[index].block.scale(0, this.hopSamples, gain);
             this.channels[index].block.synthesise();

@@ -1,12 +1,10 @@
 import type { CompressorBand } from '../../types/sound';
 import { lastBinOf } from '../effect/bins';
+import { SINE_CREST_DB } from '../effect/reduction';
 import { roundDb } from '../curves/decibels';
 import { BASS_TUNER_HZ } from '../curves/layers';
 import { deliveredDb } from '../fit/leakage';
 import type { Steps } from '../fit/staircase';
-
-/** The effect's detectors read RMS, which for a sine lies this far under its peak. */
-const SINE_CREST_DB = 3.01;
 
 const BASS_RATIO = 2;
 const BASS_ATTACK_MS = 20;

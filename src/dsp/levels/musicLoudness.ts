@@ -2,6 +2,7 @@ import type { CompressorBand } from '../../types/sound';
 import { filterResponseDb } from '../curves/biquad';
 import { dbToPower, powerToDb } from '../curves/decibels';
 import { hasWideBins } from '../effect/bins';
+import { reductionDb } from '../effect/reduction';
 import type { Levels } from './levels';
 import { ZONE_HZ, meanUnder, spectrumOf, tiltedPower } from './zones';
 
@@ -23,15 +24,10 @@ const HEARD_MUSIC = spectrumOf(
 /** A master at about −11 dB RMS, as read by a detector that rides its beats and overrates bin 0. */
 const DETECTED_MUSIC_DB = { narrowBins: -6.5, wideBins: -2 };
 
-const compressed = (
-    powers: Float64Array,
-    { cutoffHz, ratio, thresholdDb }: CompressorBand,
-    binHz: number,
-): Float64Array => {
+const compressed = (powers: Float64Array, bass: CompressorBand, binHz: number): Float64Array => {
     const musicDb = hasWideBins(binHz) ? DETECTED_MUSIC_DB.wideBins : DETECTED_MUSIC_DB.narrowBins;
-    const bassPowers = powers.map((power, zone) => (ZONE_HZ[zone] < cutoffHz ? power : 0));
-    const overDb = Math.max(0, musicDb + powerToDb(meanUnder(MUSIC, bassPowers)) - thresholdDb);
-    const lostShare = 1 - dbToPower(overDb / ratio - overDb);
+    const bassPowers = powers.map((power, zone) => (ZONE_HZ[zone] < bass.cutoffHz ? power : 0));
+    const lostShare = 1 - dbToPower(reductionDb(bass, musicDb + powerToDb(meanUnder(MUSIC, bassPowers))));
     return powers.map((power, zone) => power - lostShare * bassPowers[zone]);
 };
 
