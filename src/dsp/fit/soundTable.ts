@@ -15,7 +15,7 @@ import { fitPointsOf } from './fitPoints';
 import { staircaseOfTable, toBandGains, toCutoffs } from './staircase';
 
 /** Raised whenever the same settings would give another table, so that stored tables are fitted again. */
-export const FIT_REVISION = 5;
+export const FIT_REVISION = 6;
 
 /** A layer that variants switch or scale, stored once as what it adds to each band. */
 interface Offset {

@@ -5,6 +5,7 @@ import { layersDb } from '../curves/layers';
 import type { Layer } from '../curves/layers';
 import { deliveredGains, toLinearGains } from '../fit/leakage';
 import { levelMeterOf } from './levels';
+import { highestPeakDb } from './loudPeak';
 import { fitPointsOf } from '../fit/fitPoints';
 import type { FitPoints } from '../fit/fitPoints';
 import { stepsOfEffect } from '../fit/staircase';
@@ -51,13 +52,13 @@ export const describeHeadroom = (
     const { effect, preampDb } = sound;
     const { staircase, stepsDb } = stepsOfEffect(effect, sampleRate);
     const points = fitPointsOf(staircase);
-    const { loudPeakDb } = levelMeterOf(points)(stepsDb);
+    const { peaks } = levelMeterOf(points)(stepsDb);
     const reserveDb = roundDb(-(effect.limiter?.postGainDb ?? 0));
     return {
         preampDb,
         peak: preampDb < 0 ? peakAt(soundSettings, variant, peakHzOf(points, stepsDb)) : null,
         reserveDb,
         ceilingDb: effect.limiter ? ceilingDbOf(variant.scene) : null,
-        loudPeakDb: roundDb(loudPeakDb + preampDb - reserveDb),
+        loudPeakDb: roundDb(highestPeakDb(peaks, effect.limiter) - reserveDb),
     };
 };

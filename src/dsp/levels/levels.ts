@@ -3,19 +3,19 @@ import type { FitPoints } from '../fit/fitPoints';
 import { deliveredGains, toLinearGains } from '../fit/leakage';
 import { highestGain } from './highestGain';
 import { limiterCalibrationOf } from './limiterCalibration';
-import { loudPeakOf } from './loudPeak';
+import { loudPeakOf, tonePeakOf } from './loudPeak';
+import type { LoudPeak } from './loudPeak';
 import { ZONE_COUNT, zoneOf } from './zones';
-import type { ZoneGains } from './zones';
 
-/** The preamp that a fitted curve needs, and what the curve does to level without it. */
+/** The preamp that a fitted curve needs, and what the curve does to level. */
 export interface Levels {
     /** Minus the highest gain at any frequency, or 0. */
     preampDb: number;
-    /** The estimated output peak of a loud master that reaches full scale. */
-    loudPeakDb: number;
+    /** After the preamp: a tone at the highest gain, and each kind of peak in a loud master. */
+    peaks: LoudPeak[];
     /** How uneven the curve is, as a share of its highest gain. */
     deviation: number;
-    /** The power gain in each zone. */
+    /** The power gain in each zone, without the preamp. */
     zonePowers: Float64Array;
 }
 
@@ -48,17 +48,19 @@ export const levelMeterOf = (points: FitPoints): ((stepsDb: ArrayLike<number>) =
         const delivered = deliveredGains(leakage, stepGains);
         const top = highestGain(points, stepGains, delivered);
         // Squaring before the leakage counts each block's artefacts. They make peaks, but add little loudness.
-        const powers = deliveredGains(leakage, squared(stepGains));
-        const gains: ZoneGains = { means: zoneMeans(delivered), squares: zoneMeans(powers) };
-        const zonePowers = zoneMeans(squared(delivered)).map(
-            (power, zone) => power + HEARD_ARTEFACT_SHARE * (gains.squares[zone] - power),
+        const squares = zoneMeans(deliveredGains(leakage, squared(stepGains)));
+        const powers = zoneMeans(squared(delivered)).map(
+            (power, zone) => power + HEARD_ARTEFACT_SHARE * (squares[zone] - power),
         );
-        const loudPeak = loudPeakOf(gains, peakKinds);
+        const gains = { means: zoneMeans(delivered), squares, powers };
+        const topDb = gainToDb(top);
+        const preampDb = floorDb(Math.min(0, -topDb));
+        const peaks = [tonePeakOf(preampDb + topDb), ...peakKinds.map((kind) => loudPeakOf(kind, gains, preampDb))];
         return {
-            preampDb: floorDb(Math.min(0, -gainToDb(top))),
-            loudPeakDb: gainToDb(Math.max(top, loudPeak.gain)),
-            deviation: loudPeak.deviation / top,
-            zonePowers,
+            preampDb,
+            peaks,
+            deviation: Math.max(...peaks.map(({ deviation }) => deviation)) / top,
+            zonePowers: powers,
         };
     };
 };

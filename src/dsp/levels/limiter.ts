@@ -2,6 +2,7 @@ import type { LimiterSettings, SceneId } from '../../types/sound';
 import { floorDb, powerToDb, roundDb } from '../curves/decibels';
 import type { Levels } from './levels';
 import { limiterCalibrationOf } from './limiterCalibration';
+import { highestPeakDb } from './loudPeak';
 import { meanUnder } from './zones';
 
 const ATTACK_MS = 1;
@@ -15,20 +16,18 @@ const limitOf = (scene: SceneId): typeof USUAL_LIMIT => (scene === 'run' ? TIGHT
 export const ceilingDbOf = (scene: SceneId): number => limitOf(scene).ceilingDb;
 
 /**
- * The platform's limiter reads RMS and cannot see peaks. So its post-gain holds back what any master's peaks need, and
- * a gentle slope takes more from hot masters alone, which it can see. A flat curve raises no peak, so it gets no slope.
+ * The platform's limiter reads RMS and cannot see peaks. So a gentle slope takes from whatever is hot enough to be
+ * seen, and the post-gain holds back what each kind of peak still needs. A flat curve raises no peak, and gets no slope.
  */
 export const limiterOf = (scene: SceneId, levels: Levels, binHz: number): LimiterSettings => {
-    const { preampDb, loudPeakDb, deviation, zonePowers } = levels;
+    const { preampDb, peaks, deviation, zonePowers } = levels;
     const { ceilingDb, releaseMs } = limitOf(scene);
     const { thresholdDb, thresholdShare, masterSpectrum, slopePerDeviation, maxSlope } = limiterCalibrationOf(binHz);
     const masterGainDb = preampDb + powerToDb(meanUnder(masterSpectrum, zonePowers));
-    const slope = Math.min(maxSlope, slopePerDeviation * deviation);
-    return {
-        attackMs: ATTACK_MS,
-        releaseMs,
-        ratio: Number((1 / (1 - slope)).toFixed(3)),
+    const slope = {
+        ratio: Number((1 / (1 - Math.min(maxSlope, slopePerDeviation * deviation))).toFixed(3)),
         thresholdDb: roundDb(thresholdDb + thresholdShare * masterGainDb),
-        postGainDb: floorDb(Math.min(0, ceilingDb - loudPeakDb - preampDb)),
     };
+    const postGainDb = floorDb(Math.min(0, ceilingDb - highestPeakDb(peaks, slope)));
+    return { attackMs: ATTACK_MS, releaseMs, ...slope, postGainDb };
 };

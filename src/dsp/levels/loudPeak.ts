@@ -1,36 +1,44 @@
+import { gainToDb, powerToDb } from '../curves/decibels';
+import { SINE_CREST_DB, reductionDb } from '../effect/reduction';
+import type { Slope } from '../effect/reduction';
 import type { PeakKind } from './limiterCalibration';
-import { ZONE_COUNT, meanUnder } from './zones';
-import type { Spectrum, ZoneGains } from './zones';
+import { meanUnder } from './zones';
+import type { ZoneGains } from './zones';
 
+/** A full-scale peak as it reaches the limiter. */
 export interface LoudPeak {
-    /** The output peak, where the input's is 1. */
-    gain: number;
-    /** How uneven the linear gain is: its mean distance from its mean. 0 on a flat curve. */
+    peakDb: number;
+    /** What the limiter reads meanwhile. */
+    levelDb: number;
+    /** How uneven the linear gain is around it: the standard deviation. 0 on a flat curve. */
     deviation: number;
 }
 
-const deviationUnder = (spectrum: Spectrum, { means, squares }: ZoneGains): number => {
-    const mean = meanUnder(spectrum, means);
-    let deviation = 0;
-    for (let zone = 0; zone < ZONE_COUNT; zone++) {
-        deviation += spectrum[zone] * Math.sqrt(Math.abs(squares[zone] - mean * (2 * means[zone] - mean)));
-    }
-    return deviation;
-};
+/** A block that holds a swelling tone's first full crest reads lower than the steady tone. */
+const SWELL_DB = 1.5;
+
+export const tonePeakOf = (gainDb: number): LoudPeak => ({
+    peakDb: gainDb,
+    levelDb: gainDb - SINE_CREST_DB - SWELL_DB,
+    deviation: 0,
+});
 
 /**
- * Estimates the output peak of a master whose own peaks are at full scale. The output is the master at the EQ's mean
- * gain, plus a remainder that no mastering limiter has tamed, sized by the gain's deviation from that mean. Both depend
- * on where a peak's power lies, so the worst kind counts.
+ * The output is the master at the EQ's mean gain, plus a remainder that no mastering limiter has tamed, sized by the
+ * gain's deviation from its mean. Both depend on where the peak's power lies.
  */
-export const loudPeakOf = (gains: ZoneGains, kinds: PeakKind[]): LoudPeak => {
-    const worst: LoudPeak = { gain: 0, deviation: 0 };
-    for (const { body, spread, peakPerDeviation, saturation } of kinds) {
-        const mean = meanUnder(body, gains.means);
-        const deviation = deviationUnder(spread, gains);
-        const gain = mean + (peakPerDeviation * deviation) / (1 + (saturation * deviation) / mean);
-        worst.gain = Math.max(worst.gain, gain);
-        worst.deviation = Math.max(worst.deviation, deviation);
-    }
-    return worst;
+export const loudPeakOf = (kind: PeakKind, { means, squares, powers }: ZoneGains, preampDb: number): LoudPeak => {
+    const { body, spread, peakPerDeviation, saturation, levelDb } = kind;
+    const mean = meanUnder(body, means);
+    const deviation = Math.sqrt(Math.abs(meanUnder(spread, squares) - meanUnder(spread, means) ** 2));
+    const remainder = (peakPerDeviation * deviation) / (1 + (saturation * deviation) / mean);
+    return {
+        peakDb: preampDb + gainToDb(mean + remainder),
+        levelDb: preampDb + levelDb + powerToDb(meanUnder(body, powers)),
+        deviation,
+    };
 };
+
+/** The highest of these peaks, once the limiter's slope has taken what it can see of each. */
+export const highestPeakDb = (peaks: LoudPeak[], slope: Slope | null): number =>
+    Math.max(...peaks.map(({ peakDb, levelDb }) => peakDb + (slope ? reductionDb(slope, levelDb) : 0)));

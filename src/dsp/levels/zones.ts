@@ -11,10 +11,11 @@ export const ZONE_HZ = Array.from(
 export const zoneOf = (hz: number): number =>
     Math.min(ZONE_COUNT - 1, Math.floor(ZONES_PER_OCTAVE * Math.log2(hz / LOWEST_HZ)));
 
-/** By zone: the mean of the linear gain, and the mean of its square. */
+/** By zone: the mean of the linear gain, the mean of its square with the blocks' artefacts, and the heard power gain. */
 export interface ZoneGains {
     means: Float64Array;
     squares: Float64Array;
+    powers: Float64Array;
 }
 
 /** Each zone's share of the power. */
