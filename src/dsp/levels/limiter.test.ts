@@ -7,17 +7,24 @@ import { comparisonSound } from './compare';
 import { describeHeadroom } from './headroom';
 import { deliveredDb } from '../fit/leakage';
 import { stepsOfEffect } from '../fit/staircase';
-import { harshProgramme } from '../testing/harshSignals';
-import { loudProgramme } from '../testing/loudMaster';
+import { clippedSnaps, harshProgramme } from '../testing/harshSignals';
+import { loudProgramme, masterLoud } from '../testing/loudMaster';
 import { pumpingDb, render, toneGainDb } from '../testing/render';
-import { TEST_RATE, amplify, fadeEnds, peakDb, rmsDb, sine } from '../testing/signals';
+import { TEST_RATE, amplify, fadeEnds, peakDb, pinkNoise, rmsDb, sine } from '../testing/signals';
 import { CORRECTIONS, EVERYDAY, soundOf, soundSettingsOf } from '../testing/soundSettings';
 
 const PROGRAMME = loudProgramme(7);
 const HARSH = harshProgramme(7, PROGRAMME);
+/** Too quiet for the slope, but with peaks at full scale. */
+const MODERATE_MASTER = masterLoud(pinkNoise(7), -13);
+const DRUM = sine(70, 0, 4800).map((sample, at) => sample / Math.exp(at / 500));
+const FULL_SCALE_DRUM = amplify(DRUM, -peakDb(DRUM));
+const CLIPPED_SNAPS = clippedSnaps(7);
 const GRID_HZ = logGrid(400);
 
 const oneBand = (band: number, db: number) => Array.from({ length: 10 }, (_, index) => (index === band ? db : 0));
+
+const MORE_BASS = [6, 6, 6, 6, 0, 0, 0, 0, 0, 0];
 
 const CASES: [name: string, changes: Partial<SoundSettings>, scene: SceneId][] = [
     ['flat', {}, 'everyday'],
@@ -33,6 +40,8 @@ const CASES: [name: string, changes: Partial<SoundSettings>, scene: SceneId][] =
     ['Bass Tuner on a correction', { filters: CORRECTIONS.wh1000xm4, bassTunerDb: 6 }, 'night'],
     ['Bass Tuner over a deep cut', { bands: [-12, -12, 12, -6, -6, -6, -6, -6, -6, -6], bassTunerDb: 12 }, 'everyday'],
     ['Run', { filters: CORRECTIONS.airPodsPro }, 'run'],
+    ['more bass', { bands: MORE_BASS }, 'everyday'],
+    ['more bass in Run', { bands: MORE_BASS }, 'run'],
 ];
 
 describe.each(ENGINE_IDS)('on the %s engine', (engine) => {
@@ -41,10 +50,10 @@ describe.each(ENGINE_IDS)('on the %s engine', (engine) => {
         const sound = soundOf(soundSettingsOf(changes), engine, variant);
         const ceilingDb = scene === 'run' ? -1 : -0.1;
 
-        it('keeps loud masters and a full-scale tone at its highest gain under the ceiling', () => {
+        it('keeps masters, a drum and a full-scale tone at its highest gain under the ceiling', () => {
             const curveDb = deliveredDb(stepsOfEffect(sound.effect, TEST_RATE), GRID_HZ);
             const loudestTone = fadeEnds(sine(GRID_HZ[curveDb.indexOf(Math.max(...curveDb))]));
-            for (const clip of [...PROGRAMME, loudestTone]) {
+            for (const clip of [...PROGRAMME, MODERATE_MASTER, FULL_SCALE_DRUM, loudestTone]) {
                 expect(peakDb(render(sound.effect, clip))).toBeLessThanOrEqual(ceilingDb);
             }
         });
@@ -89,6 +98,14 @@ describe.each(ENGINE_IDS)('on the %s engine', (engine) => {
         expect(lossesDb.reduce((sum, db) => sum + db) / lossesDb.length).toBeLessThan(mostLossDb);
     });
 
+    it('keeps hard-clipped snaps under full scale after a correction', () => {
+        const effects = Object.values(CORRECTIONS).map(
+            (filters) => soundOf(soundSettingsOf({ filters }), engine).effect,
+        );
+        const peaksDb = effects.flatMap((effect) => CLIPPED_SNAPS.map((clip) => peakDb(render(effect, clip))));
+        expect(Math.max(...peaksDb)).toBeLessThan(0);
+    });
+
     it('takes only its reserve from quiet music', () => {
         const { effect } = soundOf(soundSettingsOf({ filters: CORRECTIONS.wh1000xm4 }), engine);
         const quiet = amplify(PROGRAMME[1], -9);
@@ -114,6 +131,13 @@ describe.each(ENGINE_IDS)('on the %s engine', (engine) => {
     it("keeps the compressor's cutoffs under any output's Nyquist", () => {
         const { mbc } = soundOf(soundSettingsOf({ bassTunerDb: 6 }), engine).effect;
         expect(mbc?.map(({ cutoffHz }) => cutoffHz)).toEqual([120, 240]);
+    });
+
+    it('holds nothing back where the slope is enough, except for the lower ceiling of Run', () => {
+        const soundSettings = soundSettingsOf({ filters: CORRECTIONS.hd600 });
+        const postGainDb = (scene: SceneId) =>
+            soundOf(soundSettings, engine, { scene, loudnessStep: 0 }).effect.limiter!.postGainDb;
+        expect([postGainDb('everyday'), postGainDb('run')]).toEqual([0, -0.9]);
     });
 
     it('lets go faster in Run', () => {

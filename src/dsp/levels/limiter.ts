@@ -28,6 +28,8 @@ export const limiterOf = (scene: SceneId, levels: Levels, binHz: number): Limite
         ratio: Number((1 / (1 - Math.min(maxSlope, slopePerDeviation * deviation))).toFixed(3)),
         thresholdDb: roundDb(thresholdDb + thresholdShare * masterGainDb),
     };
-    const postGainDb = floorDb(Math.min(0, ceilingDb - highestPeakDb(peaks, slope)));
+    // Peaks were only calibrated near the usual ceiling, so a lower one turns everything down by the difference.
+    const reserveDb = Math.max(0, highestPeakDb(peaks, slope) - USUAL_LIMIT.ceilingDb);
+    const postGainDb = floorDb(ceilingDb - USUAL_LIMIT.ceilingDb - reserveDb);
     return { attackMs: ATTACK_MS, releaseMs, ...slope, postGainDb };
 };

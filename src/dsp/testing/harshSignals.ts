@@ -7,6 +7,7 @@ const SNAP_SAMPLES = 3001;
 const SNAP_DECAY_SAMPLES = 0.002 * TEST_RATE;
 const SNAP_Q = 2;
 const SNAP_COUNT = 20;
+const LONGEST_HOP = 1024;
 
 /** Full-scale bursts of noise that ring at `hz` for a few milliseconds, like finger snaps or a wood block. */
 const snaps = (seed: number, hz: number): Float32Array => {
@@ -25,6 +26,25 @@ const snaps = (seed: number, hz: number): Float32Array => {
     return train;
 };
 
+const hardClipped = (samples: Float32Array, driveDb: number): Float32Array =>
+    amplify(samples, driveDb).map((sample) => clamp(sample, -1, 1));
+
+/** Snaps that were squared off before they reach the effect, one a clip, so that the limiter meets each unwarned. */
+export const clippedSnaps = (seed: number): Float32Array[] =>
+    [
+        { hz: 1400, driveDb: 18 },
+        { hz: 2800, driveDb: 12 },
+        { hz: 5600, driveDb: 6 },
+    ].flatMap(({ hz, driveDb }) => {
+        const train = hardClipped(snaps(seed + hz, hz), driveDb);
+        return Array.from({ length: SNAP_COUNT }, (_, snap) => {
+            const clip = new Float32Array(SNAP_SAMPLES);
+            const start = (snap * SNAP_SAMPLES) % LONGEST_HOP;
+            clip.set(train.subarray(snap * SNAP_SAMPLES, (snap + 1) * SNAP_SAMPLES - start), start);
+            return clip;
+        });
+    });
+
 const CLIPPED_LEVEL_DB = -6;
 const MAX_CLIPPING_DB = 30;
 
@@ -32,7 +52,7 @@ const MAX_CLIPPING_DB = 30;
 const clippedMaster = (master: Float32Array): Float32Array => {
     let clipped = master;
     for (let driveDb = 0.25; driveDb <= MAX_CLIPPING_DB && rmsDb(clipped) < CLIPPED_LEVEL_DB; driveDb += 0.25) {
-        clipped = amplify(master, driveDb).map((sample) => clamp(sample, -1, 1));
+        clipped = hardClipped(master, driveDb);
     }
     return clipped;
 };
