@@ -3,7 +3,7 @@ import type { FitPoints } from '../fit/fitPoints';
 import { deliveredGains, toLinearGains } from '../fit/leakage';
 import { highestGain } from './highestGain';
 import { limiterCalibrationOf } from './limiterCalibration';
-import { loudPeakOf, tonePeakOf } from './loudPeak';
+import { loudPeakOf, tonePeaksOf } from './loudPeak';
 import type { LoudPeak } from './loudPeak';
 import { ZONE_COUNT, zoneOf } from './zones';
 
@@ -11,7 +11,7 @@ import { ZONE_COUNT, zoneOf } from './zones';
 export interface Levels {
     /** Minus the highest gain at any frequency, or 0. */
     preampDb: number;
-    /** After the preamp: a tone at the highest gain, and each kind of peak in a loud master. */
+    /** After the preamp: tones at the highest gain, and each kind of peak in a loud master. */
     peaks: LoudPeak[];
     /** How uneven the curve is, as a share of its highest gain. */
     deviation: number;
@@ -55,7 +55,7 @@ export const levelMeterOf = (points: FitPoints): ((stepsDb: ArrayLike<number>) =
         const gains = { means: zoneMeans(delivered), squares, powers };
         const topDb = gainToDb(top);
         const preampDb = floorDb(Math.min(0, -topDb));
-        const peaks = [tonePeakOf(preampDb + topDb), ...peakKinds.map((kind) => loudPeakOf(kind, gains, preampDb))];
+        const peaks = [...tonePeaksOf(preampDb + topDb), ...peakKinds.map((kind) => loudPeakOf(kind, gains, preampDb))];
         return {
             preampDb,
             peaks,

@@ -19,6 +19,7 @@ const HARSH = harshProgramme(7, PROGRAMME);
 const MODERATE_MASTER = masterLoud(pinkNoise(7), -13);
 const DRUM = sine(70, 0, 4800).map((sample, at) => sample / Math.exp(at / 500));
 const FULL_SCALE_DRUM = amplify(DRUM, -peakDb(DRUM));
+const BURST_SAMPLES = 288;
 const CLIPPED_SNAPS = clippedSnaps(7);
 const GRID_HZ = logGrid(400);
 
@@ -52,10 +53,12 @@ describe.each(ENGINE_IDS)('on the %s engine', (engine) => {
 
         it('keeps masters, a drum and a full-scale tone at its highest gain under the ceiling', () => {
             const curveDb = deliveredDb(stepsOfEffect(sound.effect, TEST_RATE), GRID_HZ);
-            const loudestTone = fadeEnds(sine(GRID_HZ[curveDb.indexOf(Math.max(...curveDb))]));
+            const loudestHz = GRID_HZ[curveDb.indexOf(Math.max(...curveDb))];
+            const loudestTone = fadeEnds(sine(loudestHz));
             for (const clip of [...PROGRAMME, MODERATE_MASTER, FULL_SCALE_DRUM, loudestTone]) {
                 expect(peakDb(render(sound.effect, clip))).toBeLessThanOrEqual(ceilingDb);
             }
+            expect(peakDb(render(sound.effect, sine(loudestHz, 0, BURST_SAMPLES)))).toBeLessThan(0);
         });
 
         it('is compared with a flat sound that stays under the same ceiling', () => {
@@ -133,11 +136,11 @@ describe.each(ENGINE_IDS)('on the %s engine', (engine) => {
         expect(mbc?.map(({ cutoffHz }) => cutoffHz)).toEqual([120, 240]);
     });
 
-    it('holds nothing back where the slope is enough, except for the lower ceiling of Run', () => {
+    it('holds back only what a burst and the lower ceiling of Run need, where the slope covers the rest', () => {
         const soundSettings = soundSettingsOf({ filters: CORRECTIONS.hd600 });
         const postGainDb = (scene: SceneId) =>
             soundOf(soundSettings, engine, { scene, loudnessStep: 0 }).effect.limiter!.postGainDb;
-        expect([postGainDb('everyday'), postGainDb('run')]).toEqual([0, -0.9]);
+        expect([postGainDb('everyday'), postGainDb('run')]).toEqual([-0.05, -0.95]);
     });
 
     it('lets go faster in Run', () => {

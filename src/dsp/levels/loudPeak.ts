@@ -17,11 +17,14 @@ export interface LoudPeak {
 /** A block that holds a swelling tone's first full crest reads lower than the steady tone. */
 const SWELL_DB = 1.5;
 
-export const tonePeakOf = (gainDb: number): LoudPeak => ({
-    peakDb: gainDb,
-    levelDb: gainDb - SINE_CREST_DB - SWELL_DB,
-    deviation: 0,
-});
+/** A burst need only stay under full scale, 0.1 dB over the ceiling, and its edges overshoot by half of that. */
+const BURST_ALLOWANCE_DB = 0.05;
+
+/** A tone that lasts, and a burst of it too short for the limiter to see. */
+export const tonePeaksOf = (gainDb: number): LoudPeak[] => [
+    { peakDb: gainDb, levelDb: gainDb - SINE_CREST_DB - SWELL_DB, deviation: 0 },
+    { peakDb: gainDb - BURST_ALLOWANCE_DB, levelDb: -Infinity, deviation: 0 },
+];
 
 /**
  * The output is the master at the EQ's mean gain, plus a remainder that no mastering limiter has tamed, sized by the
